@@ -1,0 +1,32 @@
+import { createSearchKey } from './search';
+
+export const NON_LETTER_SECTION = '#';
+
+/** Returns the unaccented capital initial of `name`, or "#" if it starts with neither a Greek nor a Latin letter. */
+export function getSectionLetter(name: string): string {
+  const initial = foldName(name).charAt(0);
+  return /[α-ωa-z]/.test(initial) ? initial.toUpperCase() : NON_LETTER_SECTION;
+}
+
+/**
+ * Returns a key whose code point order is Greek names, then Latin names, then the rest.
+ * Intl.Collator gives the same order, but Hermes crosses into native code for each comparison.
+ */
+export function createSortKey(name: string): string {
+  const foldedName = foldName(name);
+  if (/^[α-ω]/.test(foldedName)) return `0${foldedName}`;
+  return /^[a-z]/.test(foldedName) ? `1${foldedName}` : `2${foldedName}`;
+}
+
+export function compareSortKeys(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+export function compareNames(first: string, second: string): number {
+  return compareSortKeys(createSortKey(first), createSortKey(second));
+}
+
+function foldName(name: string): string {
+  return createSearchKey(name).replace(/^[\s"'«“(]+/, '');
+}
