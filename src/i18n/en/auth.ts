@@ -1,0 +1,3 @@
+import type el from '../el/auth';
+
+export default {} satisfies typeof el;

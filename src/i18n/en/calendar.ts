@@ -1,0 +1,3 @@
+import type el from '../el/calendar';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/calls';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/clients';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/inbox';
+
+export default {} satisfies typeof el;

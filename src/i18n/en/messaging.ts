@@ -1,0 +1,3 @@
+import type el from '../el/messaging';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/notes';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/quotes';
+
+export default {} satisfies typeof el;

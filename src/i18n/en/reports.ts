@@ -1,0 +1,3 @@
+import type el from '../el/reports';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/requests';
+
+export default {} satisfies typeof el;

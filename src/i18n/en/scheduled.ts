@@ -1,0 +1,3 @@
+import type el from '../el/scheduled';
+
+export default {} satisfies typeof el;

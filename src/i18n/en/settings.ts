@@ -1,0 +1,3 @@
+import type el from '../el/settings';
+
+export default {} satisfies typeof el;

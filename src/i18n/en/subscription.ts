@@ -1,0 +1,3 @@
+import type el from '../el/subscription';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/sync';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/tasks';
+
+export default {} satisfies typeof el;

@@ -1,0 +1,3 @@
+import type el from '../el/templates';
+
+export default {} satisfies typeof el;

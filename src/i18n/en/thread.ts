@@ -1,0 +1,3 @@
+import type el from '../el/thread';
+
+export default {} satisfies typeof el;

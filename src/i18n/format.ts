@@ -1,0 +1,131 @@
+import { TZDate } from '@date-fns/tz';
+import { differenceInCalendarDays, differenceInMinutes, format, isSameMonth, isSameYear, type Day } from 'date-fns';
+import { el } from 'date-fns/locale/el';
+import { enGB } from 'date-fns/locale/en-GB';
+
+import { i18n, type Language } from './index';
+
+export const DEFAULT_TIME_ZONE = 'Europe/Athens';
+
+/** An ISO 8601 timestamp, epoch milliseconds or a Date. */
+export type Instant = string | number | Date;
+export type Format = ReturnType<typeof createFormat>;
+
+const dateLocales = { el, en: enGB };
+const weekdayWidths = { long: 'wide', short: 'abbreviated', narrow: 'short' } as const;
+const relativeDayKeys: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+/** Creates the formatters for `language`. Each one shows an instant as wall-clock time in `timeZone`. */
+export function createFormat(language: Language, timeZone: string) {
+  const t = i18n.getFixedT(language, 'common');
+  const locale = dateLocales[language];
+  const currencyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
+
+  const toZoned = (instant: Instant): TZDate => new TZDate(new Date(instant).getTime(), timeZone);
+  const formatPattern = (instant: Instant, pattern: string): string => format(toZoned(instant), pattern, { locale });
+  const formatTime = (instant: Instant): string => formatPattern(instant, 'HH:mm');
+  const isThisYear = (instant: Instant): boolean => isSameYear(toZoned(instant), toZoned(Date.now()));
+  const countDaysFromToday = (instant: Instant): number =>
+    differenceInCalendarDays(toZoned(instant), toZoned(Date.now()));
+
+  function formatNumber(value: number, maximumFractionDigits = 3): string {
+    return value.toLocaleString(language, { maximumFractionDigits });
+  }
+
+  function formatShortDate(instant: Instant): string {
+    return formatPattern(instant, isThisYear(instant) ? 'd/M' : 'd/M/yyyy');
+  }
+
+  function formatWeekdayDate(instant: Instant): string {
+    return `${formatPattern(instant, 'EEEE')} ${formatShortDate(instant)}`;
+  }
+
+  function formatRelativeDay(instant: Instant, { inline = false } = {}): string {
+    const key = relativeDayKeys[countDaysFromToday(instant)];
+    if (!key) return formatWeekdayDate(instant);
+    return inline ? t(key).toLowerCase() : t(key);
+  }
+
+  function formatRelativeDayTime(instant: Instant, { inline = false } = {}): string {
+    return `${formatRelativeDay(instant, { inline })} ${formatTime(instant)}`;
+  }
+
+  function formatListTime(instant: Instant): string {
+    const dayOffset = countDaysFromToday(instant);
+    if (dayOffset === 0) return formatTime(instant);
+    if (dayOffset === -1) return t('yesterday');
+    return dayOffset < 0 && dayOffset > -7 ? formatPattern(instant, 'EEE') : formatShortDate(instant);
+  }
+
+  function formatTimeAgo(instant: Instant): string {
+    const minuteCount = differenceInMinutes(Date.now(), instant);
+    if (minuteCount < 1) return t('justNow');
+    if (minuteCount < 60) return t('minutesAgo', { count: minuteCount });
+    return formatRelativeDayTime(instant, { inline: true });
+  }
+
+  function formatClock(seconds: number): string {
+    const wholeSeconds = Math.floor(seconds);
+    const hours = Math.floor(wholeSeconds / 3600);
+    const minutes = Math.floor(wholeSeconds / 60) % 60;
+    const pad = (value: number): string => String(value).padStart(2, '0');
+    return hours > 0 ? `${hours}:${pad(minutes)}:${pad(wholeSeconds % 60)}` : `${minutes}:${pad(wholeSeconds % 60)}`;
+  }
+
+  function formatDuration(totalMinutes: number): string {
+    const hours = t('hours', { count: Math.floor(totalMinutes / 60) });
+    const minutes = t('minutes', { count: totalMinutes % 60 });
+    if (totalMinutes < 60) return minutes;
+    return totalMinutes % 60 === 0 ? hours : `${hours} ${minutes}`;
+  }
+
+  function formatDateRange(start: Instant, end: Instant): string {
+    const year = isThisYear(end) ? '' : ' yyyy';
+    return isSameMonth(toZoned(start), toZoned(end))
+      ? `${formatPattern(start, 'd')}–${formatPattern(end, `d MMMM${year}`)}`
+      : `${formatPattern(start, 'd MMM')} – ${formatPattern(end, `d MMM${year}`)}`;
+  }
+
+  /** `weekday` 0 is Monday. */
+  function formatWeekday(weekday: number, width: keyof typeof weekdayWidths = 'long'): string {
+    return locale.localize.day(((weekday + 1) % 7) as Day, { width: weekdayWidths[width] });
+  }
+
+  /** Converts a wall-clock `date` (yyyy-MM-dd) and `time` (HH:mm) to an ISO 8601 timestamp in UTC. */
+  function toInstant(date: string, time = '00:00'): string {
+    const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+    const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
+    return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+  }
+
+  return {
+    timeZone,
+    money: (cents: number): string => currencyFormat.format(cents / 100),
+    number: formatNumber,
+    percent: (basisPoints: number): string => `${formatNumber(basisPoints / 100)}%`,
+    time: formatTime,
+    timeRange: (start: Instant, end: Instant): string => `${formatTime(start)}–${formatTime(end)}`,
+    date: (instant: Instant): string => formatPattern(instant, 'd/M/yyyy'),
+    shortDate: formatShortDate,
+    weekdayDate: formatWeekdayDate,
+    longDate: (instant: Instant): string =>
+      formatPattern(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy'),
+    month: (instant: Instant): string => formatPattern(instant, 'LLLL'),
+    weekday: formatWeekday,
+    relativeDay: formatRelativeDay,
+    relativeDayTime: formatRelativeDayTime,
+    listTime: formatListTime,
+    timeAgo: formatTimeAgo,
+    clock: formatClock,
+    duration: formatDuration,
+    dateRange: formatDateRange,
+    pattern: formatPattern,
+    toDateValue: (instant: Instant): string => formatPattern(instant, 'yyyy-MM-dd'),
+    toInstant,
+    toZoned,
+  };
+}
