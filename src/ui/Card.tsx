@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Row } from './layout';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radii, shadows, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+type CardProps = {
+  title?: string;
+  trailing?: ReactNode;
+  label?: string;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+export function Card({ title, trailing, label, onPress, style, children }: CardProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {!!title && (
+        <Row justify="space-between" wrap>
+          <Text role="heading" variant="heading" color="accent" style={styles.title}>
+            {title}
+          </Text>
+          {trailing}
+        </Row>
+      )}
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={[styles.card, style]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.card, style]}>{content}</View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  title: { flexShrink: 1 },
+}));

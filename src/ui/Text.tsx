@@ -1,0 +1,35 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors } from './theme';
+import { typography, type ColorName, type TextVariant } from './tokens';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Uses fixed-width digits, for amounts, times and durations. */
+  tabular?: boolean;
+};
+
+export function Text({ variant = 'body', color = 'onSurface', align, tabular, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        props.numberOfLines !== undefined && styles.truncated,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  // Truncated text clips at its box, and the accent of a Greek capital overhangs to the left.
+  truncated: { paddingLeft: 3, marginLeft: -3 },
+});

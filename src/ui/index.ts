@@ -1,0 +1,45 @@
+export type { Format, Instant } from '../i18n/format';
+export type { ActionOption } from './ActionSheet';
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Bubble, CardBubble, DaySeparator } from './Bubble';
+export { Button, Fab, IconButton } from './Button';
+export { Card } from './Card';
+export { Chip, ChipGroup, StatusChip } from './Chip';
+export { DateField, TimeField } from './DateField';
+export { useDialogs } from './dialogs';
+export { FieldError, SelectField } from './Field';
+export { haptics } from './haptics';
+export { goBack, Header, type HeaderAction } from './Header';
+export { Icon, IconTile } from './Icon';
+export type { IconName } from './icons';
+export { Column, Divider, Row } from './layout';
+export { ListRow, SectionHeader } from './ListRow';
+export { MenuGroup, MenuItem } from './Menu';
+export { Footer, FormScreen, Screen, ScreenBannerContext } from './Screen';
+export { SearchBar } from './SearchBar';
+export { Sheet, SheetTiles } from './Sheet';
+export { Spinner } from './Spinner';
+export { EmptyState, ErrorState, Skeleton, SkeletonList } from './states';
+export { Text } from './Text';
+export { FormTextField, TextField } from './TextField';
+export { createStyles, useColors } from './theme';
+export { showToast } from './toast';
+export { Checkbox, SegmentedControl, SwitchRow } from './toggles';
+export {
+  FAB_CLEARANCE,
+  getToneColors,
+  radii,
+  shadows,
+  spacing,
+  TOUCH_TARGET,
+  typography,
+  type ColorName,
+  type Colors,
+  type Tone,
+} from './tokens';
+export { Touchable } from './Touchable';
+export { UiProvider } from './UiProvider';
+export { useFormat, useNow } from './useFormat';
+export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

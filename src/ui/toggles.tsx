@@ -1,0 +1,124 @@
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { createStyles, useColors } from './theme';
+import { radii, shadows, spacing, TOUCH_TARGET } from './tokens';
+import { Touchable } from './Touchable';
+
+type CheckboxProps = { checked: boolean; onChange: (checked: boolean) => void; label: string };
+
+export function Checkbox({ checked, onChange, label }: CheckboxProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      label={label}
+      onPress={() => onChange(!checked)}
+      style={styles.checkbox}
+    >
+      <Icon name={checked ? 'done' : 'checkboxEmpty'} size={28} color={checked ? 'success' : 'outline'} />
+    </Touchable>
+  );
+}
+
+type SwitchRowProps = {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+  /** Draws the row as an item of a MenuGroup. */
+  inset?: boolean;
+};
+
+export function SwitchRow({ label, description, icon, inset, ...switchProps }: SwitchRowProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={[styles.switchRow, inset && styles.inset]}>
+      {icon && <Icon name={icon} color="accent" />}
+      <View style={styles.texts}>
+        <Text style={styles.label}>{label}</Text>
+        {!!description && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {description}
+          </Text>
+        )}
+      </View>
+      <Switch
+        aria-label={label}
+        hitSlop={spacing.md}
+        trackColor={{ true: colors.primary, false: colors.outline }}
+        thumbColor={colors.onPrimary}
+        {...switchProps}
+      />
+    </View>
+  );
+}
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: 6, bottom: 6 }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  checkbox: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  switchRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inset: {
+    minHeight: 54,
+    paddingVertical: spacing.sm + 2,
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+  label: { fontSize: 16 },
+  track: { flexDirection: 'row', padding: 3, borderRadius: radii.control + 3, backgroundColor: colors.divider },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+  },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+}));
