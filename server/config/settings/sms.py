@@ -1,0 +1,1 @@
+SMS_BACKEND = "oriste.providers.sms.KannelBackend"

@@ -1,0 +1,63 @@
+from collections.abc import Iterator
+from datetime import date, datetime, time, timedelta
+from functools import cache
+from typing import Any
+
+import holidays
+
+from oriste.accounts.models import Account
+
+MINUTES_PER_DAY = 24 * 60
+
+
+@cache
+def get_public_holidays(year: int) -> frozenset[date]:
+    return frozenset(holidays.country_holidays("GR", years=year))
+
+
+def parse_minute_of_day(text: str) -> int:
+    value = time.fromisoformat(text)
+    return value.hour * 60 + value.minute
+
+
+def get_intervals(day_hours: dict[str, Any]) -> Iterator[range]:
+    """Yields one weekday's open intervals, in minutes from its midnight. One that crosses midnight ends past 1440."""
+    for start_key, end_key in (("start", "end"), ("second_start", "second_end")):
+        if day_hours["open"] and day_hours[start_key]:
+            start, end = parse_minute_of_day(day_hours[start_key]), parse_minute_of_day(day_hours[end_key])
+            yield range(start, end if end >= start else end + MINUTES_PER_DAY)
+
+
+def is_time_off(account: Account, day: date) -> bool:
+    return account.time_off_until is not None and day <= account.time_off_until
+
+
+def get_open_intervals(account: Account, day: date) -> list[range]:
+    if is_time_off(account, day) or (account.closed_on_holidays and day in get_public_holidays(day.year)):
+        return []
+    return list(get_intervals(account.working_hours[day.weekday()]))
+
+
+def is_open_at(account: Account, instant: datetime) -> bool:
+    local_time = instant.astimezone(account.zone)
+    minute = local_time.hour * 60 + local_time.minute
+    today = get_open_intervals(account, local_time.date())
+    yesterday = get_open_intervals(account, local_time.date() - timedelta(days=1))
+    return any(minute in interval for interval in today) or any(
+        minute + MINUTES_PER_DAY in interval for interval in yesterday
+    )
+
+
+def add_business_name(account: Account, text: str) -> str:
+    return text if account.business_name in text else f"{account.business_name}: {text}"
+
+
+def get_automatic_reply_text(account: Account, instant: datetime) -> str:
+    last_day_off = account.time_off_until
+    if last_day_off and is_time_off(account, instant.astimezone(account.zone).date()):
+        reply = account.time_off_reply.replace("{date}", f"{last_day_off.day}/{last_day_off.month}")
+    elif account.missed_call_reply and is_open_at(account, instant):
+        reply = account.missed_call_reply
+    else:
+        reply = account.out_of_hours_reply
+    return add_business_name(account, reply)

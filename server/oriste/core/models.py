@@ -1,0 +1,98 @@
+import uuid
+from collections.abc import Iterable
+from typing import Any, TypeVar
+
+from django.conf import settings
+from django.db import models
+from django.utils import timezone
+
+from oriste.core.write_context import claim_version, get_current_write
+
+Row = TypeVar("Row", bound="SyncedModel")
+
+
+class SyncedQuerySet(models.QuerySet[Row]):
+    def update(self, **values: Any) -> int:
+        write = get_current_write()
+        own_rows = self.filter(account_id=write.account_id)
+        row_count = models.QuerySet.update(own_rows, **values, version=write.previous_version + 1)
+        write.has_changes |= row_count > 0
+        return row_count
+
+    def bulk_create(self, objs: Iterable[Row], *args: Any, **kwargs: Any) -> list[Row]:
+        rows = list(objs)
+        for row in rows:
+            row.version = claim_version(row.account_id)
+        return super().bulk_create(rows, *args, **kwargs)
+
+
+class SyncedModel(models.Model):
+    """A row of one account that phones keep a copy of. Write it inside `account_transaction`."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    account = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+", db_index=False)
+    version = models.BigIntegerField(editable=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    objects = SyncedQuerySet.as_manager()
+
+    # Not a column: set by record_merge() and copied to the tombstone.
+    merged_into: uuid.UUID | None = None
+
+    class Meta:
+        """A subclass with its own Meta must extend this one and keep its `indexes`."""
+
+        abstract = True
+        # Django applies on_delete=SET_NULL through the base manager, and that update must be stamped too.
+        base_manager_name = "objects"
+        indexes = [models.Index(fields=["account", "version"])]
+
+    def save(self, **options: Any) -> None:
+        self.version = claim_version(self.account_id)
+        if options.get("update_fields") is not None:
+            options["update_fields"] = [*options["update_fields"], "version"]
+        # Without force_update, saving a stale instance would insert a deleted row again.
+        super().save(**{"force_update": not self._state.adding, **options})
+
+
+class SyncCounter(models.Model):
+    """The latest version of an account. Its row lock serializes the account's writes."""
+
+    account = models.OneToOneField(
+        settings.AUTH_USER_MODEL, models.CASCADE, primary_key=True, related_name="sync_counter"
+    )
+    version = models.BigIntegerField(default=0)
+    epoch = models.UUIDField(default=uuid.uuid4)
+
+
+class Tombstone(models.Model):
+    account = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+", db_index=False)
+    collection = models.CharField(max_length=40)
+    record_id = models.UUIDField(db_index=True)
+    merged_into = models.UUIDField(null=True)
+    version = models.BigIntegerField()
+
+    class Meta:
+        indexes = [models.Index(fields=["account", "version"])]
+
+
+class IdempotencyRecord(models.Model):
+    account = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+", db_index=False)
+    key = models.UUIDField()
+    version = models.BigIntegerField()
+    created_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["account", "key"], name="unique_idempotency_key")]
+
+
+class PendingFileDeletion(models.Model):
+    """A stored file whose row is gone. It is committed with the delete, so a crash leaves no file behind."""
+
+    name = models.CharField(max_length=255)
+
+
+class RateLimitWindow(models.Model):
+    key_digest = models.CharField(primary_key=True, max_length=64)
+    request_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)

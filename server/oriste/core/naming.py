@@ -1,0 +1,5 @@
+import re
+
+
+def to_camel_case(name: str) -> str:
+    return re.sub(r"_([a-z0-9])", lambda match: match[1].upper(), name)

@@ -1,0 +1,112 @@
+from datetime import UTC, date, datetime
+from typing import Any, TypeVar
+from uuid import UUID
+
+from django.db import models
+from rest_framework import serializers
+from rest_framework.exceptions import NotFound
+
+from oriste.core.errors import RuleError
+from oriste.core.models import Tombstone
+from oriste.core.naming import to_camel_case
+
+Row = TypeVar("Row", bound=models.Model)
+
+
+def validate_year(value: date) -> None:
+    if not 2000 <= value.year <= 2100:
+        raise RuleError("year_out_of_range", f"The year must be from 2000 to 2100, not {value.year}.")
+
+
+class UtcDateTimeField(serializers.DateTimeField):
+    """Writes the fixed-width format of JavaScript's toISOString, so the app can compare timestamps as strings."""
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+    def to_internal_value(self, value: Any) -> datetime:
+        instant = super().to_internal_value(value)
+        validate_year(instant)
+        return instant
+
+
+class AccountRelatedField(serializers.PrimaryKeyRelatedField[Any]):
+    """The ID of a row of the signed-in account. The ID of a merged row resolves to the row that replaced it."""
+
+    def to_internal_value(self, data: Any) -> Any:
+        record_id = serializers.UUIDField().run_validation(data)
+        account_id = self.context["request"].user.pk
+        own_rows = self.get_queryset().filter(account_id=account_id)
+        if row := own_rows.filter(pk=record_id).first():
+            return row
+        tombstones = Tombstone.objects.filter(account_id=account_id, record_id=record_id)
+        if row := own_rows.filter(pk__in=tombstones.values("merged_into")).first():
+            return row
+        self.fail("does_not_exist", pk_value=record_id)
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Exposes snake_case fields under camelCase names. `validated_data` keeps the snake_case keys."""
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        fields = super().get_fields()
+        for name, field in fields.items():
+            json_name = to_camel_case(name)
+            if json_name == name:
+                continue
+            # DRF derives the source and both method names from the field's bound name.
+            if isinstance(field, serializers.SerializerMethodField):
+                field.method_name = field.method_name or f"get_{name}"
+            field.source = field.source or name
+            if hasattr(self, f"validate_{name}"):
+                setattr(self, f"validate_{json_name}", getattr(self, f"validate_{name}"))
+        return {to_camel_case(name): field for name, field in fields.items()}
+
+
+class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[Row]):
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.DateTimeField: UtcDateTimeField,
+    }
+
+
+class SyncedModelSerializer(CamelCaseModelSerializer[Row]):
+    """Adds `id` (chosen by the app on create) and `created_at`. List a foreign key by its column, as `client_id`."""
+
+    serializer_related_field = AccountRelatedField
+
+    def get_field_names(self, declared_fields: Any, info: Any) -> list[str]:
+        return list(dict.fromkeys(["id", *super().get_field_names(declared_fields, info), "created_at"]))
+
+    def get_extra_kwargs(self) -> dict[str, Any]:
+        return {"id": {"validators": []}, "created_at": {"read_only": True}, **super().get_extra_kwargs()}
+
+    def build_field(self, field_name: str, info: Any, model_class: Any, nested_depth: int) -> Any:
+        relation_name = field_name.removesuffix("_id")
+        if field_name.endswith("_id") and relation_name in info.forward_relations:
+            field_class, options = self.build_relational_field(relation_name, info.forward_relations[relation_name])
+            return field_class, {**options, "source": relation_name}
+        return super().build_field(field_name, info, model_class, nested_depth)
+
+    def validate_id(self, record_id: UUID) -> UUID:
+        if self.instance is not None:
+            if record_id != self.instance.pk:
+                raise RuleError("read_only", "id cannot be changed.")
+        elif self.Meta.model._default_manager.filter(pk=record_id).exists():
+            raise RuleError("unique", f"id {record_id} is already in use.")
+        elif Tombstone.objects.filter(account_id=self.context["request"].user.pk, record_id=record_id).exists():
+            raise NotFound(f"The record with id {record_id} has been deleted.")
+        return record_id
+
+    def to_internal_value(self, data: Any) -> Any:
+        values = super().to_internal_value(data)
+        if self.instance is None:
+            values["account_id"] = self.context["request"].user.pk
+        return values
+
+
+def parse_input(serializer_class: type[CamelCaseSerializer], data: Any, **options: Any) -> dict[str, Any]:
+    """Returns the validated values of `data`, or raises the 400 that names each invalid field."""
+    serializer = serializer_class(data=data, **options)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

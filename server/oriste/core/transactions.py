@@ -1,0 +1,49 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from django.db import transaction
+from rest_framework.exceptions import NotFound
+
+from oriste.core.events import EventType, publish_event
+from oriste.core.models import SyncCounter, SyncedModel, Tombstone
+from oriste.core.write_context import AccountWrite, claim_version, current_write, get_current_write
+
+
+class AccountDeleted(NotFound):
+    default_detail = "The account has been deleted."
+
+
+@contextmanager
+def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
+    """Opens the transaction in which every synced row of `account_id` is written. A nested call is a savepoint.
+
+    The counter's row lock makes versions commit in order, which timestamps and sequences do not. It also serializes
+    every check-then-write rule of the account, so never call a provider inside the block.
+    """
+    with transaction.atomic():
+        if current_write.get():
+            yield get_current_write(account_id)
+            return
+
+        counter = SyncCounter.objects.filter(account_id=account_id)
+        previous_version = counter.select_for_update().values_list("version", flat=True).first()
+        if previous_version is None:
+            raise AccountDeleted
+        write = AccountWrite(account_id, previous_version)
+        context_token = current_write.set(write)
+        try:
+            yield write
+            if write.has_changes:
+                counter.update(version=write.version)
+                publish_event(account_id, EventType.SYNC_CHANGED)
+        finally:
+            current_write.reset(context_token)
+
+
+def record_merge(source: SyncedModel, target: SyncedModel) -> None:
+    """Makes the tombstone of `source` point to `target`. Call it before `source.delete()`."""
+    source.merged_into = target.id
+    Tombstone.objects.filter(account_id=source.account_id, merged_into=source.id).update(
+        merged_into=target.id, version=claim_version(source.account_id)
+    )

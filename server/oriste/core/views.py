@@ -1,0 +1,91 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import Any, TypeVar, cast
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+from rest_framework import mixins, pagination, routers, status, viewsets
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from oriste.core.errors import RuleError
+from oriste.core.models import IdempotencyRecord
+from oriste.core.transactions import account_transaction
+
+Row = TypeVar("Row", bound=Model)
+Handler = TypeVar("Handler", bound=Callable[..., Response])
+
+VERSION_HEADER = "X-Sync-Version"
+
+
+def get_idempotency_key(request: Request) -> UUID | None:
+    header = request.headers.get("Idempotency-Key")
+    try:
+        return UUID(header) if header else None
+    except ValueError as error:
+        raise RuleError("invalid_idempotency_key", "The Idempotency-Key header must be a UUID.") from error
+
+
+def account_write(handler: Handler) -> Handler:
+    """Runs a view method in the account's transaction, at most once per Idempotency-Key. A replay gets a 204."""
+
+    @wraps(handler)
+    def handle_write(view: Any, request: Request, *args: Any, **kwargs: Any) -> Response:
+        account_id = cast(UUID, request.user.pk)
+        key = get_idempotency_key(request)
+        with account_transaction(account_id) as write:
+            if key and (record := IdempotencyRecord.objects.filter(account_id=account_id, key=key).first()):
+                return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
+            response = handler(view, request, *args, **kwargs)
+            if key:
+                IdempotencyRecord.objects.create(account_id=account_id, key=key, version=write.version)
+        response[VERSION_HEADER] = write.version
+        return response
+
+    handle_write.is_account_write = True  # type: ignore[attr-defined]
+    return cast(Handler, handle_write)
+
+
+class VersionPagination(pagination.CursorPagination):
+    ordering = "-version"
+    page_size = 50
+
+
+class AccountViewSet(viewsets.GenericViewSet[Row]):
+    """Limits `queryset` to the signed-in account."""
+
+    http_method_names = ["get", "post", "patch", "delete", "head", "options"]
+    lookup_value_converter = "uuid"
+
+    def get_queryset(self) -> QuerySet[Row]:
+        return super().get_queryset().filter(account_id=self.request.user.pk)
+
+
+class ReadOnlySyncedViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, AccountViewSet[Row]):
+    pagination_class = VersionPagination
+
+
+class CreateMixin(mixins.CreateModelMixin):
+    @account_write
+    def create(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        return super().create(request, *args, **kwargs)
+
+
+class UpdateMixin(mixins.UpdateModelMixin):
+    @account_write
+    def partial_update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        return super().partial_update(request, *args, **kwargs)
+
+
+class DestroyMixin(mixins.DestroyModelMixin):
+    @account_write
+    def destroy(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        return super().destroy(request, *args, **kwargs)
+
+
+class SyncedViewSet(CreateMixin, UpdateMixin, DestroyMixin, ReadOnlySyncedViewSet[Row]):
+    """Full CRUD. `perform_create`, `perform_update` and `perform_destroy` run inside the account's transaction."""
+
+
+def create_router() -> routers.SimpleRouter:
+    return routers.SimpleRouter(trailing_slash=False, use_regex_path=False)

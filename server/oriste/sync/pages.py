@@ -1,0 +1,80 @@
+"""Reads the changes of an account after a cursor, one page at a time."""
+
+from dataclasses import dataclass, field
+from typing import Any
+
+from django.db import connection, transaction
+from django.db.models import QuerySet, Value
+
+from oriste.core.collections import COLLECTIONS
+from oriste.core.models import SyncCounter, Tombstone
+
+PAGE_ROW_COUNT = 2000
+
+
+@dataclass(frozen=True)
+class Cursor:
+    epoch: str
+    version: int
+
+    def __str__(self) -> str:
+        return f"{self.epoch}.{self.version}"
+
+
+@dataclass
+class Page:
+    cursor: Cursor
+    latest_version: int
+    reset: bool = False
+    rows: dict[str, list[Any]] = field(default_factory=dict)
+
+
+def get_querysets(account_id: Any) -> dict[str, QuerySet[Any]]:
+    querysets = {item.name: item.queryset.filter(**{item.account_field: account_id}) for item in COLLECTIONS}
+    return {**querysets, "tombstones": Tombstone.objects.filter(account_id=account_id)}
+
+
+def find_changes(querysets: dict[str, QuerySet[Any]], after_version: int) -> list[tuple[int, str]]:
+    """Returns (version, collection) of the oldest changes: a full page, and the first row after it if there is one."""
+    limit = PAGE_ROW_COUNT + 1
+    first, *others = [
+        queryset.filter(version__gt=after_version).order_by("version").values_list("version", Value(name))[:limit]
+        for name, queryset in querysets.items()
+    ]
+    return list(first.union(*others, all=True).order_by("version")[:limit])
+
+
+def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
+    counter = SyncCounter.objects.get(account_id=account_id)
+    epoch = counter.epoch.hex
+    # After a restore from backup, the phone may hold rows that the database no longer has.
+    is_reset = cursor is not None and (cursor.epoch != epoch or cursor.version > counter.version)
+    after_version = 0 if cursor is None or is_reset else cursor.version
+
+    querysets = get_querysets(account_id)
+    changes = find_changes(querysets, after_version)
+    if len(changes) > PAGE_ROW_COUNT:
+        # The page ends on a whole version, whose rows may reach beyond `changes` into any collection.
+        last_version = changes[PAGE_ROW_COUNT - 1][0]
+        changed_names = set(querysets)
+    else:
+        last_version = counter.version
+        changed_names = {name for _, name in changes}
+
+    rows = {
+        name: list(querysets[name].filter(version__gt=after_version, version__lte=last_version))
+        for name in changed_names
+    }
+    return Page(Cursor(epoch, last_version), counter.version, is_reset, rows)
+
+
+def read_page(counter: SyncCounter, cursor: Cursor | None) -> Page:
+    """`counter` is the copy that authentication loaded, so a phone that is up to date costs no further query."""
+    if cursor == Cursor(counter.epoch.hex, counter.version):
+        return Page(cursor, counter.version)
+
+    is_outermost_transaction = not connection.in_atomic_block
+    with transaction.atomic(), connection.cursor() as database_cursor:
+        if is_outermost_transaction:
+            database_cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
+        return read_changes(counter.account_id, cursor)
