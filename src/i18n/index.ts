@@ -43,7 +43,8 @@ void i18n.use(initReactI18next).init({
 });
 
 const sharedErrorKeys: Record<string, keyof typeof el.errors> = {
-  network: 'network',
+  offline: 'network',
+  network_error: 'network',
   required: 'required',
   blank: 'required',
   null: 'required',

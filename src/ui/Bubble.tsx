@@ -14,7 +14,7 @@ type Direction = 'in' | 'out';
 type BubbleProps = {
   direction: Direction;
   variant?: 'filled' | 'scheduled';
-  text: string;
+  text: ReactNode;
   meta?: string;
   metaIcon?: IconName;
   failed?: boolean;
@@ -65,7 +65,7 @@ export function Bubble({
   return (
     <View style={[styles.line, styles[direction]]}>
       {onPress || onLongPress ? (
-        <Touchable onPress={onPress} onLongPress={onLongPress} style={style}>
+        <Touchable role={onPress ? 'button' : 'none'} onPress={onPress} onLongPress={onLongPress} style={style}>
           {content}
         </Touchable>
       ) : (

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Η εβδομάδα μου',
+  previousWeek: 'Προηγούμενη εβδομάδα',
+  nextWeek: 'Επόμενη εβδομάδα',
+  acceptedValue: 'Προσφορές που έγιναν δεκτές',
+  previousValue: 'Την προηγούμενη εβδομάδα: {{amount}}',
+  calls_one: '{{count}} κλήση',
+  calls_other: '{{count}} κλήσεις',
+  missedCalls_one: '{{count}} αναπάντητη',
+  missedCalls_other: '{{count}} αναπάντητες',
+  otherCalls: 'Υπόλοιπες',
+  chart: 'Κλήσεις ανά ημέρα',
+  totals: {
+    missedCallCount: 'Αναπάντητες',
+    callbackCount: 'Επανακλήσεις',
+    newClientCount: 'Νέοι πελάτες',
+    appointmentCount: 'Ραντεβού',
+    sentQuoteCount: 'Σταλμένες προσφορές',
+    acceptedQuoteCount: 'Δεκτές προσφορές',
+  },
+  increase: '{{amount}} πάνω από την προηγούμενη εβδομάδα',
+  decrease: '{{amount}} κάτω από την προηγούμενη εβδομάδα',
+  comparisonHelp: 'Τα βέλη δείχνουν τη διαφορά από την προηγούμενη εβδομάδα.',
+  empty: { title: 'Ήσυχη εβδομάδα', message: 'Καμία κλήση, ραντεβού ή προσφορά αυτές τις ημέρες.' },
+  stale: 'Τελευταία ενημέρωση {{time}}.',
+};
