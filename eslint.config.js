@@ -59,5 +59,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
+  { files: ['server/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['jest.setup.js'], languageOptions: { globals: globals.jest } },
 ]);

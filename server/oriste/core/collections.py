@@ -26,7 +26,7 @@ def register_collection(
 ) -> None:
     """Adds `name` to sync pages. Pass `queryset` to prefetch relations or defer columns."""
     if queryset is None:
-        queryset = serializer_class.Meta.model._default_manager.all()
+        queryset = QuerySet(serializer_class.Meta.model)
     COLLECTIONS.append(Collection(name, serializer_class, queryset, account_field))
 
 

@@ -34,6 +34,8 @@ class SyncedModel(models.Model):
     version = models.BigIntegerField(editable=False)
     created_at = models.DateTimeField(default=timezone.now)
 
+    account_id: uuid.UUID
+
     objects = SyncedQuerySet.as_manager()
 
     # Not a column: set by record_merge() and copied to the tombstone.

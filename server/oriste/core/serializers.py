@@ -1,5 +1,5 @@
 from datetime import UTC, date, datetime
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from django.db import models
@@ -36,13 +36,12 @@ class AccountRelatedField(serializers.PrimaryKeyRelatedField[Any]):
     def to_internal_value(self, data: Any) -> Any:
         record_id = serializers.UUIDField().run_validation(data)
         account_id = self.context["request"].user.pk
-        own_rows = self.get_queryset().filter(account_id=account_id)
-        if row := own_rows.filter(pk=record_id).first():
-            return row
-        tombstones = Tombstone.objects.filter(account_id=account_id, record_id=record_id)
-        if row := own_rows.filter(pk__in=tombstones.values("merged_into")).first():
-            return row
-        self.fail("does_not_exist", pk_value=record_id)
+        own_rows = cast(models.QuerySet[Any], self.get_queryset()).filter(account_id=account_id)
+        merge_targets = Tombstone.objects.filter(account_id=account_id, record_id=record_id).values("merged_into")
+        row = own_rows.filter(pk=record_id).first() or own_rows.filter(pk__in=merge_targets).first()
+        if row is None:
+            self.fail("does_not_exist", pk_value=record_id)
+        return row
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
@@ -92,7 +91,7 @@ class SyncedModelSerializer(CamelCaseModelSerializer[Row]):
         if self.instance is not None:
             if record_id != self.instance.pk:
                 raise RuleError("read_only", "id cannot be changed.")
-        elif self.Meta.model._default_manager.filter(pk=record_id).exists():
+        elif models.QuerySet(self.Meta.model).filter(pk=record_id).exists():
             raise RuleError("unique", f"id {record_id} is already in use.")
         elif Tombstone.objects.filter(account_id=self.context["request"].user.pk, record_id=record_id).exists():
             raise NotFound(f"The record with id {record_id} has been deleted.")
