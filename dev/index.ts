@@ -1,0 +1,51 @@
+import '@expo/metro-runtime';
+import '../src/i18n/polyfills';
+
+import { Platform } from 'react-native';
+
+import { registerApp } from '../src/registerApp';
+import { deviceAudioPlayer } from '../src/services/audioPlayer';
+import { deviceClipboard } from '../src/services/clipboard';
+import { deviceDatePicker } from '../src/services/datePicker';
+import { devicePhotoPicker } from '../src/services/devicePhotoPicker';
+import { deviceUploadFiles } from '../src/services/deviceUploadFiles';
+import { deviceFileSharing } from '../src/services/fileSharing';
+import { createDeviceNetwork } from '../src/services/network';
+import { createDevicePhotoCache } from '../src/services/photoCache';
+import { deviceShareSheet } from '../src/services/shareSheet';
+import { deviceStorage } from '../src/services/storage';
+import { deviceTokenStore } from '../src/services/tokenStore';
+import { browserAudioPlayer } from './services/browserAudioPlayer';
+import { createBrowserNetwork } from './services/browserNetwork';
+import { createBrowserStorage } from './services/browserStorage';
+import { createFakeContacts } from './services/contacts';
+import { browserDatePicker } from './services/datePicker';
+import { browserFileSharing } from './services/fileSharing';
+import { createFakePermissions } from './services/permissions';
+import { createBrowserPhotoCache } from './services/photoCache';
+import { createFakePushService } from './services/push';
+import { browserShareSheet } from './services/shareSheet';
+import { createFakeSystemCallUi } from './services/systemCallUi';
+import { browserTokenStore } from './services/tokenStore';
+import { browserUploadFiles } from './services/uploadFiles';
+
+const isBrowser = Platform.OS === 'web';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+registerApp({
+  audioPlayer: isBrowser ? browserAudioPlayer : deviceAudioPlayer,
+  clipboard: deviceClipboard,
+  contacts: createFakeContacts(),
+  datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
+  fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+  network: isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl),
+  permissions: createFakePermissions(),
+  photoCache: isBrowser ? createBrowserPhotoCache() : createDevicePhotoCache(),
+  photoPicker: devicePhotoPicker,
+  push: createFakePushService(),
+  shareSheet: isBrowser ? browserShareSheet : deviceShareSheet,
+  storage: isBrowser ? createBrowserStorage() : deviceStorage,
+  systemCallUi: createFakeSystemCallUi(),
+  tokenStore: isBrowser ? browserTokenStore : deviceTokenStore,
+  uploadFiles: isBrowser ? browserUploadFiles : deviceUploadFiles,
+});

@@ -1,0 +1,36 @@
+import './src/i18n/polyfills';
+
+import { registerApp } from './src/registerApp';
+import { deviceAudioPlayer } from './src/services/audioPlayer';
+import { deviceClipboard } from './src/services/clipboard';
+import { deviceDatePicker } from './src/services/datePicker';
+import { deviceContacts } from './src/services/deviceContacts';
+import { devicePermissions } from './src/services/devicePermissions';
+import { devicePhotoPicker } from './src/services/devicePhotoPicker';
+import { createDevicePushService } from './src/services/devicePush';
+import { createDeviceSystemCallUi } from './src/services/deviceSystemCallUi';
+import { deviceUploadFiles } from './src/services/deviceUploadFiles';
+import { deviceFileSharing } from './src/services/fileSharing';
+import { createDeviceNetwork } from './src/services/network';
+import { createDevicePhotoCache } from './src/services/photoCache';
+import { deviceShareSheet } from './src/services/shareSheet';
+import { deviceStorage } from './src/services/storage';
+import { deviceTokenStore } from './src/services/tokenStore';
+
+registerApp({
+  audioPlayer: deviceAudioPlayer,
+  clipboard: deviceClipboard,
+  contacts: deviceContacts,
+  datePicker: deviceDatePicker,
+  fileSharing: deviceFileSharing,
+  network: createDeviceNetwork(process.env.EXPO_PUBLIC_API_URL),
+  permissions: devicePermissions,
+  photoCache: createDevicePhotoCache(),
+  photoPicker: devicePhotoPicker,
+  push: createDevicePushService(),
+  shareSheet: deviceShareSheet,
+  storage: deviceStorage,
+  systemCallUi: createDeviceSystemCallUi(),
+  tokenStore: deviceTokenStore,
+  uploadFiles: deviceUploadFiles,
+});

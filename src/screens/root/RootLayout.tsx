@@ -1,0 +1,35 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+
+import { i18n } from '../../i18n';
+import { useServices } from '../../services/context';
+import { useAppSelector } from '../../state/hooks';
+import { selectOptionalAccount } from '../../state/selectors';
+import { selectSessionStage } from '../../state/sessionStage';
+import { UiProvider } from '../../ui';
+import { SyncBanner } from '../sync/SyncBanner';
+import { RouteGuard } from './RouteGuard';
+import { SessionEffects } from './SessionEffects';
+
+const banner = <SyncBanner />;
+
+export function RootLayout() {
+  const { datePicker } = useServices();
+  const stage = useAppSelector(selectSessionStage);
+  const timeZone = useAppSelector((state) => selectOptionalAccount(state)?.timezone);
+  const language = useAppSelector((state) => selectOptionalAccount(state)?.language);
+
+  useEffect(() => {
+    if (language && language !== i18n.language) void i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <UiProvider timeZone={timeZone} datePicker={datePicker} banner={banner}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+      />
+      {stage === 'ready' && <SessionEffects />}
+    </UiProvider>
+  );
+}

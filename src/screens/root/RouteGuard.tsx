@@ -1,0 +1,35 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../state/hooks';
+import { selectSessionStage, type SessionStage } from '../../state/sessionStage';
+import { createStyles } from '../../ui';
+import { FirstSyncScreen } from '../sync/FirstSyncScreen';
+
+function getRedirectPath(stage: SessionStage, routeName: string): string | null {
+  if (stage === 'signedOut') return routeName === 'sign-in' ? null : '/sign-in';
+  if (stage === 'onboarding') return routeName === 'onboarding' ? null : '/onboarding';
+  // Onboarding has steps that follow the account's completion, so that screen leaves by itself.
+  return stage === 'ready' && routeName === 'sign-in' ? '/' : null;
+}
+
+/** Wraps every screen, so that a new route requires a synced, onboarded account without being listed anywhere. */
+export function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const styles = useStyles();
+  const stage = useAppSelector(selectSessionStage);
+  const redirectPath = getRedirectPath(stage, routeName);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!redirectPath) return;
+      if (router.canDismiss()) router.dismissAll();
+      else router.replace(redirectPath);
+    }, [redirectPath]),
+  );
+
+  if (stage === 'firstSync') return <FirstSyncScreen />;
+  return stage === 'loading' || redirectPath ? <View style={styles.splash} /> : children;
+}
+
+const useStyles = createStyles((colors) => ({ splash: { flex: 1, backgroundColor: colors.primary } }));

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { CollectionName } from '../../api/types';
+import { translateErrorCode, type Namespace } from '../../i18n';
+import { useServices } from '../../services/context';
+import { useAppDispatch, useRow } from '../../state/hooks';
+import {
+  DEPENDENCY_REJECTED,
+  entryDiscarded,
+  entryRetried,
+  rejectedEditingChanged,
+  type OutboxEntry,
+} from '../../state/sync/outboxSlice';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  IconTile,
+  Row,
+  showToast,
+  spacing,
+  Text,
+  useDialogs,
+  type IconName,
+} from '../../ui';
+import { listTypedTexts } from './entryText';
+
+const COLLECTIONS = {
+  appointments: { icon: 'appointment', editorPath: '/appointment', namespace: 'calendar' },
+  clients: { icon: 'person', editorPath: '/client', namespace: 'clients' },
+  notes: { icon: 'note', editorPath: '/note', namespace: 'notes' },
+  quotes: { icon: 'quote', editorPath: '/quote', namespace: 'quotes' },
+  tasks: { icon: 'task', editorPath: '/task', namespace: 'tasks' },
+  templates: { icon: 'template', editorPath: '/template', namespace: 'templates' },
+} satisfies Record<string, { icon: IconName; editorPath: string; namespace: Namespace }>;
+
+export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
+  const { t } = useTranslation(['sync', 'common']);
+  const dispatch = useAppDispatch();
+  const { confirm } = useDialogs();
+  const { clipboard } = useServices();
+  const row = useRow(entry.collection as CollectionName, entry.rowId);
+
+  const collection = entry.collection as keyof typeof COLLECTIONS;
+  const { icon, editorPath, namespace } = COLLECTIONS[collection];
+  const code = entry.rejection?.code ?? '';
+  const reason = code === DEPENDENCY_REJECTED ? t('notSaved.dependency') : translateErrorCode(code, namespace);
+  const text = listTypedTexts(entry.fields).join('\n');
+  const rowName = row && listTypedTexts(row)[0];
+  const isEditable = entry.operation === 'create' || (entry.operation === 'update' && row !== undefined);
+
+  function openEditor(): void {
+    dispatch(rejectedEditingChanged(true));
+    router.push(`${editorPath}/${entry.rowId}`);
+  }
+
+  async function copyText(): Promise<void> {
+    await clipboard.copyText(text);
+    showToast({ message: t('common:copied') });
+  }
+
+  async function discardEntry(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('notSaved.discardTitle'),
+      message: t('notSaved.discardMessage'),
+      confirmLabel: t('common:discard'),
+      destructive: true,
+    });
+    if (isConfirmed) dispatch(entryDiscarded(entry.id));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <IconTile icon={icon} />
+        <Column gap="xs" style={styles.fill}>
+          <Text variant="bodyStrong">{t(`notSaved.${collection}.${entry.operation}`)}</Text>
+          {!!rowName && (
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              {rowName}
+            </Text>
+          )}
+        </Column>
+        {!!text && <IconButton icon="copy" color="accent" label={t('common:copy')} onPress={copyText} />}
+        <IconButton icon="delete" color="error" label={t('common:discard')} onPress={discardEntry} />
+      </Row>
+      {!!text && <Text selectable>{text}</Text>}
+      <Banner rounded tone="error" icon="error" message={reason} />
+      <Row wrap>
+        {isEditable && <Button compact icon="edit" label={t('common:edit')} onPress={openEditor} />}
+        <Button
+          compact
+          variant="tonal"
+          icon="retry"
+          label={t('common:retry')}
+          onPress={() => void dispatch(entryRetried(entry.id))}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.md, marginHorizontal: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { sessionSlice } from './sessionSlice';
+import { cacheSlice } from './sync/cacheSlice';
+import { outboxSlice } from './sync/outboxSlice';
+
+/** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
+export const rootReducer = combineSlices(sessionSlice, cacheSlice, outboxSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,103 @@
+import { createApi, readData, type Api } from '../api/client';
+import { requireApiError, type ApiError } from '../api/errors';
+import type { ServerEvent } from '../api/types';
+import type { Services } from '../services/context';
+import type { Credentials } from '../services/tokenStore';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+import { createStore, type AppStore } from './store';
+import { eraseCache, removeKeys } from './sync/storageLayout';
+import { startSyncEngine, type SyncEngine } from './sync/syncEngine';
+
+type Unsubscribe = () => void;
+
+/** The part of the app that lives outside React, because an incoming call can start it with no screen. */
+export interface Runtime {
+  store: AppStore;
+  api: Api;
+  /** Resolves once the stored session, if there is one, has its token in the store. */
+  sessionRestore: Promise<void>;
+  /** Returns a client whose requests carry `idempotencyKey`. */
+  getApi(idempotencyKey: string): Api;
+  /** Null while signed out. */
+  getSyncEngine(): SyncEngine | null;
+  signIn(credentials: Credentials): Promise<void>;
+  /** Revokes the token and erases everything that the app stored. */
+  signOut(): Promise<void>;
+  onServerEvent(listener: (event: ServerEvent) => void): Unsubscribe;
+  /** Registers the removal of data that lives outside the key-value storage. */
+  onSignOut(cleanup: () => Promise<void> | void): Unsubscribe;
+}
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function createRuntime({
+  network,
+  storage,
+  tokenStore,
+}: Pick<Services, 'network' | 'storage' | 'tokenStore'>): Runtime {
+  const store = createStore();
+  const eventListeners = new Set<(event: ServerEvent) => void>();
+  const cleanups = new Set<() => Promise<void> | void>();
+  let engine: SyncEngine | null = null;
+
+  const getToken = () => store.getState().session.credentials?.token ?? null;
+
+  function getApi(idempotencyKey?: string): Api {
+    return createApi({ apiUrl: network.apiUrl, fetch: network.fetch, getToken, onUnauthorized }, idempotencyKey);
+  }
+
+  function startSession(credentials: Credentials): void {
+    store.dispatch(sessionStarted(credentials));
+    const onEvent = (event: ServerEvent) => eventListeners.forEach((listener) => listener(event));
+    engine = startSyncEngine({ store, storage, network, credentials, getApi, onEvent });
+  }
+
+  async function endSession(eraseData: () => Promise<void>): Promise<void> {
+    const stoppingEngine = engine;
+    engine = null;
+    await stoppingEngine?.stop();
+    await eraseData();
+    await tokenStore.clear();
+    store.dispatch(sessionEnded());
+  }
+
+  // The outbox stays in storage, and resumes when its account signs in again.
+  function onUnauthorized(token: string, error: ApiError): void {
+    if (!engine || token !== getToken()) return;
+    void endSession(async () => {
+      if (error.code !== 'token_expired') await eraseCache(storage);
+    });
+  }
+
+  async function revokeToken(): Promise<void> {
+    // Signing out also works offline. The erased token then expires on the server.
+    await readData(getApi().POST('/auth/sign-out')).catch(requireApiError);
+  }
+
+  return {
+    store,
+    api: getApi(),
+    sessionRestore: tokenStore.load().then((credentials) => {
+      if (credentials) startSession(credentials);
+      else store.dispatch(sessionEnded());
+    }),
+    getApi,
+    getSyncEngine: () => engine,
+    async signIn({ token, accountId }) {
+      await tokenStore.save({ token, accountId });
+      startSession({ token, accountId });
+    },
+    signOut: () =>
+      endSession(async () => {
+        void revokeToken();
+        await Promise.all([...cleanups].map((cleanup) => cleanup()));
+        await eraseCache(storage);
+        await removeKeys(storage, await storage.getAllKeys());
+      }),
+    onServerEvent: (listener) => addListener(eventListeners, listener),
+    onSignOut: (cleanup) => addListener(cleanups, cleanup),
+  };
+}
