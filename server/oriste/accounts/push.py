@@ -1,4 +1,6 @@
+from collections.abc import Collection
 from typing import Any
+from uuid import UUID
 
 from django.db.models import QuerySet
 from django.utils import timezone
@@ -24,7 +26,7 @@ def send_push(account: Account, *, title: str, body: str, path: str) -> None:
         enqueue_job(deliver_push, push.pk)
 
 
-def send_call_push(account: Account, event: dict[str, Any]) -> None:
+def send_call_push(account: Account, event: dict[str, Any], *, excluded_device_ids: Collection[UUID] = ()) -> None:
     """Wakes every phone of `account` for an incoming call. It is never retried: a late push would ring for nothing."""
-    for device in get_signed_in_devices(account).exclude(voip_token=""):
+    for device in get_signed_in_devices(account).exclude(voip_token="").exclude(pk__in=excluded_device_ids):
         enqueue_job(deliver_call_push, str(device.id), event, timezone.now().timestamp())
