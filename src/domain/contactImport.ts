@@ -4,7 +4,7 @@ import {
   collapseWhitespace,
   emailSchema,
   parsePhoneNumbers,
-} from './clientForm';
+} from './clientDetails';
 import { MAX_PHONE_COUNT } from './clients';
 import { suggestSalutation } from './salutation';
 
