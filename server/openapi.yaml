@@ -170,6 +170,185 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /clients:
+    get:
+      operationId: clientsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClientList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: clientsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /clients/{id}:
+    get:
+      operationId: clientsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: clientsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClientRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: clientsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /clients/batch:
+    post:
+      operationId: clientsBatchCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /devices:
     get:
       operationId: devicesList
@@ -230,6 +409,260 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedDeviceTokensRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notes:
+    get:
+      operationId: notesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoteList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: notesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /notes/{noteId}/photos/{photoId}:
+    get:
+      operationId: notesPhotosRetrieve
+      parameters:
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: notesPhotosUpdate
+      parameters:
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NotePhotoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notes/{noteId}/photos/{photoId}/thumbnail:
+    get:
+      operationId: notesPhotosThumbnailRetrieve
+      parameters:
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notes/{id}:
+    get:
+      operationId: notesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: notesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNoteRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: notesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
       security:
       - tokenAuth: []
       responses:
@@ -310,6 +743,157 @@ paths:
               schema:
                 $ref: '#/components/schemas/SyncPage'
           description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /tasks:
+    get:
+      operationId: tasksList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: tasksCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /tasks/{id}:
+    get:
+      operationId: tasksRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: tasksPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: tasksDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused
           content:
@@ -452,6 +1036,230 @@ components:
       required:
       - businessName
       - trade
+    ActivityKindEnum:
+      enum:
+      - incoming_call
+      - outgoing_call
+      - missed_call
+      - unanswered_call
+      - call_summary
+      - incoming_message
+      - outgoing_message
+      - failed_message
+      - scheduled_message
+      - appointment
+      - quote_sent
+      - quote_viewed
+      - quote_accepted
+      - quote_declined
+      - quote_expired
+      - photo_request
+      - details_request
+      - photos_received
+      - details_received
+      - note
+      type: string
+    BlankEnum:
+      enum:
+      - ''
+    Client:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        salutation:
+          type: string
+          maxLength: 120
+        phones:
+          type: array
+          items:
+            type: string
+          maxItems: 3
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 5000
+        isBlocked:
+          type: boolean
+        messageDraft:
+          type: string
+          maxLength: 5000
+        readCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unreadCount:
+          type: integer
+          readOnly: true
+        hasMissedCall:
+          type: boolean
+          readOnly: true
+        previewKind:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/ActivityKindEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        isHiddenNumber:
+          type: boolean
+          readOnly: true
+        lastUsedMobile:
+          type: string
+          readOnly: true
+        incomingCount:
+          type: integer
+          readOnly: true
+        lastActivityAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        previewItemId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        previewText:
+          type: string
+          readOnly: true
+        previewAmountCents:
+          type: integer
+          readOnly: true
+          nullable: true
+        previewCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - address
+      - createdAt
+      - email
+      - hasMissedCall
+      - id
+      - incomingCount
+      - isBlocked
+      - isHiddenNumber
+      - lastActivityAt
+      - lastUsedMobile
+      - messageDraft
+      - name
+      - notes
+      - phones
+      - previewAmountCents
+      - previewCount
+      - previewItemId
+      - previewKind
+      - previewText
+      - readCount
+      - salutation
+      - unreadCount
+    ClientBatchRequest:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientBatchRowRequest'
+          maxItems: 200
+          minItems: 1
+      required:
+      - rows
+    ClientBatchRowRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        salutation:
+          type: string
+          maxLength: 120
+        phones:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 3
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 5000
+        isBlocked:
+          type: boolean
+        messageDraft:
+          type: string
+          maxLength: 5000
+        readCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+    ClientRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        salutation:
+          type: string
+          maxLength: 120
+        phones:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 3
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 5000
+        isBlocked:
+          type: boolean
+        messageDraft:
+          type: string
+          maxLength: 5000
+        readCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
     Device:
       type: object
       properties:
@@ -545,6 +1353,71 @@ components:
       - el
       - en
       type: string
+    Note:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 5000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        removedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - createdAt
+      - id
+      - photoIds
+      - removedPhotoIds
+      - text
+    NotePhotoUploadRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
+    NoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 5000
+        removedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
     NullEnum:
       enum:
       - null
@@ -573,6 +1446,63 @@ components:
       - confirmed
       - refused
       type: string
+    PaginatedClientList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Client'
+    PaginatedNoteList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+    PaginatedTaskList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
     PatchedAccountRequest:
       type: object
       properties:
@@ -618,6 +1548,46 @@ components:
           maxLength: 500
         recordAnnouncement:
           type: boolean
+    PatchedClientRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        salutation:
+          type: string
+          maxLength: 120
+        phones:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 3
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 5000
+        isBlocked:
+          type: boolean
+        messageDraft:
+          type: string
+          maxLength: 5000
+        readCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
     PatchedDeviceTokensRequest:
       type: object
       properties:
@@ -632,6 +1602,57 @@ components:
         voipToken:
           type: string
           maxLength: 1024
+    PatchedNoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 5000
+        removedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        createdAt:
+          type: string
+          format: date-time
+    PatchedTaskRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/TaskKindEnum'
+        title:
+          type: string
+          maxLength: 500
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        done:
+          type: boolean
+        sourceCallId:
+          type: string
+          format: uuid
+          nullable: true
+        stepIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
     Plan:
       type: object
       properties:
@@ -740,14 +1761,136 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Account'
+        clients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Client'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
       required:
       - accounts
+      - clients
       - cursor
       - hasMore
       - latestVersion
+      - notes
       - reset
+      - tasks
       - tombstones
       - version
+    Task:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/TaskKindEnum'
+        title:
+          type: string
+          maxLength: 500
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        done:
+          type: boolean
+        sourceCallId:
+          type: string
+          format: uuid
+          nullable: true
+        stepIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        sourceQuoteId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        missedCount:
+          type: integer
+          readOnly: true
+        lastMissedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        messageDraft:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - clientId
+      - completedAt
+      - createdAt
+      - done
+      - dueAt
+      - id
+      - kind
+      - lastMissedAt
+      - messageDraft
+      - missedCount
+      - sourceCallId
+      - sourceQuoteId
+      - stepIndex
+      - title
+    TaskKindEnum:
+      enum:
+      - callback
+      - next_step
+      - manual
+      - follow_up
+      type: string
+    TaskRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/TaskKindEnum'
+        title:
+          type: string
+          maxLength: 500
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        done:
+          type: boolean
+        sourceCallId:
+          type: string
+          format: uuid
+          nullable: true
+        stepIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
     Tombstone:
       type: object
       properties:

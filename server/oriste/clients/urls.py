@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from oriste.clients.views import ClientViewSet
+from oriste.core.views import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("clients", ClientViewSet)
+
+urlpatterns = router.urls

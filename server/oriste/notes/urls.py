@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from oriste.core.views import create_router
+from oriste.notes.views import NotePhotoThumbnailView, NotePhotoView, NoteViewSet
+
+router = create_router()
+router.register("notes", NoteViewSet)
+
+urlpatterns = [
+    *router.urls,
+    path("notes/<uuid:note_id>/photos/<uuid:photo_id>", NotePhotoView.as_view()),
+    path("notes/<uuid:note_id>/photos/<uuid:photo_id>/thumbnail", NotePhotoThumbnailView.as_view()),
+]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from oriste.core.views import create_router
+from oriste.tasks.views import TaskViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("tasks", TaskViewSet)
+
+urlpatterns = router.urls

@@ -1,0 +1,94 @@
+"""Maintains the Inbox state that a client row carries: order, preview, unread count and missed-call flag."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from uuid import UUID
+
+from oriste.clients.models import PREVIEW_MAX_LENGTH, ActivityKind, Client
+from oriste.core.phone_numbers import is_mobile_number
+from oriste.core.transactions import account_transaction
+
+
+def record_activity(
+    client: Client,
+    *,
+    kind: ActivityKind,
+    item_id: UUID,
+    occurred_at: datetime,
+    text: str = "",
+    amount_cents: int | None = None,
+    count: int | None = None,
+    is_unread: bool = False,
+    phone: str | None = None,
+) -> None:
+    """Records one event of the thread. An event older than `last_activity_at` leaves the preview as it is."""
+    with _edit_client(client):
+        is_latest = client.last_activity_at is None or occurred_at >= client.last_activity_at
+        if is_latest:
+            client.last_activity_at = occurred_at
+            client.preview_item_id = item_id
+            _set_preview(client, kind, text, amount_cents, count)
+        if is_latest and phone in client.phones and is_mobile_number(phone):
+            client.last_used_mobile = phone
+        if is_unread:
+            client.incoming_count += 1
+        if kind == ActivityKind.MISSED_CALL:
+            client.last_missed_call_at = get_latest_instant(client.last_missed_call_at, occurred_at)
+
+
+def refresh_preview(
+    client: Client,
+    *,
+    kind: ActivityKind,
+    item_id: UUID,
+    text: str = "",
+    amount_cents: int | None = None,
+    count: int | None = None,
+) -> None:
+    """Rewrites the preview if it still shows `item_id`, without moving the thread in the Inbox."""
+    with _edit_client(client):
+        if client.preview_item_id == item_id:
+            _set_preview(client, kind, text, amount_cents, count)
+
+
+def clear_preview(client: Client, *, item_id: UUID) -> None:
+    """Removes the text of the deleted item `item_id` from the preview."""
+    with _edit_client(client):
+        if client.preview_item_id == item_id:
+            client.preview_item_id = None
+            _set_preview(client, "", "", None, None)
+
+
+def record_contact(client: Client, *, contacted_at: datetime) -> None:
+    """Marks the calls missed up to `contacted_at` as returned."""
+    with _edit_client(client):
+        client.last_contacted_at = get_latest_instant(client.last_contacted_at, contacted_at)
+
+
+def set_missed_call_returned(client: Client, *, missed_at: datetime, is_returned: bool) -> None:
+    """Applies the technician's own statement about the call missed at `missed_at`, in either direction."""
+    with _edit_client(client):
+        if is_returned:
+            client.last_contacted_at = get_latest_instant(client.last_contacted_at, missed_at)
+        elif client.last_contacted_at == missed_at:
+            client.last_contacted_at = None
+
+
+def get_latest_instant(*instants: datetime | None) -> datetime | None:
+    return max((instant for instant in instants if instant is not None), default=None)
+
+
+@contextmanager
+def _edit_client(client: Client) -> Iterator[None]:
+    with account_transaction(client.account_id):
+        client.refresh_from_db()
+        yield
+        client.save()
+
+
+def _set_preview(client: Client, kind: str, text: str, amount_cents: int | None, count: int | None) -> None:
+    client.preview_kind = kind
+    client.preview_text = " ".join(text.split())[:PREVIEW_MAX_LENGTH]
+    client.preview_amount_cents = amount_cents
+    client.preview_count = count

@@ -1,0 +1,104 @@
+from typing import Any
+from uuid import UUID
+
+from oriste.accounts.models import Account
+from oriste.clients.merging import merge_clients
+from oriste.clients.models import MAX_PHONE_COUNT, Client, ClientPhone
+from oriste.core.errors import RuleError
+from oriste.core.transactions import account_transaction
+
+
+def find_client_by_phone(account: Account, phone: str | None) -> Client | None:
+    """Returns the client that holds the E.164 number `phone`; None stands for a withheld number."""
+    if phone is None:
+        return Client.objects.filter(account=account, is_hidden_number=True).first()
+    return Client.objects.filter(phone_entries__account=account, phone_entries__number=phone).first()
+
+
+def get_or_create_client(account: Account, phone: str | None) -> Client:
+    """Returns the client that holds `phone`, or a new unnamed client for it."""
+    with account_transaction(account.id):
+        client = find_client_by_phone(account, phone)
+        if client is None:
+            client = Client(account=account, phones=[phone] if phone else [], is_hidden_number=phone is None)
+            save_client(client)
+        return client
+
+
+def is_phone_blocked(account: Account, phone: str | None) -> bool:
+    client = find_client_by_phone(account, phone)
+    return client is not None and client.is_blocked
+
+
+def save_client(client: Client) -> None:
+    """Saves `client` and assigns its phones to it, merging in each unnamed client that held one of them."""
+    with account_transaction(client.account_id):
+        _validate_identity(client)
+        holders = list(
+            Client.objects.filter(phone_entries__account=client.account_id, phone_entries__number__in=client.phones)
+            .exclude(id=client.id)
+            .distinct()
+        )
+        for holder in holders:
+            if holder.name:
+                raise RuleError("phone_taken", f"Client {holder.id} already holds a number in phones.", field="phones")
+
+        client.save()
+        for holder in holders:
+            client.phones = list(dict.fromkeys([*client.phones, *holder.phones]))[:MAX_PHONE_COUNT]
+            merge_clients(source=holder, target=client)
+        client.phone_entries.all().delete()
+        _create_phone_entries([client])
+
+
+def create_clients(account_id: UUID, clients: list[Client]) -> None:
+    """Saves new `clients` as save_client would, with a constant number of queries for those that merge nothing."""
+    with account_transaction(account_id):
+        phones = [phone for client in clients for phone in client.phones]
+        held_entries = ClientPhone.objects.filter(account_id=account_id, number__in=phones)
+        held_phones = set(held_entries.values_list("number", flat=True))
+        independent_clients: list[Client] = []
+        conflicting_clients: list[Client] = []
+        for client in clients:
+            _validate_identity(client)
+            (independent_clients if held_phones.isdisjoint(client.phones) else conflicting_clients).append(client)
+            held_phones.update(client.phones)
+
+        Client.objects.bulk_create(independent_clients)
+        _create_phone_entries(independent_clients)
+        for client in conflicting_clients:
+            save_client(client)
+
+
+def update_client(client: Client, *, changes: dict[str, Any]) -> None:
+    """Applies the technician's `changes`, which map field names to values."""
+    with account_transaction(client.account_id):
+        for field_name, value in changes.items():
+            if field_name == "read_count":
+                _advance_read_count(client, value)
+            else:
+                setattr(client, field_name, value)
+        save_client(client)
+
+
+def _advance_read_count(client: Client, read_count: int) -> None:
+    # A stale read_count from another phone never makes items unread again.
+    client.read_count = min(max(client.read_count, read_count), client.incoming_count)
+    # Nobody can call a withheld number back, so reading its thread settles its missed calls.
+    if client.is_hidden_number and client.unread_count == 0:
+        client.last_contacted_at = client.last_missed_call_at
+
+
+def _create_phone_entries(clients: list[Client]) -> None:
+    ClientPhone.objects.bulk_create(
+        ClientPhone(account_id=client.account_id, client=client, number=phone)
+        for client in clients
+        for phone in client.phones
+    )
+
+
+def _validate_identity(client: Client) -> None:
+    if client.is_hidden_number and (client.name or client.phones):
+        raise RuleError("hidden_number_not_editable", "The hidden number thread takes no name or phones.")
+    if not (client.is_hidden_number or client.name or client.phones):
+        raise RuleError("required", "A client without phones needs a name.", field="name")

@@ -1,0 +1,41 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
+
+from oriste.accounts.authentication import get_account
+from oriste.clients.models import Client
+from oriste.clients.serializers import ClientBatchSerializer, ClientSerializer
+from oriste.clients.services import create_clients, save_client, update_client
+from oriste.core.views import SyncedViewSet, account_write
+
+
+class ClientViewSet(SyncedViewSet[Client]):
+    queryset = Client.objects.all()
+    serializer_class = ClientSerializer
+
+    def perform_create(self, serializer: BaseSerializer[Client]) -> None:
+        serializer.instance = _build_client(serializer.validated_data)
+        save_client(serializer.instance)
+
+    def perform_update(self, serializer: BaseSerializer[Client]) -> None:
+        assert serializer.instance is not None
+        update_client(serializer.instance, changes=serializer.validated_data)
+
+    @extend_schema(responses={status.HTTP_204_NO_CONTENT: None})
+    @action(detail=False, methods=["post"], url_path="batch", serializer_class=ClientBatchSerializer)
+    @account_write
+    def create_batch(self, request: Request) -> Response:
+        """Creates all of the rows or none of them."""
+        serializer = self.get_serializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        create_clients(get_account(request).id, [_build_client(row) for row in serializer.validated_data["rows"]])
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+def _build_client(fields: dict[str, Any]) -> Client:
+    return Client(**{**fields, "read_count": 0})

@@ -1,0 +1,63 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+
+from oriste.clients.activity import clear_preview, record_activity, refresh_preview
+from oriste.clients.models import ActivityKind
+from oriste.core.errors import RuleError
+from oriste.core.photos import ProcessedPhoto
+from oriste.core.transactions import account_transaction
+from oriste.notes.models import MAX_PHOTO_COUNT, Note, NotePhoto
+
+
+def create_note(note: Note) -> None:
+    with account_transaction(note.account_id):
+        note.save()
+        record_activity(
+            note.client, kind=ActivityKind.NOTE, item_id=note.id, occurred_at=note.created_at, text=note.text
+        )
+
+
+def update_note(note: Note, *, text: str, removed_photo_ids: list[UUID]) -> None:
+    with account_transaction(note.account_id):
+        note.text = text
+        note.removed_photo_ids = list(dict.fromkeys([*note.removed_photo_ids, *removed_photo_ids]))
+        note.photos.filter(id__in=removed_photo_ids).delete()
+        note.save()
+        refresh_preview(note.client, kind=ActivityKind.NOTE, item_id=note.id, text=note.text)
+
+
+def delete_note(note: Note) -> None:
+    with account_transaction(note.account_id):
+        clear_preview(note.client, item_id=note.id)
+        note.delete()
+
+
+def add_note_photo(note: Note, *, photo_id: UUID, processed_photo: ProcessedPhoto) -> None:
+    """Stores a photo of `note`. A repeated or already removed `photo_id` changes nothing."""
+    photo = NotePhoto(id=photo_id, note=note)
+    is_stored = False
+    try:
+        # Storage may be remote, so the files are written before the account is locked.
+        photo.image.save(str(processed_photo.image.name), processed_photo.image, save=False)
+        photo.thumbnail.save(str(processed_photo.thumbnail.name), processed_photo.thumbnail, save=False)
+        is_stored = _insert_photo(note, photo)
+    finally:
+        if not is_stored:
+            photo.image.delete(save=False)
+            photo.thumbnail.delete(save=False)
+
+
+def _insert_photo(stale_note: Note, photo: NotePhoto) -> bool:
+    with account_transaction(stale_note.account_id):
+        note = get_object_or_404(Note, id=stale_note.id)
+        photo_ids = note.photo_ids
+        if photo.id in photo_ids or photo.id in note.removed_photo_ids:
+            return False
+        if NotePhoto.objects.filter(id=photo.id).exists():
+            raise RuleError("unique", f"Photo id {photo.id} is already in use.")
+        if len(photo_ids) >= MAX_PHOTO_COUNT:
+            raise RuleError("too_many_photos", f"A note holds at most {MAX_PHOTO_COUNT} photos.")
+        photo.save(force_insert=True)
+        note.save()
+        return True
