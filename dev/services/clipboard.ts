@@ -11,5 +11,6 @@ export function createFakeClipboard(): FakeClipboard {
     async copyText(text) {
       copiedTexts.push(text);
     },
+    readText: async () => copiedTexts.at(-1) ?? '',
   };
 }

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  title: 'Προγραμματισμένα',
+  new: 'Προγραμματισμός SMS',
+  edit: 'Προγραμματισμένο SMS',
+  filter: 'Κατάσταση',
+  status: { pending: 'Σε αναμονή', sent: 'Στάλθηκαν', failed: 'Απέτυχαν' },
+  empty: {
+    pending: { title: 'Κανένα μήνυμα σε αναμονή', message: 'Γράψε μια υπενθύμιση τώρα και θα φύγει μόνη της.' },
+    sent: { title: 'Δεν έχει σταλεί κανένα', message: 'Εδώ θα βλέπεις όσα έφυγαν μόνα τους.' },
+    failed: { title: 'Καμία αποτυχία', message: 'Αν κάποιο μήνυμα δεν φύγει, θα το βρεις εδώ.' },
+  },
+  missing: 'Το μήνυμα δεν υπάρχει πια',
+  fields: { client: 'Πελάτης', body: 'Κείμενο', date: 'Ημερομηνία', time: 'Ώρα' },
+  when: 'Πότε να σταλεί',
+  quickPicks: {
+    inOneHour: 'Σε 1 ώρα',
+    tomorrowMorning: 'Αύριο πρωί',
+    nextMonday: 'Τη Δευτέρα',
+    inOneMonth: 'Σε 1 μήνα',
+    inSixMonths: 'Σε 6 μήνες',
+  },
+  reminderNotice: 'Υπενθύμιση ραντεβού. Αν μετακινήσεις το ραντεβού, γράφεται από την αρχή.',
+  willSend: 'Θα σταλεί {{when}}',
+  notSent: 'Δεν στάλθηκε {{when}}',
+  schedule: 'Προγραμματισμός',
+  reschedule: 'Προγραμμάτισε ξανά',
+  cancel: 'Ακύρωση μηνύματος',
+  cancelTitle: 'Να ακυρωθεί το μήνυμα;',
+  cancelMessage: 'Δεν θα σταλεί στον πελάτη.',
+  keep: 'Να μείνει',
+  cancelled: 'Το μήνυμα ακυρώθηκε',
+};
