@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from oriste.accounts.tests.factories import AccountFactory, CommittingApiClient, create_api_client
+from oriste.providers.tests.model_servers import ModelServers
 
 
 @pytest.fixture(autouse=True)
@@ -42,3 +43,8 @@ def events(monkeypatch):
 
     monkeypatch.setattr("oriste.core.events.send_to_sockets", record_message)
     return sent_events
+
+
+@pytest.fixture
+def model_servers(httpserver, settings):
+    return ModelServers(httpserver, settings)
