@@ -7,8 +7,8 @@ export interface DayHours {
   open: boolean;
   start: string;
   end: string;
-  secondStart: string | null;
-  secondEnd: string | null;
+  secondStart?: string | null;
+  secondEnd?: string | null;
 }
 
 export interface Schedule {
@@ -60,7 +60,8 @@ export function findHoursError(day: DayHours): 'empty_interval' | 'overlapping_i
   return first && second && second.start < first.end ? 'overlapping_intervals' : null;
 }
 
-function getOpenIntervals(schedule: Schedule, date: TZDate): Interval[] {
+/** Returns the intervals that start on `date`, in epoch milliseconds. */
+export function getOpenIntervals(schedule: Schedule, date: TZDate): Interval[] {
   const dateValue = format(date, 'yyyy-MM-dd');
   const day = schedule.workingHours.find(({ weekday }) => weekday === getISODay(date) - 1);
   const isHoliday = schedule.closedOnHolidays && schedule.holidays.includes(dateValue);

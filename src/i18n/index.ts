@@ -56,6 +56,7 @@ const sharedErrorKeys: Record<string, keyof typeof el.errors> = {
   not_found: 'notFound',
   does_not_exist: 'notFound',
   throttled: 'throttled',
+  unsaved_changes: 'unsavedChanges',
 };
 
 /** Translates an API error code, preferring the `errors.<code>` key of `namespace` to the shared text. */

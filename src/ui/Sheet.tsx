@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHardwareBack } from './useHardwareBack';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
@@ -56,13 +57,7 @@ function PresentedSheet({
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <BottomSheetModal

@@ -13,6 +13,7 @@ export { FieldError, SelectField } from './Field';
 export { haptics } from './haptics';
 export { goBack, Header, type HeaderAction } from './Header';
 export { Icon, IconTile } from './Icon';
+export { IconLine } from './IconLine';
 export type { IconName } from './icons';
 export { Column, Divider, Row } from './layout';
 export { ListRow, SectionHeader } from './ListRow';
@@ -22,11 +23,12 @@ export { SearchBar } from './SearchBar';
 export { Sheet, SheetTiles } from './Sheet';
 export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, Skeleton, SkeletonList } from './states';
+export { TabBar } from './TabBar';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { createStyles, useColors } from './theme';
 export { showToast } from './toast';
-export { Checkbox, SegmentedControl, SwitchRow } from './toggles';
+export { Checkbox, SegmentedControl, Switch, SwitchRow } from './toggles';
 export {
   FAB_CLEARANCE,
   getToneColors,
@@ -41,5 +43,6 @@ export {
 } from './tokens';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
-export { useFormat, useNow } from './useFormat';
+export { useFormat, useNow, useToday } from './useFormat';
+export { useHardwareBack } from './useHardwareBack';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

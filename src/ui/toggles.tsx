@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -24,20 +24,30 @@ export function Checkbox({ checked, onChange, label }: CheckboxProps) {
   );
 }
 
-type SwitchRowProps = {
-  label: string;
+type SwitchProps = { label: string; value: boolean; onValueChange: (value: boolean) => void; disabled?: boolean };
+
+export function Switch({ label, ...props }: SwitchProps) {
+  const colors = useColors();
+  return (
+    <NativeSwitch
+      aria-label={label}
+      hitSlop={spacing.md}
+      trackColor={{ true: colors.primary, false: colors.outline }}
+      thumbColor={colors.onPrimary}
+      {...props}
+    />
+  );
+}
+
+type SwitchRowProps = SwitchProps & {
   description?: string;
   icon?: IconName;
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-  disabled?: boolean;
   /** Draws the row as an item of a MenuGroup. */
   inset?: boolean;
 };
 
 export function SwitchRow({ label, description, icon, inset, ...switchProps }: SwitchRowProps) {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <View style={[styles.switchRow, inset && styles.inset]}>
       {icon && <Icon name={icon} color="accent" />}
@@ -49,13 +59,7 @@ export function SwitchRow({ label, description, icon, inset, ...switchProps }: S
           </Text>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        hitSlop={spacing.md}
-        trackColor={{ true: colors.primary, false: colors.outline }}
-        thumbColor={colors.onPrimary}
-        {...switchProps}
-      />
+      <Switch label={label} {...switchProps} />
     </View>
   );
 }

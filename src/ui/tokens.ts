@@ -25,7 +25,7 @@ export const lightColors = {
   callGradientStart: '#0A2596',
   callGradientEnd: '#050E38',
   callSurface: 'rgba(255, 255, 255, 0.14)',
-  callAccept: '#1B9A4B',
+  callAccept: '#15803D',
   callDecline: '#D92D2D',
   callRecording: '#FF6B61',
 };
@@ -70,7 +70,11 @@ export function getToneColors(tone: Tone): { foreground: ColorName; container: C
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { control: 8, card: 14, bubble: 18, sheet: 20, pill: 999 } as const;
-export const shadows = { card: '0 1px 3px rgba(0, 0, 0, 0.06)', floating: '0 4px 12px rgba(0, 0, 0, 0.25)' } as const;
+export const shadows = {
+  bar: '0 -1px 6px rgba(0, 0, 0, 0.08)',
+  card: '0 1px 3px rgba(0, 0, 0, 0.06)',
+  floating: '0 4px 12px rgba(0, 0, 0, 0.25)',
+} as const;
 
 export const TOUCH_TARGET = 48;
 /** The bottom padding that lets a list's last row scroll clear of the floating action button. */

@@ -18,3 +18,8 @@ export function useNow(intervalMs = 60_000): number {
   }, [intervalMs]);
   return now;
 }
+
+/** Returns today's date (yyyy-MM-dd) in the account's time zone. */
+export function useToday(): string {
+  return useFormat().toDateValue(useNow());
+}

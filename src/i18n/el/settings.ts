@@ -11,7 +11,6 @@ export default {
   groups: { line: 'Η γραμμή μου', business: 'Επιχείρηση', account: 'Λογαριασμός' },
   status: {
     openUntil: 'Ανοιχτά ως {{time}}',
-    open: 'Ανοιχτά',
     closed: 'Κλειστά',
     closedUntil: 'Κλειστά ως {{time}}',
     timeOff: 'Άδεια ως {{date}}',

@@ -9,4 +9,5 @@ export default {
   overLimit: 'The text is too long.',
   notFound: 'This no longer exists. It may have been deleted on another phone.',
   throttled: 'Too many attempts. Try again shortly.',
+  unsavedChanges: 'A change to this was not saved. Check Not saved first.',
 } satisfies typeof el;

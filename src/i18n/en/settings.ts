@@ -13,7 +13,6 @@ export default {
   groups: { line: 'My line', business: 'Business', account: 'Account' },
   status: {
     openUntil: 'Open until {{time}}',
-    open: 'Open',
     closed: 'Closed',
     closedUntil: 'Closed until {{time}}',
     timeOff: 'Away until {{date}}',

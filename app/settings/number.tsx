@@ -1,0 +1,1 @@
+export { NumberScreen as default } from '../../src/screens/settings/NumberScreen';

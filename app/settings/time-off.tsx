@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from '../../src/screens/settings/TimeOffScreen';

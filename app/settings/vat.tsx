@@ -1,0 +1,1 @@
+export { VatScreen as default } from '../../src/screens/settings/VatScreen';

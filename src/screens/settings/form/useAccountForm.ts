@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { ApiError } from '../../../api/errors';
+import type { Account } from '../../../api/types';
+import { formatDecimalInput, parseDecimalInput } from '../../../domain/decimalInput';
+import { parseVatNumber } from '../../../domain/vatNumber';
+import { isTimeOff } from '../../../domain/workingHours';
+import { translateErrorCode } from '../../../i18n';
+import { useAccount } from '../../../state/hooks';
+import { showToast, useToday } from '../../../ui';
+
+export const TRADES = ['plumber', 'electrician', 'refrigeration', 'other'] as const;
+const MAX_NAME_LENGTH = 80;
+const MAX_REPLY_LENGTH = 500;
+const MAX_VAT_RATE_BPS = 3000;
+
+function parseVatRate(text: string): number | null {
+  const result = parseDecimalInput(text, 2);
+  return result.kind === 'valid' && result.value <= MAX_VAT_RATE_BPS ? result.value : null;
+}
+
+/** The schema's input is the form's values, and its output is the API's fields. */
+function createAccountSchema(t: TFunction<['settings', 'errors']>, today: string) {
+  const reply = z
+    .string()
+    .trim()
+    .min(1, t('errors:required'))
+    .max(MAX_REPLY_LENGTH, t('errors:tooLong', { max: MAX_REPLY_LENGTH }));
+  return z.object({
+    businessName: z
+      .string()
+      .trim()
+      .min(1, t('business.nameRequired'))
+      .max(MAX_NAME_LENGTH, t('errors:tooLong', { max: MAX_NAME_LENGTH })),
+    trade: z.enum(TRADES),
+    vatNumber: z
+      .string()
+      .trim()
+      .transform((text) => text && parseVatNumber(text))
+      .pipe(z.string(t('errors.invalid_vat_number'))),
+    defaultVatRateBps: z
+      .string()
+      .transform(parseVatRate)
+      .pipe(z.number(t('vat.invalid'))),
+    workingHours: z.custom<Account['workingHours']>(),
+    closedOnHolidays: z.boolean(),
+    timeOffUntil: z
+      .string()
+      .refine((date) => date >= today, t('timeOff.pastDate'))
+      .nullable(),
+    outOfHoursReply: reply,
+    missedCallReply: reply.nullable().transform((text) => text ?? ''),
+    timeOffReply: reply,
+  });
+}
+
+type AccountSchema = ReturnType<typeof createAccountSchema>;
+export type AccountFormValues = z.input<AccountSchema>;
+export type AccountFields = z.output<AccountSchema>;
+export type AccountForm = UseFormReturn<AccountFormValues, unknown, AccountFields>;
+
+export function useAccountForm(): AccountForm {
+  const { t } = useTranslation(['settings', 'errors']);
+  const account = useAccount();
+  const today = useToday();
+  return useForm({
+    resolver: zodResolver(createAccountSchema(t, today)),
+    mode: 'onTouched',
+    defaultValues: {
+      businessName: account.businessName,
+      trade: account.isOnboarded ? account.trade : 'plumber',
+      vatNumber: account.vatNumber,
+      defaultVatRateBps: formatDecimalInput(account.defaultVatRateBps, 2),
+      workingHours: account.workingHours,
+      closedOnHolidays: account.closedOnHolidays,
+      timeOffUntil: isTimeOff(account, today) ? account.timeOffUntil : null,
+      outOfHoursReply: account.outOfHoursReply,
+      missedCallReply: account.missedCallReply || null,
+      timeOffReply: account.timeOffReply,
+    },
+  });
+}
+
+export function useAccountFormContext(): AccountForm {
+  return useFormContext<AccountFormValues, unknown, AccountFields>();
+}
+
+/** Shows `error` under its field if that is one of `visibleFields`, and as a toast otherwise. */
+export function showAccountError(
+  form: AccountForm,
+  error: ApiError,
+  visibleFields: readonly (keyof AccountFields)[],
+): void {
+  const message = translateErrorCode(error.code, 'settings');
+  const field = visibleFields.find((name) => name === error.field?.split('.')[0]);
+  if (field) form.setError(field, { message });
+  else showToast({ message, tone: 'error' });
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getOpenStatus } from '../../domain/workingHours';
+import { useAccount } from '../../state/hooks';
+import { useFormat, useNow } from '../../ui';
+
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+
+/** Returns a label such as "Open until 17:00", which follows the clock. */
+export function useOpenStatusLabel(): string {
+  const { t } = useTranslation('settings');
+  const format = useFormat();
+  const account = useAccount();
+  const now = useNow();
+  const status = useMemo(() => getOpenStatus(account, now), [account, now]);
+  const formatBoundary = (instant: number): string =>
+    format.pattern(instant, instant - now < MILLISECONDS_PER_DAY ? 'HH:mm' : 'EEE HH:mm');
+
+  switch (status.kind) {
+    case 'timeOff':
+      return t('status.timeOff', { date: format.shortDate(format.toInstant(status.lastDate)) });
+    case 'open':
+      return t('status.openUntil', { time: formatBoundary(status.closesAt) });
+    case 'closed':
+      return status.opensAt === null
+        ? t('status.closed')
+        : t('status.closedUntil', { time: formatBoundary(status.opensAt) });
+  }
+}

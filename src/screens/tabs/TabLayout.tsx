@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { getUnreadCount } from '../../domain/clients';
+import { useAppSelector } from '../../state/hooks';
+import type { RootState } from '../../state/rootReducer';
+import { selectRows } from '../../state/selectors';
+import { Icon, TabBar } from '../../ui';
+
+const selectUnreadThreadCount = createSelector(
+  (state: RootState) => selectRows(state, 'clients'),
+  (clients) => clients.filter((client) => getUnreadCount(client) > 0).length,
+);
+
+export function TabLayout() {
+  const { t } = useTranslation();
+  const unreadThreadCount = useAppSelector(selectUnreadThreadCount);
+
+  function getOptions(
+    name: 'inbox' | 'clients' | 'calendar' | 'tasks' | 'more',
+    badgeCount?: number,
+  ): BottomTabNavigationOptions {
+    return {
+      title: t(`tabs.${name}`),
+      tabBarBadge: badgeCount,
+      tabBarIcon: ({ focused, size }) => (
+        <Icon name={focused ? `${name}Active` : name} size={size} color={focused ? 'accent' : 'onSurfaceVariant'} />
+      ),
+    };
+  }
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" options={getOptions('inbox', unreadThreadCount)} />
+      <Tabs.Screen name="clients" options={getOptions('clients')} />
+      <Tabs.Screen name="calendar" options={getOptions('calendar')} />
+      <Tabs.Screen name="tasks" options={getOptions('tasks')} />
+      <Tabs.Screen name="more" options={getOptions('more')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+
+import { Badge } from './Badge';
+import { Text } from './Text';
+import { createStyles, useColors } from './theme';
+import { radii, shadows, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+const ICON_SIZE = 24;
+
+export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const colors = useColors();
+
+  function selectTab(routeKey: string): void {
+    emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigateToTab(routeKey);
+  }
+
+  return (
+    <View style={styles.backdrop}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key }, index) => {
+          const { title, tabBarIcon, tabBarBadge } = descriptors[key]?.options ?? {};
+          const focused = index === state.index;
+          const color = focused ? 'accent' : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={focused}
+              label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+              onPress={() => selectTab(key)}
+              style={styles.tab}
+            >
+              <View>
+                {tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
+                <Badge count={Number(tabBarBadge ?? 0)} style={styles.badge} />
+              </View>
+              <Text
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={[styles.label, focused && styles.focusedLabel]}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.background },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bar,
+  },
+  // Tabs grow from their labels' widths, because the longest Greek label exceeds a fifth of a small screen.
+  tab: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: { position: 'absolute', top: -6, left: ICON_SIZE - 8 },
+  label: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
+  focusedLabel: { fontWeight: '600' },
+}));
