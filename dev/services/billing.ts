@@ -1,0 +1,54 @@
+import { addDays, addMonths, max } from 'date-fns';
+
+import { ApiError } from '../../src/api/errors';
+import type { Billing, Subscription } from '../../src/services/billing';
+
+type Outcome = 'granted' | 'refused' | 'pending' | 'unreachable';
+
+export interface FakeBilling extends Billing {
+  /** Decides every later purchase; `unreachable` also fails the other methods. */
+  setOutcome(outcome: Outcome): void;
+  expire(): void;
+}
+
+/** Starts in a trial and grants every purchase. */
+export function createFakeBilling(): FakeBilling {
+  let outcome: Outcome = 'granted';
+  let subscription: Subscription = {
+    status: 'trial',
+    planId: null,
+    expiresAt: addDays(Date.now(), 30).toISOString(),
+    order: null,
+    plans: [
+      { id: 'monthly', priceCents: 1900, monthCount: 1 },
+      { id: 'yearly', priceCents: 19_000, monthCount: 12 },
+    ],
+    paymentInstructions: 'Demo: no payment is needed.',
+  };
+
+  async function getStatus(): Promise<Subscription> {
+    if (outcome === 'unreachable') throw new ApiError(0, 'network_error');
+    return subscription;
+  }
+
+  return {
+    getStatus,
+    restore: getStatus,
+    purchase(planId) {
+      if (outcome === 'granted') {
+        const monthCount = planId === 'yearly' ? 12 : 1;
+        const expiresAt = addMonths(max([subscription.expiresAt, Date.now()]), monthCount).toISOString();
+        subscription = { ...subscription, status: 'active', planId, expiresAt, order: null };
+      } else if (outcome !== 'unreachable') {
+        subscription = { ...subscription, order: { planId, status: outcome } };
+      }
+      return getStatus();
+    },
+    setOutcome(nextOutcome) {
+      outcome = nextOutcome;
+    },
+    expire() {
+      subscription = { ...subscription, status: 'expired', expiresAt: addDays(Date.now(), -1).toISOString() };
+    },
+  };
+}
