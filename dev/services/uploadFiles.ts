@@ -21,6 +21,7 @@ export function createFakeUploadFiles(): FakeUploadFiles {
       return files.replyStatus;
     },
     deleteFile: (fileKey) => void files.fileKeys.delete(fileKey),
+    deleteTemporaryFiles: () => undefined,
     deleteAllFiles: () => files.fileKeys.clear(),
   };
   return files;
@@ -44,5 +45,6 @@ export const browserUploadFiles: UploadFiles = {
     return (await fetch(uri, { method: 'PUT', headers, body })).status;
   },
   deleteFile: () => undefined,
+  deleteTemporaryFiles: () => undefined,
   deleteAllFiles: () => undefined,
 };

@@ -2,6 +2,8 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { UploadFiles } from './uploadFiles';
 
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
 const getDirectory = () => new Directory(Paths.document, 'uploads');
 const getFile = (fileKey: string) => new File(getDirectory(), fileKey);
 
@@ -10,7 +12,7 @@ export const deviceUploadFiles: UploadFiles = {
     const directory = getDirectory();
     directory.create({ idempotent: true });
     const file = new File(uri);
-    await file.move(directory);
+    await file.copy(directory);
     return file.name;
   },
 
@@ -29,13 +31,15 @@ export const deviceUploadFiles: UploadFiles = {
     return status;
   },
 
-  deleteFile(fileKey) {
-    const file = getFile(fileKey);
-    if (file.exists) file.delete();
+  deleteFile: (fileKey) => deleteIfPresent(getFile(fileKey)),
+
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 
-  deleteAllFiles() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deleteAllFiles: () => deleteIfPresent(getDirectory()),
 };
+
+function deleteIfPresent(entry: Directory | File): void {
+  if (entry.exists) entry.delete();
+}

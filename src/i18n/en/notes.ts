@@ -1,3 +1,26 @@
 import type el from '../el/notes';
 
-export default {} satisfies typeof el;
+export default {
+  title: 'Job note',
+  newTitle: 'New job note',
+  private: 'Only for you',
+  text: 'What happened on the job',
+  textPlaceholder: 'What you found, what you replaced, what is left…',
+  privateHelp: 'The client never sees your notes.',
+  emptyError: 'Write something or add a photo.',
+  saveFailed: 'The photos could not be stored. Free some space on the phone and try again.',
+  photos: 'Photos',
+  camera: 'Camera',
+  library: 'Library',
+  photoLimit: 'A note holds up to {{count}} photos.',
+  cameraDenied: 'The app has no permission to use the camera.',
+  pickFailed: 'The photo could not be opened. Try another.',
+  uploading_one: 'Uploading {{count}} photo…',
+  uploading_other: 'Uploading {{count}} photos…',
+  uploadFailed_one: '{{count}} photo did not upload. It stays on your phone.',
+  uploadFailed_other: '{{count}} photos did not upload. They stay on your phone.',
+  delete: 'Delete note',
+  deleteTitle: 'Delete this note?',
+  deleteMessage: 'Its photos are deleted too.',
+  notFound: 'This note no longer exists',
+} satisfies typeof el;

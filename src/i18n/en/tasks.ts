@@ -1,3 +1,41 @@
 import type el from '../el/tasks';
 
-export default {} satisfies typeof el;
+export default {
+  openCount_one: '{{count}} open',
+  openCount_other: '{{count}} open',
+  noneOpen: 'None open',
+  newTask: 'New task',
+  sections: {
+    callbacks: 'To call back',
+    nextSteps: 'Next steps',
+    completed: 'Completed · {{count}}',
+  },
+  missed_one: 'Missed {{time}}',
+  missed_other: '{{count}} missed calls · {{time}}',
+  callAgain: 'No answer, call again',
+  calledBack: 'Called back {{day}}',
+  completedOn: 'done {{day}}',
+  overdue: 'was due {{day}}',
+  openDraft: 'Open the drafted message',
+  callClient: 'Call {{name}}',
+  checkedOff: 'Task completed',
+  notFound: 'This task no longer exists',
+  empty: {
+    title: 'Nothing to do',
+    message: 'Missed calls and next steps from your summaries appear here.',
+  },
+  form: {
+    editTitle: 'Task',
+    title: 'What needs doing',
+    titlePlaceholder: 'e.g. Order a 40 mm trap',
+    titleRequired: 'Enter what needs doing.',
+    client: 'Client',
+    dueDate: 'Due',
+    noDueDate: 'No date',
+    otherDate: 'Another day',
+    date: 'Date',
+    openThread: 'Client history',
+    delete: 'Delete task',
+    deleteTitle: 'Delete this task?',
+  },
+} satisfies typeof el;

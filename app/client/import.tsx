@@ -1,0 +1,1 @@
+export { ContactImportScreen as default } from '../../src/screens/clients/import/ContactImportScreen';

@@ -1,0 +1,1 @@
+export { ClientEditorScreen as default } from '../../src/screens/clients/ClientEditorScreen';

@@ -1,0 +1,1 @@
+export { BlockedNumbersScreen as default } from '../../src/screens/clients/BlockedNumbersScreen';

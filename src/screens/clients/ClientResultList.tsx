@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import type { Client } from '../../state/clients';
+import { EmptyState } from '../../ui';
+import { ClientRow } from './ClientRow';
+
+type ClientResultListProps = {
+  clients: readonly Client[];
+  onPress: (client: Client) => void;
+  /** Offered when nothing matches. */
+  onCreate: () => void;
+  createLabel: string;
+};
+
+export function ClientResultList({ clients, onPress, onCreate, createLabel }: ClientResultListProps) {
+  const { t } = useTranslation();
+  if (clients.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('noResults')}
+        message={t('noResultsHelp')}
+        action={{ label: createLabel, icon: 'addPerson', onPress: onCreate }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={clients}
+      keyExtractor={(client) => client.id}
+      renderItem={({ item }) => <ClientRow client={item} onPress={onPress} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

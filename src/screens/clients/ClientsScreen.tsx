@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../services/context';
+import type { Client } from '../../state/clients';
+import { EmptyState, Fab, Screen, SearchBar, useDialogs } from '../../ui';
+import { AlphabeticalClientList } from './AlphabeticalClientList';
+import { ClientResultList } from './ClientResultList';
+import { useClientSearch } from './useClientSearch';
+
+const openThread = (client: Client) => router.push(`/thread/${client.id}`);
+
+export function ClientsScreen() {
+  const { t } = useTranslation(['clients', 'common']);
+  const { contacts } = useServices();
+  const { chooseAction } = useDialogs();
+  const { clients, matches, query, setQuery, isSearching } = useClientSearch();
+
+  async function addClient() {
+    if (await contacts.isAccessDenied()) return router.push('/client/new');
+    const path = await chooseAction({
+      title: t('add.title'),
+      options: [
+        { value: '/client/new', icon: 'addPerson', label: t('add.manual'), description: t('add.manualHelp') },
+        { value: '/client/import', icon: 'contacts', label: t('add.import'), description: t('add.importHelp') },
+      ],
+    });
+    if (path) router.push(path);
+  }
+
+  function addClientFromQuery() {
+    const field = /\d{3}/.test(query) ? 'phone' : 'name';
+    setQuery('');
+    router.push({ pathname: '/client/new', params: { [field]: query.trim() } });
+  }
+
+  if (clients.length === 0) {
+    return (
+      <Screen kind="tab" title={t('common:tabs.clients')} subtitle={t('empty.subtitle')}>
+        <EmptyState
+          icon="clients"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('add.title'), icon: 'addPerson', onPress: addClient }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen kind="tab" title={t('common:tabs.clients')} subtitle={t('clientCount', { count: matches.length })}>
+      <SearchBar value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
+      {isSearching ? (
+        <ClientResultList
+          clients={matches}
+          onPress={openThread}
+          onCreate={addClientFromQuery}
+          createLabel={t('form.newTitle')}
+        />
+      ) : (
+        <>
+          <AlphabeticalClientList clients={clients} onPress={openThread} />
+          <Fab icon="addPerson" label={t('add.title')} onPress={addClient} />
+        </>
+      )}
+    </Screen>
+  );
+}

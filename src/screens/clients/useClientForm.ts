@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CLIENT_FIELD_MAX_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
+import { pickChangedFields } from '../../domain/changedFields';
+import { MAX_PHONE_COUNT } from '../../domain/clients';
+import { parsePhoneNumber } from '../../domain/phoneNumbers';
+import { suggestSalutation } from '../../domain/salutation';
+import { buildNewClient, selectNamedClientsByPhone, type Client } from '../../state/clients';
+import { useAppStore } from '../../state/hooks';
+import { useOutbox } from '../../state/useOutbox';
+import { convertToFormValues, createClientFormSchema } from './clientFormSchema';
+
+type PrefillParams = { name?: string; address?: string; phone?: string };
+
+function pickDetails({ name, salutation, phones, email, address, notes }: ClientDetails): ClientDetails {
+  return { name, salutation, phones, email, address, notes };
+}
+
+function applyPrefill(details: ClientDetails, params: PrefillParams): ClientDetails {
+  const name = params.name?.slice(0, CLIENT_FIELD_MAX_LENGTHS.name) || details.name;
+  const phones = params.phone ? [...details.phones, parsePhoneNumber(params.phone) ?? params.phone] : details.phones;
+  return {
+    ...details,
+    name,
+    salutation: details.salutation || suggestSalutation(name),
+    address: params.address?.slice(0, CLIENT_FIELD_MAX_LENGTHS.address) || details.address,
+    phones: [...new Set(phones)].slice(0, MAX_PHONE_COUNT),
+  };
+}
+
+/** The form state of `client`, or of a new client. Route parameters prefill the name, address and phone. */
+export function useClientForm(client: Client | undefined) {
+  const { t } = useTranslation('clients');
+  const store = useAppStore();
+  const outbox = useOutbox();
+  const params = useLocalSearchParams<PrefillParams>();
+  const [initialDetails] = useState(() => pickDetails(client ?? buildNewClient({})));
+  const [defaultValues] = useState(() => convertToFormValues(applyPrefill(initialDetails, params)));
+
+  function findHolderName(phone: string): string | undefined {
+    const holder = selectNamedClientsByPhone(store.getState()).get(phone);
+    return holder?.id === client?.id ? undefined : holder?.name;
+  }
+
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(createClientFormSchema(t, findHolderName)),
+    defaultValues,
+  });
+
+  /** Returns the client's ID. An update omits untouched fields, so it keeps what another phone changed meanwhile. */
+  function saveClient(details: ClientDetails): string {
+    if (!client) return outbox.create('clients', buildNewClient(details));
+    outbox.update('clients', client.id, pickChangedFields(initialDetails, details));
+    return client.id;
+  }
+
+  return { form, saveClient };
+}

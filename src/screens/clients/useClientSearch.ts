@@ -1,0 +1,18 @@
+import { useMemo, useState } from 'react';
+
+import { getClientSearchKey } from '../../domain/clients';
+import { createSearchMatcher } from '../../domain/search';
+import { selectListedClients } from '../../state/clients';
+import { useAppSelector } from '../../state/hooks';
+
+export function useClientSearch() {
+  const clients = useAppSelector(selectListedClients);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const matches = useMemo(() => {
+    if (!isSearching) return clients;
+    const isMatch = createSearchMatcher(query);
+    return clients.filter((client) => isMatch(getClientSearchKey(client)));
+  }, [clients, isSearching, query]);
+  return { clients, matches, query, setQuery, isSearching };
+}

@@ -1,0 +1,65 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { Row } from '../api/types';
+import { compareSortKeys, createSortKey } from '../domain/sorting';
+import type { NewRow } from './outbox';
+import type { RootState } from './rootReducer';
+import { selectRows } from './selectors';
+
+export type Client = Row<'clients'>;
+
+const selectClients = (state: RootState) => selectRows(state, 'clients');
+
+const getSortKey = weakMapMemoize((client: Client) => createSortKey(client.name || (client.phones[0] ?? '')));
+
+const selectSortedClients = createSelector([selectClients], (clients) =>
+  [...clients].sort((first, second) => compareSortKeys(getSortKey(first), getSortKey(second))),
+);
+
+/** The client book in A–Z order. It leaves out the hidden number and blocked numbers that have no name. */
+export const selectListedClients = createSelector([selectSortedClients], (clients) =>
+  clients.filter((client) => client.name !== '' || !(client.isHiddenNumber || client.isBlocked)),
+);
+
+export const selectBlockedClients = createSelector([selectSortedClients], (clients) =>
+  clients.filter((client) => client.isBlocked),
+);
+
+/** The numbers that no other client may take. An unnamed client's number is free, since saving it merges the thread. */
+export const selectNamedClientsByPhone = createSelector(
+  [selectClients],
+  (clients) =>
+    new Map(clients.flatMap((client) => (client.name ? client.phones.map((phone) => [phone, client] as const) : []))),
+);
+
+export function selectClientByPhone(state: RootState, phone: string): Client | undefined {
+  return (
+    selectNamedClientsByPhone(state).get(phone) ?? selectClients(state).find((client) => client.phones.includes(phone))
+  );
+}
+
+export function buildNewClient(fields: Partial<Client>): NewRow<'clients'> {
+  return {
+    name: '',
+    salutation: '',
+    phones: [],
+    email: '',
+    address: '',
+    notes: '',
+    isBlocked: false,
+    isHiddenNumber: false,
+    messageDraft: '',
+    lastUsedMobile: '',
+    incomingCount: 0,
+    readCount: 0,
+    unreadCount: 0,
+    hasMissedCall: false,
+    lastActivityAt: null,
+    previewItemId: null,
+    previewKind: '',
+    previewText: '',
+    previewAmountCents: null,
+    previewCount: null,
+    ...fields,
+  };
+}
