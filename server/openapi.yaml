@@ -420,6 +420,127 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /messages:
+    get:
+      operationId: messagesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: messagesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /messages/{id}:
+    get:
+      operationId: messagesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /messages/{id}/resend:
+    post:
+      operationId: messagesResendCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
   /notes:
     get:
       operationId: notesList
@@ -674,6 +795,165 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /scheduled-messages:
+    get:
+      operationId: scheduledMessagesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - scheduled-messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScheduledMessageList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: scheduledMessagesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - scheduled-messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduledMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduledMessage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /scheduled-messages/{id}:
+    get:
+      operationId: scheduledMessagesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scheduled-messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduledMessage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: scheduledMessagesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scheduled-messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedScheduledMessageRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduledMessage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /scheduled-messages/{id}/cancel:
+    post:
+      operationId: scheduledMessagesCancelCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scheduled-messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduledMessage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
   /subscription:
     get:
       operationId: subscriptionRetrieve
@@ -889,6 +1169,158 @@ paths:
         required: true
       tags:
       - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates:
+    get:
+      operationId: templatesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTemplateList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: templatesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /templates/{id}:
+    get:
+      operationId: templatesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: templatesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTemplateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: templatesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
       security:
       - tokenAuth: []
       responses:
@@ -1353,6 +1785,107 @@ components:
       - el
       - en
       type: string
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+        channel:
+          allOf:
+          - $ref: '#/components/schemas/MessageChannelEnum'
+          default: sms
+        body:
+          type: string
+          maxLength: 5000
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/MessageDirectionEnum'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/MessageKindEnum'
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MessageStatusEnum'
+          readOnly: true
+        failureReason:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/SmsFailureReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - channel
+      - clientId
+      - createdAt
+      - direction
+      - failureReason
+      - id
+      - kind
+      - phone
+      - sentAt
+      - status
+    MessageChannelEnum:
+      enum:
+      - sms
+      - viber_share
+      type: string
+    MessageDirectionEnum:
+      enum:
+      - in
+      - out
+      type: string
+    MessageKindEnum:
+      enum:
+      - manual
+      - automatic_reply
+      - scheduled
+      - quote
+      - request
+      type: string
+    MessageRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        channel:
+          allOf:
+          - $ref: '#/components/schemas/MessageChannelEnum'
+          default: sms
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - body
+      - clientId
+    MessageStatusEnum:
+      enum:
+      - queued
+      - sent
+      - delivered
+      - failed
+      type: string
     Note:
       type: object
       properties:
@@ -1465,6 +1998,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Client'
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
     PaginatedNoteList:
       type: object
       required:
@@ -1484,6 +2036,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Note'
+    PaginatedScheduledMessageList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduledMessage'
     PaginatedTaskList:
       type: object
       required:
@@ -1503,6 +2074,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Task'
+    PaginatedTemplateList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
     PatchedAccountRequest:
       type: object
       properties:
@@ -1623,6 +2213,18 @@ components:
         createdAt:
           type: string
           format: date-time
+    PatchedScheduledMessageRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+        sendAt:
+          type: string
+          format: date-time
     PatchedTaskRequest:
       type: object
       properties:
@@ -1653,6 +2255,19 @@ components:
           maximum: 32767
           minimum: 0
           nullable: true
+    PatchedTemplateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        body:
+          type: string
+          minLength: 1
     Plan:
       type: object
       properties:
@@ -1675,6 +2290,78 @@ components:
       enum:
       - ios
       - android
+      type: string
+    ScheduledMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        sendAt:
+          type: string
+          format: date-time
+        messageId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ScheduledMessageStatusEnum'
+          readOnly: true
+        failureReason:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/SmsFailureReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        appointmentId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - appointmentId
+      - body
+      - clientId
+      - createdAt
+      - failureReason
+      - id
+      - messageId
+      - sendAt
+      - status
+    ScheduledMessageRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+        sendAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - clientId
+      - sendAt
+    ScheduledMessageStatusEnum:
+      enum:
+      - pending
+      - sent
+      - failed
+      - cancelled
       type: string
     Session:
       type: object
@@ -1704,6 +2391,18 @@ components:
           default: el
       required:
       - email
+    SmsFailureReasonEnum:
+      enum:
+      - no_mobile
+      - country_not_allowed
+      - daily_cap_reached
+      - message_too_long
+      - no_business_number
+      - refused
+      - undeliverable
+      - outcome_unknown
+      - expired
+      type: string
     Subscription:
       type: object
       properties:
@@ -1769,6 +2468,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Task'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+        scheduledMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduledMessage'
         notes:
           type: array
           items:
@@ -1779,9 +2490,12 @@ components:
       - cursor
       - hasMore
       - latestVersion
+      - messages
       - notes
       - reset
+      - scheduledMessages
       - tasks
+      - templates
       - tombstones
       - version
     Task:
@@ -1891,6 +2605,42 @@ components:
           maximum: 32767
           minimum: 0
           nullable: true
+    Template:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 60
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - createdAt
+      - id
+      - title
+    TemplateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        body:
+          type: string
+          minLength: 1
+      required:
+      - body
+      - title
     Tombstone:
       type: object
       properties:

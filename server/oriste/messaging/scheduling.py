@@ -1,0 +1,164 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from oriste.clients.models import Client
+from oriste.core.errors import RuleError
+from oriste.core.transactions import account_transaction
+from oriste.messaging.models import (
+    Message,
+    MessageKind,
+    MessageStatus,
+    ScheduledMessage,
+    ScheduledMessageStatus,
+    SmsFailureReason,
+)
+from oriste.messaging.notifications import notify_send_failed
+from oriste.messaging.outgoing import delete_message, queue_sms, validate_recipient, validate_sms_length
+
+MIN_LEAD_TIME = timedelta(minutes=5)
+# The longest calendar year, so that the same date next year is always in range.
+MAX_LEAD_TIME = timedelta(days=366)
+
+
+def schedule_message(
+    *,
+    client: Client,
+    body: str,
+    send_at: datetime,
+    appointment_id: UUID | None = None,
+    not_after: datetime | None = None,
+) -> ScheduledMessage:
+    """Store an SMS for `send_at`. It fails instead of leaving at or after `not_after`.
+
+    A refusal raises RuleError before anything is written.
+    """
+    with account_transaction(client.account_id):
+        client.refresh_from_db()
+        validate_send_at(send_at, not_after)
+        validate_recipient(client.sms_phone)
+        validate_sms_length(body)
+        return ScheduledMessage.objects.create(
+            account_id=client.account_id,
+            client=client,
+            body=body,
+            send_at=send_at,
+            appointment_id=appointment_id,
+            not_after=not_after,
+        )
+
+
+def update_scheduled_message(
+    *, scheduled_message: ScheduledMessage, body: str, send_at: datetime, not_after: datetime | None = None
+) -> ScheduledMessage:
+    """Change the text and the time. A `not_after` of None keeps the stored one.
+
+    A message that failed before it was queued becomes pending again.
+    """
+    with account_transaction(scheduled_message.account_id):
+        scheduled_message.refresh_from_db()
+        not_after = not_after or scheduled_message.not_after
+        is_rescheduled = scheduled_message.status == ScheduledMessageStatus.FAILED and not scheduled_message.message
+        if is_rescheduled:
+            validate_recipient(scheduled_message.client.sms_phone)
+        else:
+            require_unsent(scheduled_message)
+        if is_rescheduled or send_at != scheduled_message.send_at:
+            validate_send_at(send_at, not_after)
+        validate_sms_length(body)
+
+        withdraw_queued_message(scheduled_message)
+        scheduled_message.status = ScheduledMessageStatus.PENDING
+        scheduled_message.failure_reason = None
+        scheduled_message.body = body
+        scheduled_message.send_at = send_at
+        scheduled_message.not_after = not_after
+        scheduled_message.save()
+    return scheduled_message
+
+
+def cancel_scheduled_message(*, scheduled_message: ScheduledMessage) -> ScheduledMessage:
+    """Cancel a message that has not left, or dismiss one that failed. A repeat changes nothing."""
+    with account_transaction(scheduled_message.account_id):
+        scheduled_message.refresh_from_db()
+        if scheduled_message.status not in (ScheduledMessageStatus.FAILED, ScheduledMessageStatus.CANCELLED):
+            require_unsent(scheduled_message)
+            withdraw_queued_message(scheduled_message)
+        scheduled_message.status = ScheduledMessageStatus.CANCELLED
+        scheduled_message.save()
+    return scheduled_message
+
+
+def get_pending_reminder(*, appointment_id: UUID) -> ScheduledMessage | None:
+    """Return the appointment's reminder if it can still be changed."""
+    return ScheduledMessage.objects.filter(
+        appointment_id=appointment_id, status=ScheduledMessageStatus.PENDING, message__claimed_at=None
+    ).first()
+
+
+def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
+    with account_transaction(account_id):
+        while reminder := get_pending_reminder(appointment_id=appointment_id):
+            cancel_scheduled_message(scheduled_message=reminder)
+        # A reminder that a worker is submitting cannot be stopped, but it must not be retried or resent.
+        Message.objects.filter(
+            scheduled_message__appointment_id=appointment_id, status__in=(MessageStatus.QUEUED, MessageStatus.FAILED)
+        ).update(not_after=timezone.now())
+
+
+def get_due_scheduled_messages() -> QuerySet[ScheduledMessage]:
+    return ScheduledMessage.objects.filter(
+        status=ScheduledMessageStatus.PENDING, message=None, send_at__lte=timezone.now()
+    )
+
+
+def queue_scheduled_message(*, account_id: UUID, scheduled_message_id: UUID) -> None:
+    """Turn a due scheduled message into a queued SMS, unless an edit, a cancellation or a worker came first."""
+    with account_transaction(account_id):
+        scheduled_message = get_due_scheduled_messages().filter(id=scheduled_message_id).first()
+        if scheduled_message is None:
+            return
+        try:
+            scheduled_message.message = queue_sms(
+                client=scheduled_message.client,
+                body=scheduled_message.body,
+                kind=MessageKind.SCHEDULED,
+                not_after=scheduled_message.not_after,
+            )
+        except RuleError as error:
+            fail_scheduled_message(scheduled_message, SmsFailureReason(error.code))
+        else:
+            scheduled_message.save()
+
+
+def fail_scheduled_message(scheduled_message: ScheduledMessage, failure_reason: SmsFailureReason) -> None:
+    scheduled_message.status = ScheduledMessageStatus.FAILED
+    scheduled_message.failure_reason = failure_reason
+    scheduled_message.save()
+    notify_send_failed(scheduled_message)
+
+
+def validate_send_at(send_at: datetime, not_after: datetime | None) -> None:
+    lead_time = send_at - timezone.now()
+    if lead_time < MIN_LEAD_TIME:
+        raise RuleError("send_at_too_soon", "sendAt must be at least 5 minutes ahead.", field="send_at")
+    if lead_time > MAX_LEAD_TIME:
+        raise RuleError("send_at_too_late", "sendAt must be at most 1 year ahead.", field="send_at")
+    if not_after and send_at >= not_after:
+        raise RuleError("send_at_after_visit", f"sendAt must be before {not_after.isoformat()}.", field="send_at")
+
+
+def require_unsent(scheduled_message: ScheduledMessage) -> None:
+    message = scheduled_message.message
+    if scheduled_message.status != ScheduledMessageStatus.PENDING or (message and message.claimed_at):
+        raise RuleError("not_pending", "The message was cancelled, or its sending has begun.")
+
+
+def withdraw_queued_message(scheduled_message: ScheduledMessage) -> None:
+    """Delete the SMS that waits for a worker or for a retry, if there is one."""
+    message = scheduled_message.message
+    if message:
+        scheduled_message.message = None
+        delete_message(message)
