@@ -1,3 +1,74 @@
 import type el from '../el/thread';
 
-export default {} satisfies typeof el;
+export default {
+  title: 'Thread',
+  editClient: 'Edit client',
+  scrollToLatest: 'Go to the latest',
+  empty: {
+    title: 'You have not been in touch yet',
+    message: 'Calls, messages, appointments and quotes will appear here.',
+  },
+  notFound: {
+    title: 'Thread not found',
+    message: 'The client was deleted, or has not reached this phone yet.',
+  },
+  call: {
+    incoming: 'Incoming call',
+    outgoing: 'Outgoing call',
+    live: 'Call in progress',
+    missed: 'Missed call',
+    noAnswer: 'No answer',
+    busy: 'Busy',
+    cancelled: 'Cancelled call',
+    failed: 'Call failed',
+    callBack: 'Call back',
+    callAgain: 'Call again',
+    youDeclined: 'You declined',
+    youWereBusy: 'You were on a call',
+    remindMe: 'Remind me to call again',
+    reminderAdded: 'Added to your tasks',
+    noRecording: 'There is no recording.',
+  },
+  noReply: {
+    already_sent: 'No new automatic reply was sent: they already got one within 12 hours.',
+    no_mobile: 'No automatic reply was sent: the number is not a mobile.',
+    country_not_allowed: 'No automatic reply was sent: we do not send SMS to this country.',
+    daily_cap_reached: 'No automatic reply was sent: you reached the daily SMS limit.',
+    message_too_long: 'No automatic reply was sent: its text is too long.',
+    no_business_number: 'No automatic reply was sent: you had no number yet.',
+  },
+  player: {
+    play: 'Play recording',
+    pause: 'Pause',
+    position: 'Position in the recording',
+    positionValue: '{{position}} of {{duration}}',
+    speed: 'Speed {{rate}}',
+    failed: 'The recording did not load. Try again.',
+    duringCall: 'You can listen to it after your call.',
+  },
+  summary: {
+    title: 'Summary',
+    pending: 'Summarizing…',
+    failed: 'The summary failed.',
+    retriesExhausted: 'The summary failed after {{count}} retries.',
+    nextSteps: 'Next steps',
+    task: 'Task',
+    addAsTask: 'Add as task: {{step}}',
+    added: 'Added',
+  },
+  suggestions: {
+    client: 'Save: {{details}}',
+    visit: 'Appointment: {{date}}, {{time}}',
+    quote: 'Quote: {{description}}',
+  },
+  transcript: {
+    title: 'Transcript',
+    client: 'Client',
+    technician: 'You',
+    disclaimer: 'Written automatically, so it may contain mistakes. Tap a line to hear it.',
+  },
+  errors: {
+    retry_limit_reached: 'This call has no retries left.',
+    summary_not_failed: 'The summary is already being prepared.',
+  },
+} satisfies typeof el;
