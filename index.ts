@@ -2,9 +2,11 @@ import './src/i18n/polyfills';
 
 import { registerApp } from './src/registerApp';
 import { deviceAudioPlayer } from './src/services/audioPlayer';
+import { createServerBilling } from './src/services/billing';
 import { deviceClipboard } from './src/services/clipboard';
 import { deviceDatePicker } from './src/services/datePicker';
 import { deviceContacts } from './src/services/deviceContacts';
+import { createDeviceLocalNotifications } from './src/services/deviceLocalNotifications';
 import { devicePermissions } from './src/services/devicePermissions';
 import { devicePhotoPicker } from './src/services/devicePhotoPicker';
 import { createDevicePushService } from './src/services/devicePush';
@@ -21,8 +23,10 @@ registerApp({
   audioPlayer: deviceAudioPlayer,
   clipboard: deviceClipboard,
   contacts: deviceContacts,
+  createBilling: createServerBilling,
   datePicker: deviceDatePicker,
   fileSharing: deviceFileSharing,
+  localNotifications: createDeviceLocalNotifications(),
   network: createDeviceNetwork(process.env.EXPO_PUBLIC_API_URL),
   permissions: devicePermissions,
   photoCache: createDevicePhotoCache(),

@@ -15,12 +15,14 @@ import { createDevicePhotoCache } from '../src/services/photoCache';
 import { deviceShareSheet } from '../src/services/shareSheet';
 import { deviceStorage } from '../src/services/storage';
 import { deviceTokenStore } from '../src/services/tokenStore';
+import { createFakeBilling } from './services/billing';
 import { browserAudioPlayer } from './services/browserAudioPlayer';
 import { createBrowserNetwork } from './services/browserNetwork';
 import { createBrowserStorage } from './services/browserStorage';
 import { createFakeContacts } from './services/contacts';
 import { browserDatePicker } from './services/datePicker';
 import { browserFileSharing } from './services/fileSharing';
+import { createFakeLocalNotifications } from './services/localNotifications';
 import { createFakePermissions } from './services/permissions';
 import { createBrowserPhotoCache } from './services/photoCache';
 import { createFakePushService } from './services/push';
@@ -31,13 +33,18 @@ import { browserUploadFiles } from './services/uploadFiles';
 
 const isBrowser = Platform.OS === 'web';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const billing = createFakeBilling();
+// The browser console and the acceptance tests choose the outcome of a purchase through this global.
+Object.assign(globalThis, { billing });
 
 registerApp({
   audioPlayer: isBrowser ? browserAudioPlayer : deviceAudioPlayer,
   clipboard: deviceClipboard,
   contacts: createFakeContacts(),
+  createBilling: () => billing,
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+  localNotifications: createFakeLocalNotifications(),
   network: isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl),
   permissions: createFakePermissions(),
   photoCache: isBrowser ? createBrowserPhotoCache() : createDevicePhotoCache(),

@@ -25,6 +25,7 @@ export function createApi({ apiUrl, fetch, getToken, onUnauthorized }: ApiOption
     const token = getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     const abortController = new AbortController();
+    request.signal.addEventListener('abort', () => abortController.abort());
     const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
     const response = await fetch(request, { signal: abortController.signal }).finally(() => clearTimeout(timeout));
     if (response.status === 401 && token) {

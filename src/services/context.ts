@@ -1,10 +1,13 @@
 import { createContext, use } from 'react';
 
+import type { Api } from '../api/client';
 import type { AudioPlayer } from './audioPlayer';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Contacts } from './contacts';
 import type { DatePicker } from './datePicker';
 import type { FileSharing } from './fileSharing';
+import type { LocalNotifications } from './localNotifications';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { PhotoCache } from './photoCache';
@@ -21,8 +24,10 @@ export interface Services {
   audioPlayer: AudioPlayer;
   clipboard: Clipboard;
   contacts: Contacts;
+  createBilling: (api: Api) => Billing;
   datePicker: DatePicker;
   fileSharing: FileSharing;
+  localNotifications: LocalNotifications;
   network: Network;
   permissions: Permissions;
   photoCache: PhotoCache;

@@ -30,12 +30,12 @@ import {
 import { listTypedTexts } from './entryText';
 
 const COLLECTIONS = {
-  appointments: { icon: 'appointment', editorPath: '/appointment', namespace: 'calendar' },
-  clients: { icon: 'person', editorPath: '/client', namespace: 'clients' },
-  notes: { icon: 'note', editorPath: '/note', namespace: 'notes' },
-  quotes: { icon: 'quote', editorPath: '/quote', namespace: 'quotes' },
-  tasks: { icon: 'task', editorPath: '/task', namespace: 'tasks' },
-  templates: { icon: 'template', editorPath: '/template', namespace: 'templates' },
+  appointments: { icon: 'appointment', editorPath: '/appointment/:id/edit', namespace: 'calendar' },
+  clients: { icon: 'person', editorPath: '/client/:id', namespace: 'clients' },
+  notes: { icon: 'note', editorPath: '/note/:id', namespace: 'notes' },
+  quotes: { icon: 'quote', editorPath: '/quote/:id', namespace: 'quotes' },
+  tasks: { icon: 'task', editorPath: '/task/:id', namespace: 'tasks' },
+  templates: { icon: 'template', editorPath: '/template/:id', namespace: 'templates' },
 } satisfies Record<string, { icon: IconName; editorPath: string; namespace: Namespace }>;
 
 export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
@@ -55,7 +55,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
 
   function openEditor(): void {
     dispatch(rejectedEditingChanged(true));
-    router.push(`${editorPath}/${entry.rowId}`);
+    router.push(editorPath.replace(':id', entry.rowId));
   }
 
   async function copyText(): Promise<void> {

@@ -10,6 +10,8 @@ export interface StorageLayout {
   /** A bucket's key is this prefix followed by `<collection>/<bucket key>`. */
   bucketPrefix: string;
   checkpointKey: string;
+  /** Holds the last replies of routes that are not synced. */
+  replyPrefix: string;
   /** An entry's key is this prefix followed by its `sequence`. */
   entryPrefix: string;
 }
@@ -19,6 +21,7 @@ export function getStorageLayout(accountId: string): StorageLayout {
   return {
     bucketPrefix: `${cachePrefix}rows/`,
     checkpointKey: `${cachePrefix}checkpoint`,
+    replyPrefix: `${cachePrefix}replies/`,
     entryPrefix: `outbox/${OUTBOX_FORMAT_VERSION}/${accountId}/`,
   };
 }
