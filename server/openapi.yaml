@@ -170,6 +170,161 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /calls:
+    get:
+      operationId: callsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCallList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: callsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OutgoingCallRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /calls/{id}:
+    get:
+      operationId: callsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /calls/{id}/answer:
+    post:
+      operationId: callsAnswerCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /calls/{id}/decline:
+    post:
+      operationId: callsDeclineCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
   /clients:
     get:
       operationId: clientsList
@@ -954,6 +1109,26 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
         '204':
           description: The Idempotency-Key was already applied
+  /sip-credentials:
+    post:
+      operationId: sipCredentialsCreate
+      tags:
+      - sip-credentials
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SipCredentials'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /subscription:
     get:
       operationId: subscriptionRetrieve
@@ -1491,9 +1666,155 @@ components:
       - details_received
       - note
       type: string
+    AutomaticReplyOutcomeEnum:
+      enum:
+      - sent
+      - already_sent
+      - no_mobile
+      - country_not_allowed
+      - daily_cap_reached
+      - message_too_long
+      - no_business_number
+      type: string
     BlankEnum:
       enum:
       - ''
+    Call:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        direction:
+          $ref: '#/components/schemas/CallDirectionEnum'
+        fromNumber:
+          type: string
+          maxLength: 20
+        toNumber:
+          type: string
+          maxLength: 20
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        phase:
+          $ref: '#/components/schemas/CallPhaseEnum'
+        status:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/CallStatusEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        endReason:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/EndReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        durationSec:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        automaticReply:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/AutomaticReplyOutcomeEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        hasRecording:
+          type: boolean
+          readOnly: true
+        waveform:
+          type: array
+          items:
+            type: integer
+            maximum: 32767
+            minimum: 0
+        hasTranscript:
+          type: boolean
+        summary:
+          type: string
+        nextSteps:
+          type: array
+          items:
+            type: string
+            title: Next steps
+        summaryState:
+          $ref: '#/components/schemas/SummaryStateEnum'
+        summaryRetryCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        suggestedName:
+          type: string
+        suggestedAddress:
+          type: string
+        suggestedVisitAt:
+          type: string
+          format: date-time
+          nullable: true
+        suggestedQuoteDescription:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - answeredAt
+      - automaticReply
+      - clientId
+      - createdAt
+      - deviceId
+      - direction
+      - durationSec
+      - endReason
+      - endedAt
+      - fromNumber
+      - hasRecording
+      - hasTranscript
+      - id
+      - nextSteps
+      - phase
+      - startedAt
+      - status
+      - suggestedAddress
+      - suggestedName
+      - suggestedQuoteDescription
+      - suggestedVisitAt
+      - summary
+      - summaryRetryCount
+      - summaryState
+      - toNumber
+      - waveform
+    CallDirectionEnum:
+      enum:
+      - in
+      - out
+      type: string
+    CallPhaseEnum:
+      enum:
+      - ringing
+      - connecting
+      - active
+      - ended
+      type: string
+    CallStatusEnum:
+      enum:
+      - answered
+      - missed
+      - failed
+      type: string
     Client:
       type: object
       properties:
@@ -1723,6 +2044,16 @@ components:
       - lastSeenAt
       - name
       - platform
+    EndReasonEnum:
+      enum:
+      - completed
+      - no_answer
+      - busy
+      - declined
+      - cancelled
+      - unavailable
+      - failed
+      type: string
     Error:
       type: object
       properties:
@@ -1780,6 +2111,21 @@ components:
       - request.answered
       - sync.changed
       type: string
+    IceServer:
+      type: object
+      properties:
+        urls:
+          type: array
+          items:
+            type: string
+        username:
+          type: string
+        credential:
+          type: string
+      required:
+      - credential
+      - urls
+      - username
     LanguageEnum:
       enum:
       - el
@@ -1979,6 +2325,37 @@ components:
       - confirmed
       - refused
       type: string
+    OutgoingCallRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        toNumber:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - toNumber
+    PaginatedCallList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
     PaginatedClientList:
       type: object
       required:
@@ -2391,6 +2768,31 @@ components:
           default: el
       required:
       - email
+    SipCredentials:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          format: uuid
+        webSocketUrl:
+          type: string
+        uri:
+          type: string
+        username:
+          type: string
+        password:
+          type: string
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+      required:
+      - deviceId
+      - iceServers
+      - password
+      - uri
+      - username
+      - webSocketUrl
     SmsFailureReasonEnum:
       enum:
       - no_mobile
@@ -2439,6 +2841,13 @@ components:
       - active
       - expired
       type: string
+    SummaryStateEnum:
+      enum:
+      - none
+      - pending
+      - done
+      - failed
+      type: string
     SyncPage:
       type: object
       properties:
@@ -2480,12 +2889,17 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ScheduledMessage'
+        calls:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
         notes:
           type: array
           items:
             $ref: '#/components/schemas/Note'
       required:
       - accounts
+      - calls
       - clients
       - cursor
       - hasMore

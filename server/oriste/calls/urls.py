@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+from oriste.calls.views import CallViewSet, SipCredentialsView
+from oriste.core.views import create_router
+
+router = create_router()
+router.register("calls", CallViewSet)
+
+urlpatterns = [
+    *router.urls,
+    path("sip-credentials", SipCredentialsView.as_view()),
+    path("callbacks/calls/", include("oriste.calls.asterisk.urls")),
+]
