@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from oriste.appointments.views import AppointmentViewSet
+from oriste.core.views import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("appointments", AppointmentViewSet)
+
+urlpatterns = router.urls

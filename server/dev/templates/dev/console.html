@@ -41,6 +41,10 @@
     <section>
       <h2>Failures</h2>
       <label><input type="checkbox" data-switch="language-model-fails"> The language model fails</label>
+      <label><input type="checkbox" data-switch="sms-refused"> The SMS gateway refuses</label>
+      <label><input type="checkbox" data-switch="sms-timeout"> The SMS gateway times out</label>
+      <label><input type="checkbox" data-switch="sms-undeliverable"> The carrier reports SMS as undeliverable</label>
+      <label><input type="checkbox" data-switch="sms-unreported"> The carrier sends no delivery report</label>
     </section>
   </form>
   <div>
