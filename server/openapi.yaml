@@ -104,6 +104,158 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
         '204':
           description: The Idempotency-Key was already applied
+  /appointments:
+    get:
+      operationId: appointmentsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAppointmentList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: appointmentsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /appointments/{id}:
+    get:
+      operationId: appointmentsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: appointmentsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAppointmentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: appointmentsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -1666,6 +1818,99 @@ components:
       - details_received
       - note
       type: string
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          maximum: 480
+          minimum: 15
+        address:
+          type: string
+          maxLength: 300
+        note:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/AppointmentStatusEnum'
+        reminderOffsetMin:
+          nullable: true
+          minimum: 0
+          maximum: 32767
+          oneOf:
+          - $ref: '#/components/schemas/ReminderOffsetEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        reminderRefusal:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ReminderRefusalEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - address
+      - clientId
+      - createdAt
+      - durationMin
+      - id
+      - note
+      - reminderOffsetMin
+      - reminderRefusal
+      - startAt
+      - status
+    AppointmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          maximum: 480
+          minimum: 15
+        address:
+          type: string
+          maxLength: 300
+        note:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/AppointmentStatusEnum'
+        reminderOffsetMin:
+          nullable: true
+          minimum: 0
+          maximum: 32767
+          oneOf:
+          - $ref: '#/components/schemas/ReminderOffsetEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - clientId
+      - durationMin
+      - startAt
+    AppointmentStatusEnum:
+      enum:
+      - scheduled
+      - done
+      - cancelled
+      type: string
     AutomaticReplyOutcomeEnum:
       enum:
       - sent
@@ -2337,6 +2582,25 @@ components:
           maxLength: 64
       required:
       - toNumber
+    PaginatedAppointmentList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
     PaginatedCallList:
       type: object
       required:
@@ -2515,6 +2779,37 @@ components:
           maxLength: 500
         recordAnnouncement:
           type: boolean
+    PatchedAppointmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          maximum: 480
+          minimum: 15
+        address:
+          type: string
+          maxLength: 300
+        note:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/AppointmentStatusEnum'
+        reminderOffsetMin:
+          nullable: true
+          minimum: 0
+          maximum: 32767
+          oneOf:
+          - $ref: '#/components/schemas/ReminderOffsetEnum'
+          - $ref: '#/components/schemas/NullEnum'
     PatchedClientRequest:
       type: object
       properties:
@@ -2667,6 +2962,18 @@ components:
       enum:
       - ios
       - android
+      type: string
+    ReminderOffsetEnum:
+      enum:
+      - 60
+      - 1440
+      type: integer
+    ReminderRefusalEnum:
+      enum:
+      - too_late
+      - too_far
+      - no_mobile
+      - country_not_allowed
       type: string
     ScheduledMessage:
       type: object
@@ -2893,12 +3200,17 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Call'
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
         notes:
           type: array
           items:
             $ref: '#/components/schemas/Note'
       required:
       - accounts
+      - appointments
       - calls
       - clients
       - cursor

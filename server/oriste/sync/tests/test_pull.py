@@ -1,0 +1,112 @@
+import random
+import uuid
+
+import pytest
+
+from oriste.accounts.tests.factories import create_api_client
+from oriste.clients.models import Client
+from oriste.clients.tests.factories import ClientFactory
+from oriste.core.models import SyncCounter
+from oriste.core.tests.concurrency import run_concurrently
+from oriste.core.transactions import account_transaction
+from oriste.sync.tests.phone_cache import PhoneCache
+from oriste.tasks.tests.factories import TaskFactory
+
+
+@pytest.fixture
+def cache(api):
+    synced_cache = PhoneCache(api)
+    synced_cache.pull_all()
+    return synced_cache
+
+
+@pytest.fixture
+def small_pages(monkeypatch):
+    monkeypatch.setattr("oriste.sync.pages.PAGE_ROW_COUNT", 3)
+
+
+def test_first_pull_holds_only_the_accounts_own_rows(api, account):
+    client = ClientFactory(account=account)
+    ClientFactory()
+
+    assert set(PhoneCache(api).pull_all()) == {("accounts", str(account.id)), ("clients", str(client.id))}
+
+
+def test_pull_returns_only_rows_changed_after_the_cursor(api, account):
+    changed_client, _ = ClientFactory.create_batch(2, account=account)
+    cache = PhoneCache(api)
+    cache.pull_all()
+    api.patch(f"/clients/{changed_client.id}", {"notes": "2ος όροφος"})
+
+    assert [row["id"] for row in cache.pull_page()["clients"]] == [str(changed_client.id)]
+
+
+def test_pull_with_nothing_new_takes_one_query(cache, django_assert_num_queries):
+    with django_assert_num_queries(1):
+        cache.pull_page()
+
+
+def test_cascaded_delete_leaves_a_tombstone_for_each_row(api, account, cache):
+    client = ClientFactory(account=account)
+    task = TaskFactory(account=account, client=client)
+
+    api.delete(f"/clients/{client.id}")
+
+    assert {tombstone["id"] for tombstone in cache.pull_page()["tombstones"]} == {str(client.id), str(task.id)}
+
+
+def test_page_ends_on_a_whole_version(account, cache, small_pages):
+    with account_transaction(account.id):
+        ClientFactory.create_batch(5, account=account)
+        TaskFactory(account=account)
+    ClientFactory(account=account)
+
+    page = cache.pull_page()
+
+    assert (len(page["clients"]), len(page["tasks"]), page["hasMore"]) == (5, 1, True)
+
+
+def test_cursor_from_another_epoch_resets_the_cache(cache):
+    SyncCounter.objects.update(epoch=uuid.uuid4())
+
+    page = cache.pull_page()
+
+    assert (page["reset"], len(page["accounts"])) == (True, 1)
+
+
+def test_cursor_ahead_of_the_database_resets_the_cache(cache):
+    cache.cursor += "0"
+
+    assert cache.pull_page()["reset"]
+
+
+def test_malformed_cursor_is_refused(api):
+    assert api.get("/sync", {"cursor": "yesterday"}).json()["errors"][0]["attr"] == "cursor"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_old_cache_plus_delta_equals_a_full_pull_under_concurrent_writes(account, cache, small_pages):
+    finished_seeds = []
+
+    def write_randomly(seed):
+        api, generator, client_ids = create_api_client(account), random.Random(seed), []
+        try:
+            for index in range(40):
+                if len(client_ids) < 2 or generator.random() < 0.4:
+                    client_ids.append(api.post("/clients", {"name": f"Πελάτης {seed}.{index}"}).json()["id"])
+                    api.post("/tasks", {"title": "Κλήση", "clientId": client_ids[-1]})
+                elif generator.random() < 0.7:
+                    api.patch(f"/clients/{generator.choice(client_ids)}", {"notes": str(index)})
+                else:
+                    api.delete(f"/clients/{client_ids.pop(0)}")
+        finally:
+            finished_seeds.append(seed)
+
+    def pull_during_writes():
+        while len(finished_seeds) < 4:
+            cache.pull_page()
+
+    run_concurrently(pull_during_writes, *[lambda seed=seed: write_randomly(seed) for seed in range(4)])
+
+    assert Client.objects.count() > 20
+    assert cache.pull_all() == PhoneCache(cache.api).pull_all()
