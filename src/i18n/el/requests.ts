@@ -1,1 +1,30 @@
-export default {};
+export default {
+  photo: {
+    title: 'Φωτογραφίες',
+    sheetTitle: 'Ζήτα φωτογραφίες',
+    explanation: 'Ο πελάτης στέλνει έως 5 φωτογραφίες χωρίς εφαρμογή. Ο σύνδεσμος ισχύει 7 ημέρες.',
+  },
+  details: {
+    title: 'Στοιχεία',
+    sheetTitle: 'Ζήτα στοιχεία',
+    explanation: 'Ο πελάτης συμπληρώνει όνομα, διεύθυνση και e-mail. Ο σύνδεσμος ισχύει 7 ημέρες.',
+  },
+  status: { open: 'Σε αναμονή', answered: 'Απαντήθηκε', expired: 'Έληξε' },
+  validUntil: 'Ισχύει ως {{date}}',
+  expiredOn: 'Ίσχυε ως {{date}}',
+  shareLink: 'Κοινοποίηση συνδέσμου',
+  fields: { name: 'Όνομα', address: 'Διεύθυνση', email: 'E-mail' },
+  filledIn: 'Προστέθηκε',
+  matches: 'Στην καρτέλα',
+  storedValue: 'Στην καρτέλα: {{value}}',
+  apply: 'Ενημέρωση',
+  clientUpdated: 'Η καρτέλα ενημερώθηκε.',
+  viewer: {
+    photo: 'Φωτογραφία {{number}} από {{total}}',
+    position: '{{number}} από {{total}}',
+    remove: 'Αφαίρεση φωτογραφίας {{number}}',
+    previous: 'Προηγούμενη φωτογραφία',
+    next: 'Επόμενη φωτογραφία',
+    loadFailed: 'Η φωτογραφία δεν φόρτωσε. Έλεγξε τη σύνδεσή σου.',
+  },
+};
