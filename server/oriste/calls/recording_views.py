@@ -1,0 +1,65 @@
+from typing import Any
+
+from django.http import HttpResponseBase
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers, status
+from rest_framework.decorators import action
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from oriste.calls.models import Call
+from oriste.calls.recordings import retry_summary
+from oriste.calls.serializers import CallSerializer
+from oriste.calls.transcripts import Speaker
+from oriste.core.media import build_media_response
+from oriste.core.serializers import CamelCaseSerializer
+from oriste.core.views import AccountViewSet, account_write, create_router
+
+RECORDING_CONTENT_TYPE = "audio/mp4"
+
+
+class TranscriptLineSerializer(CamelCaseSerializer):
+    speaker = serializers.ChoiceField(Speaker.choices)
+    start_sec = serializers.FloatField()
+    text = serializers.CharField()
+
+
+class TranscriptSerializer(CamelCaseSerializer):
+    lines = TranscriptLineSerializer(many=True)
+
+
+class CallRecordingViewSet(AccountViewSet[Call]):
+    queryset = Call.objects.defer("transcript")
+
+    @extend_schema(
+        responses={
+            (200, RECORDING_CONTENT_TYPE): OpenApiTypes.BINARY,
+            (206, RECORDING_CONTENT_TYPE): OpenApiTypes.BINARY,
+        }
+    )
+    @action(detail=True)
+    def recording(self, request: Request, **kwargs: Any) -> HttpResponseBase:
+        call = self.get_object()
+        if not call.recording:
+            raise NotFound("The call has no recording.")
+        return build_media_response(request, call.recording, RECORDING_CONTENT_TYPE)
+
+    @extend_schema(responses=TranscriptSerializer)
+    @action(detail=True)
+    def transcript(self, request: Request, **kwargs: Any) -> Response:
+        return Response(TranscriptSerializer({"lines": self.get_object().transcript or []}).data)
+
+    @extend_schema(request=None, responses={202: CallSerializer})
+    @action(detail=True, methods=["post"], url_path="summary/retry")
+    @account_write
+    def retry(self, request: Request, **kwargs: Any) -> Response:
+        call = self.get_object()
+        retry_summary(call)
+        return Response(CallSerializer(call).data, status=status.HTTP_202_ACCEPTED)
+
+
+router = create_router()
+router.register("calls", CallRecordingViewSet, basename="call-recording")
+recording_urlpatterns = router.urls
