@@ -104,7 +104,7 @@ class SyncedModelSerializer(CamelCaseModelSerializer[Row]):
         return values
 
 
-def parse_input(serializer_class: type[CamelCaseSerializer], data: Any, **options: Any) -> dict[str, Any]:
+def parse_input(serializer_class: type[serializers.Serializer[Any]], data: Any, **options: Any) -> dict[str, Any]:
     """Returns the validated values of `data`, or raises the 400 that names each invalid field."""
     serializer = serializer_class(data=data, **options)
     serializer.is_valid(raise_exception=True)
