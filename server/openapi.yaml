@@ -1102,6 +1102,411 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /quotes:
+    get:
+      operationId: quotesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - quotes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQuoteList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: quotesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /quotes/{id}:
+    get:
+      operationId: quotesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: quotesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedQuoteRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+    delete:
+      operationId: quotesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /quotes/{id}/decision:
+    post:
+      operationId: quotesDecisionCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordDecisionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /quotes/{id}/send:
+    post:
+      operationId: quotesSendCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendQuoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /request-photos/{id}:
+    get:
+      operationId: requestPhotosRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - request-photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /request-photos/{id}/thumbnail:
+    get:
+      operationId: requestPhotosThumbnailRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - request-photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /requests:
+    get:
+      operationId: requestsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRequestLinkList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: requestsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRequestLinkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /requests/{id}:
+    get:
+      operationId: requestsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /requests/{token}/photos:
+    post:
+      operationId: requestsPhotosCreate
+      description: A refused photo is named as `photos.<index>` in a 400 response;
+        the other photos are stored.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /scheduled-messages:
     get:
       operationId: scheduledMessagesList
@@ -1818,6 +2223,19 @@ components:
       - details_received
       - note
       type: string
+    AnsweredDetails:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        email:
+          type: string
+      required:
+      - address
+      - email
+      - name
     Appointment:
       type: object
       properties:
@@ -2258,6 +2676,12 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+    DetailsFieldEnum:
+      enum:
+      - name
+      - address
+      - email
+      type: string
     Device:
       type: object
       properties:
@@ -2477,6 +2901,29 @@ components:
       - delivered
       - failed
       type: string
+    NewRequestLinkRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RequestKindEnum'
+        message:
+          type: string
+          minLength: 1
+          maxLength: 500
+        channel:
+          allOf:
+          - $ref: '#/components/schemas/MessageChannelEnum'
+          default: sms
+      required:
+      - clientId
+      - kind
+      - message
     Note:
       type: object
       properties:
@@ -2677,6 +3124,44 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Note'
+    PaginatedQuoteList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quote'
+    PaginatedRequestLinkList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestLink'
     PaginatedScheduledMessageList:
       type: object
       required:
@@ -2885,6 +3370,30 @@ components:
         createdAt:
           type: string
           format: date-time
+    PatchedQuoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        revisionOfId:
+          type: string
+          format: uuid
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLineRequest'
+        validDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 2000
     PatchedScheduledMessageRequest:
       type: object
       properties:
@@ -2940,6 +3449,18 @@ components:
         body:
           type: string
           minLength: 1
+    PhotoUploadRequest:
+      type: object
+      properties:
+        photos:
+          type: array
+          items:
+            type: string
+            format: binary
+          maxItems: 5
+          minItems: 1
+      required:
+      - photos
     Plan:
       type: object
       properties:
@@ -2963,6 +3484,194 @@ components:
       - ios
       - android
       type: string
+    Quote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        revisionOfId:
+          type: string
+          format: uuid
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLine'
+        validDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 2000
+        publicUrl:
+          type: string
+          readOnly: true
+        number:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/QuoteStatusEnum'
+          readOnly: true
+        isSuperseded:
+          type: boolean
+          readOnly: true
+        netTotalCents:
+          type: integer
+          readOnly: true
+        vatTotalCents:
+          type: integer
+          readOnly: true
+        grossTotalCents:
+          type: integer
+          readOnly: true
+        publicToken:
+          type: string
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        viewedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - clientId
+      - createdAt
+      - decidedAt
+      - expiresAt
+      - grossTotalCents
+      - id
+      - isSuperseded
+      - lines
+      - netTotalCents
+      - notes
+      - number
+      - publicToken
+      - publicUrl
+      - revisionOfId
+      - sentAt
+      - status
+      - validDays
+      - vatTotalCents
+      - viewedAt
+    QuoteDecisionEnum:
+      enum:
+      - accepted
+      - declined
+      type: string
+    QuoteLine:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 300
+        quantityMilli:
+          type: integer
+          maximum: 10000000
+          minimum: 1
+        unitPriceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        vatRateBps:
+          type: integer
+          maximum: 3000
+          minimum: 0
+      required:
+      - description
+      - quantityMilli
+      - unitPriceCents
+      - vatRateBps
+    QuoteLineRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 300
+        quantityMilli:
+          type: integer
+          maximum: 10000000
+          minimum: 1
+        unitPriceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        vatRateBps:
+          type: integer
+          maximum: 3000
+          minimum: 0
+      required:
+      - description
+      - quantityMilli
+      - unitPriceCents
+      - vatRateBps
+    QuoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        revisionOfId:
+          type: string
+          format: uuid
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLineRequest'
+        validDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - clientId
+      - lines
+    QuoteStatusEnum:
+      enum:
+      - draft
+      - sent
+      - viewed
+      - accepted
+      - declined
+      - expired
+      type: string
+    RecordDecisionRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/QuoteDecisionEnum'
+      required:
+      - status
     ReminderOffsetEnum:
       enum:
       - 60
@@ -2974,6 +3683,85 @@ components:
       - too_far
       - no_mobile
       - country_not_allowed
+      type: string
+    RequestKindEnum:
+      enum:
+      - photo
+      - details
+      type: string
+    RequestLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RequestKindEnum'
+        message:
+          type: string
+          maxLength: 500
+        publicUrl:
+          type: string
+          readOnly: true
+        photoPaths:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        answeredData:
+          allOf:
+          - $ref: '#/components/schemas/AnsweredDetails'
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatusEnum'
+          readOnly: true
+        publicToken:
+          type: string
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        appliedFields:
+          type: array
+          items:
+            allOf:
+            - $ref: '#/components/schemas/DetailsFieldEnum'
+            title: Applied fields
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - answeredAt
+      - answeredData
+      - appliedFields
+      - clientId
+      - createdAt
+      - expiresAt
+      - id
+      - kind
+      - message
+      - photoPaths
+      - publicToken
+      - publicUrl
+      - status
+    RequestStatusEnum:
+      enum:
+      - open
+      - answered
+      - expired
       type: string
     ScheduledMessage:
       type: object
@@ -3047,6 +3835,19 @@ components:
       - failed
       - cancelled
       type: string
+    SendQuoteRequest:
+      type: object
+      properties:
+        channel:
+          $ref: '#/components/schemas/MessageChannelEnum'
+        message:
+          type: string
+          minLength: 1
+          description: The link is appended to it.
+          maxLength: 500
+      required:
+      - channel
+      - message
     Session:
       type: object
       properties:
@@ -3204,6 +4005,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Appointment'
+        quotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quote'
+        requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestLink'
         notes:
           type: array
           items:
@@ -3218,6 +4027,8 @@ components:
       - latestVersion
       - messages
       - notes
+      - quotes
+      - requests
       - reset
       - scheduledMessages
       - tasks

@@ -1,0 +1,76 @@
+from collections.abc import Sequence
+from typing import Any
+
+from django.core.files.base import File
+from rest_framework.exceptions import ErrorDetail, ValidationError
+
+from oriste.client_requests.models import MAX_PHOTO_COUNT, ClientRequest, RequestPhoto
+from oriste.client_requests.services import record_answer
+from oriste.clients.models import ActivityKind
+from oriste.core.deletion import queue_files_of_deleted_row
+from oriste.core.errors import RuleError
+from oriste.core.photos import process_photo
+from oriste.core.transactions import account_transaction
+
+LIMIT_REACHED = ErrorDetail(f"The request already has {MAX_PHOTO_COUNT} photos.", code="photo_limit_reached")
+
+
+def add_photos(*, request: ClientRequest, uploads: Sequence["File[Any]"]) -> None:
+    """Stores every acceptable upload, and then raises ValidationError that names the index of each refused one."""
+    if request.is_past_expiry:
+        raise RuleError("request_expired", "The request has expired.")
+    errors_by_index: dict[int, Any] = {}
+    photos_by_index: dict[int, RequestPhoto] = {}
+    try:
+        # Decoding and the media store are slow, so they come before the account's lock.
+        for index, upload in enumerate(uploads):
+            try:
+                photos_by_index[index] = store_files(request, upload)
+            except ValidationError as error:
+                errors_by_index[index] = error.detail
+        errors_by_index |= {index: [LIMIT_REACHED] for index in attach_photos(request, photos_by_index)}
+    finally:
+        delete_unattached_files(list(photos_by_index.values()))
+    if errors_by_index:
+        raise ValidationError({"photos": {str(index): errors for index, errors in errors_by_index.items()}})
+
+
+def store_files(request: ClientRequest, upload: "File[Any]") -> RequestPhoto:
+    """Returns an unsaved row whose files are in storage."""
+    processed = process_photo(upload)
+    photo = RequestPhoto(request=request, digest=processed.digest)
+    photo.image.save(f"{photo.id}.jpg", processed.image, save=False)
+    photo.thumbnail.save(f"{photo.id}-thumbnail.jpg", processed.thumbnail, save=False)
+    return photo
+
+
+def attach_photos(request: ClientRequest, photos_by_index: dict[int, RequestPhoto]) -> list[int]:
+    """Saves the photos that `request` lacks, and returns the indexes of those beyond MAX_PHOTO_COUNT."""
+    excess_indexes = []
+    with account_transaction(request.account_id):
+        request.refresh_from_db()
+        digests = set(request.photos.values_list("digest", flat=True))
+        previous_count = len(digests)
+        for index, photo in photos_by_index.items():
+            if photo.digest in digests:
+                continue
+            if len(digests) == MAX_PHOTO_COUNT:
+                excess_indexes.append(index)
+                continue
+            photo.index = len(digests)
+            photo.save()
+            digests.add(photo.digest)
+        if new_count := len(digests) - previous_count:
+            push_body = request.account.translate(
+                el="Έστειλε 1 φωτογραφία" if new_count == 1 else f"Έστειλε {new_count} φωτογραφίες",
+                en="Sent 1 photo" if new_count == 1 else f"Sent {new_count} photos",
+            )
+            record_answer(request, kind=ActivityKind.PHOTOS_RECEIVED, push_body=push_body, count=new_count)
+    return excess_indexes
+
+
+def delete_unattached_files(photos: list[RequestPhoto]) -> None:
+    attached_photos = RequestPhoto.objects.in_bulk([photo.id for photo in photos])
+    for photo in photos:
+        if photo.id not in attached_photos:
+            queue_files_of_deleted_row(photo)
