@@ -102,7 +102,7 @@ export default {
     noMatchTitle: 'No quotes here',
     showAll: 'Show all',
   },
-  notFound: { title: 'This quote no longer exists', message: 'It may have been deleted on another phone.' },
+  notFound: 'This quote no longer exists',
   errors: {
     quote_locked: 'This quote has already been sent. Make your changes in a new version.',
     quote_closed: 'This quote has already been answered or has expired.',

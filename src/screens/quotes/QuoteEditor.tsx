@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { pickChangedFields } from '../../domain/changedFields';
+import { useIsOnline } from '../../state/hooks';
+import type { Quote } from '../../state/quotes';
+import { useOutbox } from '../../state/useOutbox';
+import {
+  Banner,
+  Button,
+  Card,
+  FormScreen,
+  FormTextField,
+  Row,
+  showToast,
+  Text,
+  useDialogs,
+  useUnsavedChangesGuard,
+} from '../../ui';
+import { PresetField } from './PresetField';
+import { createQuoteSchema, DEFAULT_VALID_DAYS, MAX_NOTES_LENGTH, type QuoteContent } from './quoteForms';
+import { QuoteLinesCard } from './QuoteLinesCard';
+import { QuoteTotals } from './QuoteTotals';
+
+const VALID_DAY_PRESETS = [7, 15, DEFAULT_VALID_DAYS];
+
+interface QuoteEditorProps {
+  /** Absent until the first save. */
+  draft?: Quote;
+  /** The sent quote that this one revises. */
+  original?: Quote;
+  clientName: string;
+  firstDescription?: string;
+  onSave: (content: QuoteContent, changedContent: Partial<QuoteContent>) => void;
+  onSend: () => void;
+}
+
+export function QuoteEditor({ draft, original, clientName, firstDescription, onSave, onSend }: QuoteEditorProps) {
+  const { t } = useTranslation('quotes');
+  const { t: tCommon } = useTranslation();
+  const outbox = useOutbox();
+  const isOnline = useIsOnline();
+  const { confirm } = useDialogs();
+  const { lines = [], validDays = DEFAULT_VALID_DAYS, notes = '' } = draft ?? original ?? {};
+  const [savedContent, setSavedContent] = useState<QuoteContent>({ lines, validDays, notes });
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createQuoteSchema(t)),
+    defaultValues: { lines, validDays: String(validDays), notes },
+  });
+  const { field: linesField, fieldState: linesState } = useController({ control, name: 'lines' });
+  const leave = useUnsavedChangesGuard(formState.isDirty);
+
+  function saveContent(content: QuoteContent): void {
+    onSave(content, pickChangedFields(savedContent, content));
+    setSavedContent(content);
+    reset(getValues());
+  }
+
+  const saveAndLeave = handleSubmit((content) => {
+    saveContent(content);
+    showToast({ tone: 'success', message: t('editor.saved') });
+    leave();
+  });
+
+  const saveAndSend = handleSubmit((content) => {
+    saveContent(content);
+    onSend();
+  });
+
+  async function deleteDraft(quoteId: string): Promise<void> {
+    if (!(await confirm({ title: t('editor.deleteTitle'), confirmLabel: tCommon('delete'), destructive: true })))
+      return;
+    leave();
+    outbox.remove('quotes', quoteId);
+  }
+
+  const footer = (
+    <>
+      <QuoteTotals lines={linesField.value} />
+      {!isOnline && (
+        <Text variant="caption" color="warning">
+          {t('editor.offline')}
+        </Text>
+      )}
+      <Row gap="md">
+        <Button grow variant="tonal" label={tCommon('save')} onPress={saveAndLeave} />
+        <Button grow label={tCommon('send')} disabled={!isOnline} onPress={saveAndSend} />
+      </Row>
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={draft ? draft.number || t('status.draft') : t('newQuote')}
+      subtitle={clientName}
+      actions={draft && [{ icon: 'delete', label: t('editor.delete'), onPress: () => deleteDraft(draft.id) }]}
+      footer={footer}
+    >
+      {original && (
+        <Banner rounded tone="accent" icon="info" message={t('editor.revision', { number: original.number })} />
+      )}
+      <QuoteLinesCard
+        lines={linesField.value}
+        firstDescription={firstDescription}
+        error={linesState.error?.message}
+        onChange={linesField.onChange}
+      />
+      <Card>
+        <PresetField
+          control={control}
+          name="validDays"
+          label={t('editor.validFor')}
+          presets={VALID_DAY_PRESETS.map((count) => ({
+            value: String(count),
+            label: count === DEFAULT_VALID_DAYS ? t('editor.days', { count }) : String(count),
+          }))}
+          customLabel={t('editor.validDays')}
+          keyboardType="number-pad"
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('notes')}
+          placeholder={t('editor.notesPlaceholder')}
+          maxLength={MAX_NOTES_LENGTH}
+          inputStyle={styles.notes}
+          multiline
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { minHeight: 72 } });

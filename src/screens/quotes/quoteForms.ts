@@ -1,0 +1,98 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { formatDecimalInput, parseDecimalInput } from '../../domain/decimalInput';
+import type { QuoteLine } from '../../state/quotes';
+import type { Format } from '../../ui';
+
+export const MAX_LINE_COUNT = 50;
+export const MAX_DESCRIPTION_LENGTH = 300;
+export const MAX_NOTES_LENGTH = 2000;
+export const DEFAULT_VALID_DAYS = 30;
+
+export interface DecimalRule {
+  scale: number;
+  min: number;
+  max: number;
+  formatValue: (value: number, format: Format) => string;
+}
+
+export const QUANTITY_RULE: DecimalRule = {
+  scale: 3,
+  min: 1,
+  max: 10_000_000,
+  formatValue: (value, format) => format.number(value / 1000),
+};
+export const PRICE_RULE: DecimalRule = {
+  scale: 2,
+  min: 0,
+  max: 100_000_000,
+  formatValue: (value, format) => format.money(value),
+};
+const VAT_RATE_RULE: DecimalRule = {
+  scale: 2,
+  min: 0,
+  max: 3000,
+  formatValue: (value, format) => format.percent(value),
+};
+
+function createDecimalSchema({ scale, min, max, formatValue }: DecimalRule, t: TFunction<'quotes'>, format: Format) {
+  return z.string().transform((text, context) => {
+    const result = parseDecimalInput(text, scale);
+    switch (result.kind) {
+      case 'valid':
+        if (result.value >= min && result.value <= max) return result.value;
+        context.addIssue(t('number.outOfRange', { min: formatValue(min, format), max: formatValue(max, format) }));
+        break;
+      case 'ambiguous':
+        context.addIssue(
+          t('number.ambiguous', {
+            grouped: formatValue(result.groupedValue, format),
+            fractional: formatValue(result.fractionalValue, format),
+          }),
+        );
+        break;
+      case 'tooPrecise':
+        context.addIssue(t('number.tooPrecise', { scale }));
+        break;
+      case 'invalid':
+        context.addIssue(t('number.invalid'));
+    }
+    return z.NEVER;
+  });
+}
+
+export function createLineSchema(t: TFunction<'quotes'>, format: Format) {
+  return z.object({
+    description: z.string().trim().min(1, t('line.descriptionRequired')),
+    quantityMilli: createDecimalSchema(QUANTITY_RULE, t, format),
+    unitPriceCents: createDecimalSchema(PRICE_RULE, t, format),
+    vatRateBps: createDecimalSchema(VAT_RATE_RULE, t, format),
+  });
+}
+
+export type LineFormValues = z.input<ReturnType<typeof createLineSchema>>;
+
+/** A line whose price has not been entered yet. */
+export type PartialLine = Omit<QuoteLine, 'unitPriceCents'> & { unitPriceCents?: number };
+
+export function toLineFormValues(line: PartialLine): LineFormValues {
+  const { unitPriceCents } = line;
+  return {
+    description: line.description,
+    quantityMilli: formatDecimalInput(line.quantityMilli, QUANTITY_RULE.scale),
+    unitPriceCents: unitPriceCents === undefined ? '' : formatDecimalInput(unitPriceCents, PRICE_RULE.scale, 2),
+    vatRateBps: formatDecimalInput(line.vatRateBps, VAT_RATE_RULE.scale),
+  };
+}
+
+export function createQuoteSchema(t: TFunction<'quotes'>) {
+  const validDaysError = t('editor.validDaysInvalid');
+  return z.object({
+    lines: z.array(z.custom<QuoteLine>()).min(1, t('editor.linesRequired')),
+    validDays: z.string().transform(Number).pipe(z.int(validDaysError).min(1, validDaysError).max(365, validDaysError)),
+    notes: z.string().trim(),
+  });
+}
+
+export type QuoteContent = z.output<ReturnType<typeof createQuoteSchema>>;
