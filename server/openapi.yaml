@@ -477,6 +477,102 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
         '204':
           description: The Idempotency-Key was already applied
+  /calls/{id}/recording:
+    get:
+      operationId: callsRecordingRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            audio/mp4:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            audio/mp4:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /calls/{id}/summary/retry:
+    post:
+      operationId: callsSummaryRetryCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        '204':
+          description: The Idempotency-Key was already applied
+  /calls/{id}/transcript:
+    get:
+      operationId: callsTranscriptRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcript'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /clients:
     get:
       operationId: clientsList
@@ -3913,6 +4009,11 @@ components:
       - outcome_unknown
       - expired
       type: string
+    SpeakerEnum:
+      enum:
+      - client
+      - technician
+      type: string
     Subscription:
       type: object
       properties:
@@ -4201,6 +4302,29 @@ components:
       - refrigeration
       - other
       type: string
+    Transcript:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptLine'
+      required:
+      - lines
+    TranscriptLine:
+      type: object
+      properties:
+        speaker:
+          $ref: '#/components/schemas/SpeakerEnum'
+        startSec:
+          type: number
+          format: double
+        text:
+          type: string
+      required:
+      - speaker
+      - startSec
+      - text
     VerificationRequest:
       type: object
       properties:

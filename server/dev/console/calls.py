@@ -13,11 +13,12 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from dev.call_audio import attach_synthetic_audio
 from oriste.accounts.models import Device
 from oriste.calls.incoming import find_called_account, receive_call
 from oriste.calls.lifecycle import CallEnding
 from oriste.calls.limits import MAX_CALL_DURATION
-from oriste.calls.models import Call, CallDirection, CallPhase, CallReceipt, EndReason
+from oriste.calls.models import Call, CallDirection, CallPhase, CallReceipt, CallStatus, EndReason
 from oriste.calls.outgoing import start_dialing
 from oriste.calls.records import CallRecord, apply_call_record, apply_talk_start
 from oriste.core.errors import RuleError
@@ -54,6 +55,8 @@ def create_provider_id() -> str:
 
 def finish_call(record: CallRecord) -> Call | None:
     call = apply_call_record(record)
+    if call and call.status == CallStatus.ANSWERED:
+        attach_synthetic_audio(call)
     return call
 
 

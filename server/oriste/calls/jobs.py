@@ -4,6 +4,7 @@ from celery import shared_task
 from django.db.models import Q
 from django.utils import timezone
 
+from oriste.calls import summary_jobs  # noqa: F401 - Celery discovers only this module.
 from oriste.calls.lifecycle import CallEnding, end_call
 from oriste.calls.limits import MAX_CALL_DURATION, RING_TIMEOUT
 from oriste.calls.models import Call, CallDirection, CallPhase, EndReason

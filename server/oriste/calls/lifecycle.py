@@ -10,6 +10,7 @@ from django.utils import timezone
 from oriste.accounts.hours import is_open_at
 from oriste.calls.models import Call, CallPhase, CallStatus, EndReason
 from oriste.calls.notifications import notify_missed_call
+from oriste.calls.recordings import expect_recording
 from oriste.clients.activity import record_activity
 from oriste.clients.models import ActivityKind
 from oriste.messaging.automatic_replies import send_automatic_reply
@@ -79,6 +80,8 @@ def end_call(call: Call, ending: CallEnding) -> None:
         notify_missed_call(call)
     elif ending.answered_at or ending.has_rung:
         complete_callback_task(call.client, contacted_at=call.started_at)
+    if call.status == CallStatus.ANSWERED:
+        expect_recording(call)
 
 
 def is_automatic_reply_due(call: Call) -> bool:

@@ -1,5 +1,6 @@
 from django.urls import include, path
 
+from oriste.calls.recording_views import recording_urlpatterns
 from oriste.calls.views import CallViewSet, SipCredentialsView
 from oriste.core.views import create_router
 
@@ -8,6 +9,7 @@ router.register("calls", CallViewSet)
 
 urlpatterns = [
     *router.urls,
+    *recording_urlpatterns,
     path("sip-credentials", SipCredentialsView.as_view()),
     path("callbacks/calls/", include("oriste.calls.asterisk.urls")),
 ]

@@ -17,7 +17,9 @@ from oriste.calls.asterisk.serializers import (
     OutgoingInviteSerializer,
 )
 from oriste.calls.incoming import find_called_account, receive_call
+from oriste.calls.models import CallStatus
 from oriste.calls.outgoing import start_dialing
+from oriste.calls.recordings import store_call_audio
 from oriste.calls.records import apply_call_record, apply_talk_start, find_call
 from oriste.calls.sip_accounts import build_pjsip_object, find_valid_credential
 from oriste.core.callback_authentication import require_callback_secret
@@ -78,7 +80,14 @@ class CallEndedView(CallbackView):
     def post(self, request: Request) -> HttpResponse:
         serializer = CallRecordSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        apply_call_record(serializer.build_record())
+        call = apply_call_record(serializer.build_record())
+        caller_audio = serializer.validated_data.get("caller_audio")
+        callee_audio = serializer.validated_data.get("callee_audio")
+        if call and call.status == CallStatus.ANSWERED and caller_audio and callee_audio:
+            if call.is_incoming:
+                store_call_audio(call, client_audio=caller_audio, technician_audio=callee_audio)
+            else:
+                store_call_audio(call, client_audio=callee_audio, technician_audio=caller_audio)
         return HttpResponse(status=204)
 
 
