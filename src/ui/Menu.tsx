@@ -76,7 +76,7 @@ export function MenuItem({
   return (
     <View style={styles.surface}>
       {onPress ? (
-        <Touchable disabled={disabled} onPress={() => onPress()} style={styles.item}>
+        <Touchable label={[label, description, value, badgeCount].filter(Boolean).join(', ')} disabled={disabled} onPress={() => onPress()} style={styles.item}>
           {content}
         </Touchable>
       ) : (

@@ -8,7 +8,7 @@ export default {
   calls_other: '{{count}} κλήσεις',
   missedCalls_one: '{{count}} αναπάντητη',
   missedCalls_other: '{{count}} αναπάντητες',
-  otherCalls: 'Υπόλοιπες',
+  otherCalls: 'Απαντημένες και εξερχόμενες',
   chart: 'Κλήσεις ανά ημέρα',
   totals: {
     missedCallCount: 'Αναπάντητες',

@@ -10,7 +10,7 @@ export default {
   calls_other: '{{count}} calls',
   missedCalls_one: '{{count}} missed',
   missedCalls_other: '{{count}} missed',
-  otherCalls: 'Other',
+  otherCalls: 'Answered and outgoing',
   chart: 'Calls per day',
   totals: {
     missedCallCount: 'Missed calls',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { useAccount } from '../../state/hooks';
 import { Avatar, ListRow, MenuGroup, MenuItem, Screen } from '../../ui';
+import { RenewalNotice } from '../subscription/RenewalNotice';
 
 export function MoreScreen() {
   const { t } = useTranslation(['settings', 'common', 'subscription']);
@@ -12,6 +13,7 @@ export function MoreScreen() {
   return (
     <Screen scroll padded={false} kind="tab" title={t('common:tabs.more')}>
       <View>
+        <RenewalNotice />
         <ListRow
           leading={<Avatar name={businessName} size={52} />}
           title={businessName}

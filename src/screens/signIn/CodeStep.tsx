@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { readData } from '../../api/client';
-import { requireApiError } from '../../api/errors';
-import { translateErrorCode } from '../../i18n';
 import { useApi } from '../../state/hooks';
 import { useSession } from '../../state/useSession';
 import { Button, Card, FormScreen, showToast, Text, TextField, useFormat, useHardwareBack, useNow } from '../../ui';
-import { useSendCode } from './useSendCode';
+import { translateSignInError, useSendCode } from './useSendCode';
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
@@ -32,7 +30,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     try {
       await request();
     } catch (error) {
-      setErrorMessage(translateErrorCode(requireApiError(error).code, 'auth'));
+      setErrorMessage(translateSignInError(error));
     } finally {
       setIsRunning(false);
     }

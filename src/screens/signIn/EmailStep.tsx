@@ -7,10 +7,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
-import { requireApiError } from '../../api/errors';
-import { translateErrorCode } from '../../i18n';
 import { Button, Column, createStyles, FormTextField, radii, spacing, Text } from '../../ui';
-import { useSendCode } from './useSendCode';
+import { translateSignInError, useSendCode } from './useSendCode';
 
 /** Keeps the submit button, which is under the field, above the keyboard. */
 const KEYBOARD_OFFSET = 110;
@@ -37,7 +35,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: { defaultEmail: string; 
       await sendCode(email);
       onCodeSent(email);
     } catch (error) {
-      setError('email', { message: translateErrorCode(requireApiError(error).code, 'auth') });
+      setError('email', { message: translateSignInError(error) });
     }
   });
 

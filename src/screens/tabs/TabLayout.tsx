@@ -6,6 +6,7 @@ import { getUnreadCount } from '../../domain/clients';
 import { useAppSelector } from '../../state/hooks';
 import type { RootState } from '../../state/rootReducer';
 import { selectRows } from '../../state/selectors';
+import { selectOpenTaskCount } from '../../state/tasks';
 import { Icon, TabBar } from '../../ui';
 
 const selectUnreadThreadCount = createSelector(
@@ -16,6 +17,7 @@ const selectUnreadThreadCount = createSelector(
 export function TabLayout() {
   const { t } = useTranslation();
   const unreadThreadCount = useAppSelector(selectUnreadThreadCount);
+  const openTaskCount = useAppSelector(selectOpenTaskCount);
 
   function getOptions(
     name: 'inbox' | 'clients' | 'calendar' | 'tasks' | 'more',
@@ -35,7 +37,7 @@ export function TabLayout() {
       <Tabs.Screen name="index" options={getOptions('inbox', unreadThreadCount)} />
       <Tabs.Screen name="clients" options={getOptions('clients')} />
       <Tabs.Screen name="calendar" options={getOptions('calendar')} />
-      <Tabs.Screen name="tasks" options={getOptions('tasks')} />
+      <Tabs.Screen name="tasks" options={getOptions('tasks', openTaskCount)} />
       <Tabs.Screen name="more" options={getOptions('more')} />
     </Tabs>
   );
