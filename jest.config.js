@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['@shopify/flash-list', 'immer', 'react-redux'];
+const ESM_PACKAGES = ['@shopify/flash-list', 'fast-check', 'immer', 'pure-rand', 'react-redux'];
 
 function createProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);

@@ -8,6 +8,7 @@ import { createStore, type AppStore } from './store';
 import { eraseCache, removeKeys } from './sync/storageLayout';
 import { startSyncEngine, type SyncEngine } from './sync/syncEngine';
 
+type Cleanup = () => Promise<void> | void;
 type Unsubscribe = () => void;
 
 /** The part of the app that lives outside React, because an incoming call can start it with no screen. */
@@ -25,12 +26,20 @@ export interface Runtime {
   signOut(): Promise<void>;
   onServerEvent(listener: (event: ServerEvent) => void): Unsubscribe;
   /** Registers the removal of data that lives outside the key-value storage. */
-  onSignOut(cleanup: () => Promise<void> | void): Unsubscribe;
+  onSignOut(cleanup: Cleanup): Unsubscribe;
 }
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+async function runCleanup(cleanup: Cleanup): Promise<void> {
+  try {
+    await cleanup();
+  } catch (error) {
+    console.warn('A sign-out cleanup failed. The sign-out continues.', error);
+  }
 }
 
 export function createRuntime({
@@ -40,13 +49,16 @@ export function createRuntime({
 }: Pick<Services, 'network' | 'storage' | 'tokenStore'>): Runtime {
   const store = createStore();
   const eventListeners = new Set<(event: ServerEvent) => void>();
-  const cleanups = new Set<() => Promise<void> | void>();
+  const cleanups = new Set<Cleanup>();
   let engine: SyncEngine | null = null;
 
   const getToken = () => store.getState().session.credentials?.token ?? null;
 
   function getApi(idempotencyKey?: string): Api {
-    return createApi({ apiUrl: network.apiUrl, fetch: network.fetch, getToken, onUnauthorized }, idempotencyKey);
+    return createApi(
+      { apiUrl: network.apiUrl, fetch: (request, init) => network.fetch(request, init), getToken, onUnauthorized },
+      idempotencyKey,
+    );
   }
 
   function startSession(credentials: Credentials): void {
@@ -93,7 +105,7 @@ export function createRuntime({
     signOut: () =>
       endSession(async () => {
         void revokeToken();
-        await Promise.all([...cleanups].map((cleanup) => cleanup()));
+        await Promise.all([...cleanups].map(runCleanup));
         await eraseCache(storage);
         await removeKeys(storage, await storage.getAllKeys());
       }),

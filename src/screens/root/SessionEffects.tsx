@@ -1,10 +1,11 @@
 import { useServices } from '../../services/context';
 import { useSignOutCleanup } from '../../state/useSession';
+import { usePhotoCacheCleanup } from '../photos/usePhotoCacheCleanup';
 
 /** Holds the work that runs for as long as an account is signed in, whichever screen is open. */
 export function SessionEffects() {
-  const { fileSharing, photoCache } = useServices();
+  const { fileSharing } = useServices();
   useSignOutCleanup(() => fileSharing.clear());
-  useSignOutCleanup(() => photoCache.prunePhotos(new Set()));
+  usePhotoCacheCleanup();
   return null;
 }

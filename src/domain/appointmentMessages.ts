@@ -1,0 +1,47 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+
+import { MINUTE_MS } from './appointments';
+
+/** Messages to clients are in Greek, whatever the language of the app. */
+interface Sender {
+  businessName: string;
+  timezone: string;
+}
+
+/** Indexed by `Date.getDay`, each with the article that it takes in a sentence. */
+const WEEKDAYS = ['την Κυριακή', 'τη Δευτέρα', 'την Τρίτη', 'την Τετάρτη', 'την Πέμπτη', 'την Παρασκευή', 'το Σάββατο'];
+const ARRIVAL_STEP_MS = 5 * MINUTE_MS;
+
+function describeStart({ timezone }: Sender, startAt: string): string {
+  const start = new TZDate(Date.parse(startAt), timezone);
+  return `${WEEKDAYS[start.getDay()]} ${format(start, 'd/M')} στις ${format(start, 'HH:mm')}`;
+}
+
+/** The preview of the text that the server sends. */
+export function buildReminderText(sender: Sender, startAt: string): string {
+  return `${sender.businessName}: Υπενθύμιση για το ραντεβού μας ${describeStart(sender, startAt)}.`;
+}
+
+export function buildConfirmationText(
+  sender: Sender,
+  { startAt, address }: { startAt: string; address: string },
+): string {
+  const location = address ? `, ${address}` : '';
+  return `${sender.businessName}: Επιβεβαιώνουμε το ραντεβού μας ${describeStart(sender, startAt)}${location}.`;
+}
+
+/** Rounds up to five minutes, because an exact minute would promise more than traffic allows. */
+export function getArrivalTime(now: number, travelMin: number): number {
+  return Math.ceil((now + travelMin * MINUTE_MS) / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS;
+}
+
+export function buildOnMyWayText({ businessName, timezone }: Sender, arrivalTime: number): string {
+  const time = format(new TZDate(arrivalTime, timezone), 'HH:mm');
+  return `${businessName}: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις ${time}.`;
+}
+
+/** Leaves out the job note, which is private. */
+export function buildServiceReminderText({ businessName }: Sender): string {
+  return `${businessName}: Ήρθε ο καιρός για το σέρβις σας. Καλέστε μας ή απαντήστε εδώ για να κλείσουμε ραντεβού.`;
+}

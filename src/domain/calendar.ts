@@ -1,0 +1,89 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, startOfDay, startOfISOWeek } from 'date-fns';
+
+import { findVisitsBetween, getEndTime, type Visit } from './appointments';
+import { getOpenIntervals, type Schedule } from './workingHours';
+
+export const MINUTES_PER_DAY = 24 * 60;
+/** A shorter visit is drawn at this length, so that its name fits and it can be tapped. */
+const MIN_BLOCK_MIN = 30;
+
+/** Wall-clock minutes from a day's midnight. */
+export interface MinuteRange {
+  start: number;
+  end: number;
+}
+
+export interface Block<Item> extends MinuteRange {
+  visit: Item;
+  columnIndex: number;
+  columnCount: number;
+}
+
+/** In this module, a `day` is its midnight in the account's time zone. */
+export function getDay(time: number, timeZone: string): TZDate {
+  return startOfDay(new TZDate(time, timeZone));
+}
+
+export function listWeekDays(day: TZDate): TZDate[] {
+  const monday = startOfISOWeek(day);
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}
+
+/** Includes a visit of the day before that runs past midnight. */
+export function findVisitsOnDay<Item extends Visit>(visits: readonly Item[], day: TZDate): Item[] {
+  return findVisitsBetween(visits, day.getTime(), addDays(day, 1).getTime());
+}
+
+/** Returns the wall-clock minute of `time`, limited to `day`. */
+export function getMinuteOfDay(time: number, day: TZDate): number {
+  if (time <= day.getTime()) return 0;
+  if (time >= addDays(day, 1).getTime()) return MINUTES_PER_DAY;
+  const date = new TZDate(time, day.timeZone);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+/** Places overlapping visits side by side. `visits` must be sorted by start. */
+export function layOutVisits<Item extends Visit>(visits: readonly Item[], day: TZDate): Block<Item>[] {
+  const blocks: Block<Item>[] = [];
+  let cluster: Block<Item>[] = [];
+  for (const visit of visits) {
+    const start = Math.min(getMinuteOfDay(Date.parse(visit.startAt), day), MINUTES_PER_DAY - MIN_BLOCK_MIN);
+    const end = Math.max(getMinuteOfDay(getEndTime(visit), day), start + MIN_BLOCK_MIN);
+    const occupiedIndexes = cluster.filter((block) => block.end > start).map((block) => block.columnIndex);
+    if (occupiedIndexes.length === 0) cluster = [];
+    let columnIndex = 0;
+    while (occupiedIndexes.includes(columnIndex)) columnIndex += 1;
+    const block = { visit, start, end, columnIndex, columnCount: 1 };
+    cluster.push(block);
+    blocks.push(block);
+    const columnCount = Math.max(...cluster.map((member) => member.columnIndex)) + 1;
+    for (const member of cluster) member.columnCount = columnCount;
+  }
+  return blocks;
+}
+
+/** Returns the part of each hour from its first free minute, and nothing for an hour that is fully booked. */
+export function listFreeSlots(bookedRanges: readonly MinuteRange[]): MinuteRange[] {
+  return Array.from({ length: 24 }, (_, hour) => {
+    const start = bookedRanges.reduce(
+      (minute, range) => (range.start <= minute && range.end > minute ? range.end : minute),
+      hour * 60,
+    );
+    return { start, end: (hour + 1) * 60 };
+  }).filter(({ start, end }) => start < end);
+}
+
+export function listClosedRanges(schedule: Schedule, day: TZDate): MinuteRange[] {
+  // The last interval of the day before may cross midnight.
+  const openRanges = [addDays(day, -1), day]
+    .flatMap((date) => getOpenIntervals(schedule, date))
+    .map(({ start, end }) => ({ start: getMinuteOfDay(start, day), end: getMinuteOfDay(end, day) }));
+  const closedRanges: MinuteRange[] = [];
+  let closingMinute = 0;
+  for (const { start, end } of [...openRanges, { start: MINUTES_PER_DAY, end: MINUTES_PER_DAY }]) {
+    if (start > closingMinute) closedRanges.push({ start: closingMinute, end: start });
+    closingMinute = Math.max(closingMinute, end);
+  }
+  return closedRanges;
+}
