@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from oriste.reports.views import ExportView, WeeklyReportView
+
+urlpatterns = [
+    path("reports/weekly", WeeklyReportView.as_view()),
+    path("exports/<str:collection>", ExportView.as_view()),
+]
