@@ -1,0 +1,26 @@
+// Exports the production bundles for Android and iOS, and fails if either holds a module of dev/.
+import { execFileSync } from 'node:child_process';
+import { globSync, readFileSync, statSync } from 'node:fs';
+
+const OUTPUT_DIRECTORY = '.cache/phone-build';
+const PLATFORMS = ['android', 'ios'];
+
+const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+execFileSync('expo', ['export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+  env: { EXPO_PUBLIC_API_URL: 'https://oriste.example.com', ...process.env },
+  stdio: 'inherit',
+});
+
+for (const platform of PLATFORMS) {
+  const [bundlePath] = globSync(`${OUTPUT_DIRECTORY}/_expo/static/js/${platform}/*.hbc`);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const ownSources = sources.filter((source) => !source.includes('node_modules'));
+  if (!ownSources.some((source) => /(^|\/)src\//.test(source))) {
+    throw new Error(`${bundlePath}.map lists no module of src/, so the check for stand-ins cannot work.`);
+  }
+  const standIns = ownSources.filter((source) => /(^|\/)dev\//.test(source));
+  if (standIns.length > 0) {
+    throw new Error(`The ${platform} bundle holds stand-ins: ${standIns.join(', ')}`);
+  }
+  console.log(`${platform}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB, no module of dev/`);
+}
