@@ -823,6 +823,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /exports/{collection}:
+    get:
+      operationId: exportsRetrieve
+      parameters:
+      - in: path
+        name: collection
+        schema:
+          type: string
+          enum:
+          - appointments
+          - clients
+          - quotes
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /messages:
     get:
       operationId: messagesList
@@ -1430,6 +1460,33 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
         '204':
           description: The Idempotency-Key was already applied
+  /reports/weekly:
+    get:
+      operationId: reportsWeeklyRetrieve
+      parameters:
+      - in: query
+        name: week
+        schema:
+          type: string
+          format: date
+        description: Any day of the week.
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeeklyReport'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /request-photos/{id}:
     get:
       operationId: requestPhotosRetrieve
@@ -2772,6 +2829,20 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+    DayCounts:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        callCount:
+          type: integer
+        missedCallCount:
+          type: integer
+      required:
+      - callCount
+      - date
+      - missedCallCount
     DetailsFieldEnum:
       enum:
       - name
@@ -4346,6 +4417,53 @@ components:
       required:
       - code
       - email
+    WeekTotals:
+      type: object
+      properties:
+        callCount:
+          type: integer
+        missedCallCount:
+          type: integer
+        callbackCount:
+          type: integer
+        newClientCount:
+          type: integer
+        appointmentCount:
+          type: integer
+        sentQuoteCount:
+          type: integer
+        acceptedQuoteCount:
+          type: integer
+        acceptedGrossCents:
+          type: integer
+      required:
+      - acceptedGrossCents
+      - acceptedQuoteCount
+      - appointmentCount
+      - callCount
+      - callbackCount
+      - missedCallCount
+      - newClientCount
+      - sentQuoteCount
+    WeeklyReport:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayCounts'
+        totals:
+          $ref: '#/components/schemas/WeekTotals'
+        previousTotals:
+          $ref: '#/components/schemas/WeekTotals'
+      required:
+      - days
+      - previousTotals
+      - totals
+      - weekStart
     WorkingHours:
       type: object
       properties:

@@ -41,7 +41,10 @@ PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL")
 IOS_BUNDLE_ID = env.str("IOS_BUNDLE_ID", default="gr.oriste.app")
 
 STORAGES: dict[str, dict[str, Any]] = {
-    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "default": {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {"file_permissions_mode": 0o600, "directory_permissions_mode": 0o700},
+    },
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 if bucket_name := env.str("S3_BUCKET", default=""):

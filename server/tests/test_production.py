@@ -1,0 +1,75 @@
+import re
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.controller import Controller
+
+from tests.production import Installation, get_free_port
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+class Mailbox:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, server, session, envelope):
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def installation(tmp_path):
+    return Installation(tmp_path)
+
+
+@pytest.fixture
+def mailbox(installation):
+    controller = Controller(Mailbox(), hostname="127.0.0.1", port=get_free_port(), ready_timeout=60)
+    installation.environment["EMAIL_URL"] = f"smtp://127.0.0.1:{controller.port}"
+    controller.start()
+    yield controller.handler
+    controller.stop()
+
+
+def test_dev_package_is_not_importable(installation):
+    assert "No module named 'dev'" in installation.run_command("shell", "--command", "import dev").stderr
+
+
+def test_deployment_checks_pass(installation):
+    result = installation.run_command("check", "--deploy", "--fail-level", "WARNING")
+
+    assert result.returncode == 0, result.stderr
+
+
+def test_missing_variable_stops_the_start_and_is_named(installation):
+    del installation.environment["KANNEL_URL"]
+
+    assert "Set the KANNEL_URL environment variable" in installation.run_command("check").stderr
+
+
+def test_technician_signs_in_through_smtp(installation, mailbox):
+    with installation.serve() as client:
+        client.post("/auth/code", json={"email": "new@example.com"})
+        [message] = mailbox.messages
+        code = re.search(r"\d{6}", message.get_content())[0]
+        token = client.post("/auth/verify", json={"email": message["To"], "code": code}).json()["token"]
+
+        response = client.get("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.json()["email"] == "new@example.com"
+
+
+def test_no_dev_route_exists(installation):
+    paths = ["/dev/", "/dev/calls", "/dev/sms", "/dev/sent-messages", "/dev/switches"]
+
+    with installation.serve() as client:
+        assert {client.get(path).status_code for path in paths} == {404}
+
+
+def test_no_login_works_without_an_emailed_code(installation):
+    with installation.serve() as client:
+        response = client.post("/auth/verify", json={"email": "demo@example.com", "code": "000000"})
+
+    assert response.json()["errors"][0]["code"] == "code_expired"
+    assert installation.run_command("dumpdata", "accounts.account").stdout.strip() == "[]"
