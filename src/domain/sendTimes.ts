@@ -4,12 +4,16 @@ const MORNING = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
 export type QuickPick = 'inOneHour' | 'tomorrowMorning' | 'nextMonday' | 'inOneMonth' | 'inSixMonths';
 
+export function getTomorrowMorning(now: Date): Date {
+  return addDays(set(now, MORNING), 1);
+}
+
 /** Returns the times that the editor offers, as wall-clock times in the zone of `now` (a TZDate). */
 export function getQuickPicks(now: Date): { name: QuickPick; sendAt: Date }[] {
   const morning = set(now, MORNING);
   return [
     { name: 'inOneHour', sendAt: roundToNearestMinutes(addHours(now, 1), { nearestTo: 5, roundingMethod: 'ceil' }) },
-    { name: 'tomorrowMorning', sendAt: addDays(morning, 1) },
+    { name: 'tomorrowMorning', sendAt: getTomorrowMorning(now) },
     { name: 'nextMonday', sendAt: nextMonday(morning) },
     { name: 'inOneMonth', sendAt: addMonths(morning, 1) },
     { name: 'inSixMonths', sendAt: addMonths(morning, 6) },

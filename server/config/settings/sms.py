@@ -11,7 +11,7 @@ KANNEL_URL = env.str("KANNEL_URL")
 KANNEL_USERNAME = env.str("KANNEL_USERNAME")
 KANNEL_PASSWORD = env.str("KANNEL_PASSWORD")
 # This server's base URL as Kannel reaches it.
-KANNEL_CALLBACK_URL = env.str("KANNEL_CALLBACK_URL", default=env.str("PUBLIC_URL"))
+KANNEL_CALLBACK_URL = env.str("KANNEL_CALLBACK_URL", default="http://127.0.0.1:8080")
 KANNEL_CALLBACK_SECRET = env.str("KANNEL_CALLBACK_SECRET")
 
 # Kannel takes the secret from a URL, where it neither decodes escapes nor tolerates reserved characters.

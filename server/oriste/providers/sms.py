@@ -84,8 +84,6 @@ class KannelBackend:
 def build_delivery_report_url(message_id: UUID) -> str:
     """Kannel replaces `%d` with the report type and sends the URL's credentials by HTTP Basic authentication."""
     url = urlsplit(settings.KANNEL_CALLBACK_URL)
-    return url._replace(
-        netloc=f"{KANNEL_CALLBACK_USERNAME}:{settings.KANNEL_CALLBACK_SECRET}@{url.netloc}",
-        path=f"{url.path.rstrip('/')}/callbacks/sms/delivery-report",
-        query=f"id={message_id}&type=%d",
-    ).geturl()
+    credentials = f"{KANNEL_CALLBACK_USERNAME}:{settings.KANNEL_CALLBACK_SECRET}"
+    path = f"{url.path.rstrip('/')}/callbacks/sms/delivery-report"
+    return f"{url.scheme}://{credentials}@{url.netloc}{path}?id={message_id}&type=%d"

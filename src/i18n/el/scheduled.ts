@@ -11,6 +11,7 @@ export default {
   },
   missing: 'Το μήνυμα δεν υπάρχει πια',
   fields: { client: 'Πελάτης', body: 'Κείμενο', date: 'Ημερομηνία', time: 'Ώρα' },
+  unfilledGaps: 'Συμπλήρωσε πρώτα τα κενά του κειμένου.',
   when: 'Πότε να σταλεί',
   quickPicks: {
     inOneHour: 'Σε 1 ώρα',

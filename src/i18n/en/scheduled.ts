@@ -13,6 +13,7 @@ export default {
   },
   missing: 'This message no longer exists',
   fields: { client: 'Client', body: 'Text', date: 'Date', time: 'Time' },
+  unfilledGaps: 'Fill in the gaps in the text first.',
   when: 'When to send',
   quickPicks: {
     inOneHour: 'In 1 hour',

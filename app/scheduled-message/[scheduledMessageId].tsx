@@ -1,0 +1,1 @@
+export { EditScheduledMessageScreen as default } from '../../src/screens/scheduled/ScheduledMessageScreen';

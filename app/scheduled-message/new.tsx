@@ -1,0 +1,1 @@
+export { NewScheduledMessageScreen as default } from '../../src/screens/scheduled/ScheduledMessageScreen';

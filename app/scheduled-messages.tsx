@@ -1,0 +1,1 @@
+export { ScheduledMessagesScreen as default } from '../src/screens/scheduled/ScheduledMessagesScreen';

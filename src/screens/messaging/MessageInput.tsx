@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { createStyles, spacing, Text, useColors } from '../../ui';
+
+/** The server's limit. It is far above the SMS limit, so that a pasted text can be shortened by hand. */
+const MAX_DRAFT_LENGTH = 5000;
+const MAX_VISIBLE_LINE_COUNT = 5;
+
+type MessageInputProps = { value: string; onChangeText: (text: string) => void };
+
+export function MessageInput({ value, onChangeText }: MessageInputProps) {
+  const { t } = useTranslation('messaging');
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.box}>
+      {/* An invisible copy sets the height, so that the box also follows text that was not typed. */}
+      <Text aria-hidden numberOfLines={MAX_VISIBLE_LINE_COUNT} style={[styles.text, styles.invisible]}>
+        {`${value} `}
+      </Text>
+      <TextInput
+        multiline
+        aria-label={t('composer.message')}
+        placeholder={t('composer.message')}
+        placeholderTextColor={colors.onSurfaceVariant}
+        maxLength={MAX_DRAFT_LENGTH}
+        value={value}
+        onChangeText={onChangeText}
+        style={[StyleSheet.absoluteFill, styles.text, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  box: { flex: 1, overflow: 'hidden', borderWidth: 1, borderColor: colors.outline, borderRadius: 22 },
+  text: { paddingTop: 10, paddingBottom: 10, paddingHorizontal: spacing.lg, fontSize: 16, lineHeight: 22 },
+  invisible: { opacity: 0 },
+  input: { color: colors.onSurface, textAlignVertical: 'top', outlineStyle: 'solid', outlineWidth: 0 },
+}));

@@ -1,0 +1,55 @@
+import { addYears } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getQuickPicks } from '../../domain/sendTimes';
+import { Card, Chip, DateField, FieldError, Row, TimeField, useFormat, useNow } from '../../ui';
+
+type SendTimeCardProps = {
+  /** An ISO 8601 timestamp in UTC. */
+  value: string;
+  onChange: (sendAt: string) => void;
+  error?: string;
+};
+
+export function SendTimeCard({ value, onChange, error }: SendTimeCardProps) {
+  const { t } = useTranslation('scheduled');
+  const format = useFormat();
+  const now = format.toZoned(useNow());
+  const date = format.toDateValue(value);
+  const time = format.time(value);
+
+  return (
+    <Card title={t('when')}>
+      <Row wrap>
+        {getQuickPicks(now).map(({ name, sendAt }) => (
+          <Chip
+            key={name}
+            label={t(`quickPicks.${name}`)}
+            tone={sendAt.getTime() === Date.parse(value) ? 'accent' : 'neutral'}
+            onPress={() => onChange(new Date(sendAt.getTime()).toISOString())}
+          />
+        ))}
+      </Row>
+      <Row gap="md" align="flex-start">
+        <DateField
+          label={t('fields.date')}
+          value={date}
+          minimumDate={format.toDateValue(now)}
+          maximumDate={format.toDateValue(addYears(now, 1))}
+          onChange={(newDate) => onChange(format.toInstant(newDate, time))}
+          style={styles.date}
+        />
+        <TimeField
+          label={t('fields.time')}
+          value={time}
+          onChange={(newTime) => onChange(format.toInstant(date, newTime))}
+          style={styles.time}
+        />
+      </Row>
+      <FieldError message={error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 3 } });
