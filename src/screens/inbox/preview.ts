@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+
+import type { Row } from '../../api/types';
+import type { Format } from '../../i18n/format';
+import type { ColorName, IconName } from '../../ui';
+
+type Client = Row<'clients'>;
+type PreviewKind = Exclude<Client['previewKind'], ''>;
+
+interface PreviewStyle {
+  icon: IconName;
+  color?: ColorName;
+  /** `alone` shows the item's text instead of the kind's label, and `after` behind it. Otherwise it is not shown. */
+  textPosition?: 'alone' | 'after';
+}
+
+const PREVIEW_STYLES: Record<PreviewKind, PreviewStyle> = {
+  incoming_call: { icon: 'callIncoming' },
+  outgoing_call: { icon: 'callOutgoing' },
+  missed_call: { icon: 'callMissed' },
+  unanswered_call: { icon: 'callOutgoing' },
+  call_summary: { icon: 'suggest', textPosition: 'alone' },
+  incoming_message: { icon: 'message', textPosition: 'alone' },
+  outgoing_message: { icon: 'message', textPosition: 'after' },
+  failed_message: { icon: 'failed', color: 'error', textPosition: 'after' },
+  scheduled_message: { icon: 'schedule', textPosition: 'alone' },
+  appointment: { icon: 'calendar', textPosition: 'after' },
+  quote_sent: { icon: 'quoteOutline' },
+  quote_viewed: { icon: 'viewed' },
+  quote_accepted: { icon: 'accepted', color: 'success' },
+  quote_declined: { icon: 'declined' },
+  quote_expired: { icon: 'quoteOutline' },
+  photo_request: { icon: 'camera' },
+  details_request: { icon: 'details' },
+  photos_received: { icon: 'photos' },
+  details_received: { icon: 'details' },
+  note: { icon: 'note', textPosition: 'alone' },
+};
+
+export interface Preview {
+  text: string;
+  icon?: IconName;
+  color?: ColorName;
+}
+
+function describeLastItem(client: Client, kind: PreviewKind, t: TFunction<'inbox'>, format: Format): string {
+  const label = t(`previews.${kind}`, { count: client.previewCount ?? 1 });
+  const { textPosition } = PREVIEW_STYLES[kind];
+  const text = client.previewText.replace(/\s+/g, ' ');
+  if (text && textPosition) return textPosition === 'alone' ? text : `${label}: ${text}`;
+  if (client.previewAmountCents !== null) return `${label} · ${format.money(client.previewAmountCents)}`;
+  return kind === 'missed_call' && !client.name && !client.isHiddenNumber ? `${label} · ${t('newClient')}` : label;
+}
+
+/** The missed-call icon stays until the call is returned, also when a later item provides the text. */
+export function buildPreview(client: Client, t: TFunction<'inbox'>, format: Format): Preview {
+  const kind = client.previewKind;
+  if (!kind) return { text: client.address };
+  const text = describeLastItem(client, kind, t, format);
+  const { icon, color } = PREVIEW_STYLES[kind];
+  return client.hasMissedCall ? { text, icon: 'callMissed', color: 'error' } : { text, icon, color };
+}

@@ -1,0 +1,74 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { Row } from '../api/types';
+import { getClientSearchKey, getUnreadCount } from '../domain/clients';
+import { createSearchKey, createSearchMatcher } from '../domain/search';
+import type { RootState } from './rootReducer';
+import { selectRows } from './selectors';
+import { compareItems, toCallItems, toMessageItems, toNoteItems, type TimelineItem } from './timeline';
+
+type Client = Row<'clients'>;
+export type InboxFilter = 'all' | 'unread' | 'missed';
+export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 'note' }>;
+
+/** A single letter occurs in nearly every item. */
+const MIN_ITEM_QUERY_LENGTH = 2;
+
+function compareByLastActivity(first: Client, second: Client): number {
+  const [firstTime, secondTime] = [first.lastActivityAt ?? '', second.lastActivityAt ?? ''];
+  return Number(firstTime < secondTime) - Number(firstTime > secondTime);
+}
+
+const selectClientsByLastActivity = createSelector([(state: RootState) => selectRows(state, 'clients')], (clients) =>
+  [...clients].sort(compareByLastActivity),
+);
+
+export const selectThreadsByFilter = createSelector(
+  [selectClientsByLastActivity],
+  (clients): Record<InboxFilter, Client[]> => {
+    const all = clients.filter((client) => client.lastActivityAt);
+    return {
+      all,
+      unread: all.filter((client) => getUnreadCount(client) > 0),
+      missed: all.filter((client) => client.hasMissedCall),
+    };
+  },
+);
+
+export function getItemText(item: SearchableItem): string {
+  switch (item.type) {
+    case 'call':
+      return [item.row.summary, ...item.row.nextSteps].join(' ');
+    case 'message':
+      return item.row.body;
+    case 'note':
+      return item.row.text;
+  }
+}
+
+const getItemSearchKey = weakMapMemoize((item: SearchableItem) => createSearchKey(getItemText(item)));
+
+/** Newest first. Computed once per change of the data, not once per keystroke. */
+const selectSearchIndex = createSelector(
+  [
+    (state: RootState) => selectRows(state, 'calls'),
+    (state: RootState) => selectRows(state, 'messages'),
+    (state: RootState) => selectRows(state, 'notes'),
+  ],
+  (calls, messages, notes) =>
+    [...toCallItems(calls), ...toMessageItems(messages), ...toNoteItems(notes)]
+      .sort((first, second) => compareItems(second, first))
+      .map((item) => ({ item, searchKey: getItemSearchKey(item) })),
+);
+
+export const selectSearchResults = createSelector(
+  [selectClientsByLastActivity, selectSearchIndex, (_: RootState, query: string) => query],
+  (clients, searchIndex, query) => {
+    const matches = createSearchMatcher(query);
+    const entries = query.length >= MIN_ITEM_QUERY_LENGTH ? searchIndex : [];
+    return {
+      clients: clients.filter((client) => matches(getClientSearchKey(client))),
+      items: entries.filter(({ searchKey }) => matches(searchKey)).map(({ item }) => item),
+    };
+  },
+);
