@@ -14,7 +14,7 @@ export const serverEnvironment = {
   ...ASTERISK_ENVIRONMENT,
   ...PROVIDER_ENVIRONMENT,
   // Only a Unix socket reaches PostgreSQL from inside the network namespace.
-  DATABASE_URL: 'postgresql:///oriste_telephony_test',
+  DATABASE_URL: `postgresql:///${process.env.TELEPHONY_DATABASE_NAME ?? 'oriste_telephony_test'}`,
   REDIS_URL: `redis://127.0.0.1:${REDIS_PORT}/0`,
   PUBLIC_URL: apiUrl,
   MEDIA_ROOT: path.join(runDirectory, 'media'),
