@@ -724,6 +724,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /clients/{id}/reply-suggestion:
+    post:
+      operationId: clientsReplySuggestionCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplySuggestion'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /clients/batch:
     post:
       operationId: clientsBatchCreate
@@ -3851,6 +3884,13 @@ components:
       - no_mobile
       - country_not_allowed
       type: string
+    ReplySuggestion:
+      type: object
+      properties:
+        text:
+          type: string
+      required:
+      - text
     RequestKindEnum:
       enum:
       - photo

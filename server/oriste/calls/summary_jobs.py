@@ -13,7 +13,7 @@ QUEUE_TIMEOUT = timedelta(minutes=5)
 MAX_ATTEMPT_COUNT = 6
 
 
-@shared_task(queue="summaries")
+@shared_task
 def process_call_audio(account_id: str, call_id: str) -> None:
     process_call(UUID(account_id), UUID(call_id))
 

@@ -1,3 +1,6 @@
-from django.urls import URLPattern
+from oriste.core.views import create_router
+from oriste.timeline.views import TimelineViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("clients", TimelineViewSet, basename="timeline")
+urlpatterns = router.urls
