@@ -57,6 +57,11 @@ function PresentedSheet({
     modalRef.current?.present();
   }, []);
 
+  // The modal also reports the dismissal that follows unmounting, when the caller may have opened another sheet.
+  function handleDismiss(): void {
+    if (modalRef.current) onClose();
+  }
+
   useHardwareBack(onClose);
 
   return (
@@ -70,7 +75,7 @@ function PresentedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <BottomSheetView>
         <View

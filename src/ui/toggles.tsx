@@ -1,4 +1,4 @@
-import { Switch as NativeSwitch, StyleSheet, View } from 'react-native';
+import { Pressable, Switch as NativeSwitch, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -28,12 +28,13 @@ type SwitchProps = { label: string; value: boolean; onValueChange: (value: boole
 
 export function Switch({ label, ...props }: SwitchProps) {
   const colors = useColors();
+  const thumbColors = { thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary };
   return (
     <NativeSwitch
       aria-label={label}
       hitSlop={spacing.md}
       trackColor={{ true: colors.primary, false: colors.outline }}
-      thumbColor={colors.onPrimary}
+      {...thumbColors}
       {...props}
     />
   );
@@ -51,14 +52,20 @@ export function SwitchRow({ label, description, icon, inset, ...switchProps }: S
   return (
     <View style={[styles.switchRow, inset && styles.inset]}>
       {icon && <Icon name={icon} color="accent" />}
-      <View style={styles.texts}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={switchProps.disabled}
+        onPress={() => switchProps.onValueChange(!switchProps.value)}
+        style={styles.texts}
+      >
         <Text style={styles.label}>{label}</Text>
         {!!description && (
           <Text variant="caption" color="onSurfaceVariant">
             {description}
           </Text>
         )}
-      </View>
+      </Pressable>
       <Switch label={label} {...switchProps} />
     </View>
   );
@@ -112,7 +119,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   label: { fontSize: 16 },
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control + 3, backgroundColor: colors.divider },
   segment: {

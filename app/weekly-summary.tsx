@@ -1,0 +1,1 @@
+export { WeeklySummaryScreen as default } from '../src/screens/weeklySummary/WeeklySummaryScreen';
