@@ -28,6 +28,7 @@ export default {
   cancel: 'Ακύρωση μηνύματος',
   cancelTitle: 'Να ακυρωθεί το μήνυμα;',
   cancelMessage: 'Δεν θα σταλεί στον πελάτη.',
+  confirmCancel: 'Να μη σταλεί',
   keep: 'Να μείνει',
   cancelled: 'Το μήνυμα ακυρώθηκε',
 };

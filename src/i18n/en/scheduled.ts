@@ -30,6 +30,7 @@ export default {
   cancel: 'Cancel message',
   cancelTitle: 'Cancel this message?',
   cancelMessage: 'It won’t be sent to the client.',
+  confirmCancel: 'Don’t send',
   keep: 'Keep it',
   cancelled: 'Message cancelled',
 } satisfies typeof el;

@@ -89,7 +89,7 @@ export function useScheduledMessageForm(prefill: Prefill, scheduledMessage?: Row
     const isConfirmed = await confirm({
       title: t('cancelTitle'),
       message: t('cancelMessage'),
-      confirmLabel: t('cancel'),
+      confirmLabel: t('confirmCancel'),
       cancelLabel: t('keep'),
       destructive: true,
     });
