@@ -8,3 +8,9 @@ export interface Permissions {
   request(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 }
+
+/** Returns whether the permission is granted, after showing the system prompt if it is still undetermined. */
+export async function ensurePermission(permissions: Permissions, name: PermissionName): Promise<boolean> {
+  const status = await permissions.getStatus(name);
+  return (status === 'undetermined' ? await permissions.request(name) : status) === 'granted';
+}

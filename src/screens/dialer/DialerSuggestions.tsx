@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Row } from '../../api/types';
+import { formatPhoneNumber, parsePhoneNumber } from '../../domain/phoneNumbers';
+import { createSearchMatcher } from '../../domain/search';
+import { compareNames } from '../../domain/sorting';
+import { getClientNumber, selectRecentCalls } from '../../state/calls/selectors';
+import { useAppSelector, useIsCacheLoaded, useRow, useRows } from '../../state/hooks';
+import { Avatar, Button, Column, ListRow, SectionHeader, SkeletonList, spacing, Text, useFormat } from '../../ui';
+
+type CallHandler = (phoneNumber: string) => void;
+
+const CALL_ICONS = { incoming: 'callIncoming', outgoing: 'callOutgoing', missed: 'callMissed' } as const;
+
+export function RecentCalls({ onCall }: { onCall: CallHandler }) {
+  const { t } = useTranslation('calls');
+  const calls = useAppSelector(selectRecentCalls);
+  const isCacheLoaded = useIsCacheLoaded();
+  if (!isCacheLoaded) return <SkeletonList rowCount={3} />;
+  if (calls.length === 0) return <EmptyMessage message={t('dialer.noRecent')} />;
+  return (
+    <FlashList
+      data={calls}
+      keyExtractor={(call) => call.id}
+      ListHeaderComponent={<SectionHeader title={t('dialer.recent')} />}
+      renderItem={({ item }) => <RecentCallRow call={item} onCall={onCall} />}
+    />
+  );
+}
+
+function RecentCallRow({ call, onCall }: { call: Row<'calls'>; onCall: CallHandler }) {
+  const { t } = useTranslation('calls');
+  const format = useFormat();
+  const name = useRow('clients', call.clientId)?.name;
+  const phoneNumber = getClientNumber(call);
+  const numberLabel = formatPhoneNumber(phoneNumber);
+  const directionKind = call.direction === 'in' ? 'incoming' : 'outgoing';
+  const kind = call.status === 'missed' ? 'missed' : directionKind;
+  const kindLabel = t(`dialer.${kind}`);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name || numberLabel}
+      subtitle={name ? `${kindLabel} · ${numberLabel}` : kindLabel}
+      subtitleIcon={CALL_ICONS[kind]}
+      subtitleColor={kind === 'missed' ? 'error' : undefined}
+      meta={format.listTime(call.startedAt)}
+      label={`${t('dialer.callClient', { name: name || numberLabel })}, ${kindLabel}`}
+      onPress={() => onCall(phoneNumber)}
+    />
+  );
+}
+
+export function MatchingClients({ dialString, onCall }: { dialString: string; onCall: CallHandler }) {
+  const { t } = useTranslation('calls');
+  const clients = useRows('clients');
+  const entries = useMemo(
+    () =>
+      clients
+        .flatMap(({ name, phones }) => phones.map((phone) => ({ name, phone })))
+        .sort((first, second) => compareNames(first.name, second.name)),
+    [clients],
+  );
+  const isMatch = createSearchMatcher(dialString);
+  const matches = entries.filter(({ phone }) => isMatch(phone));
+
+  if (matches.length === 0) {
+    return <EmptyMessage message={t('dialer.noMatches')} newClientPhone={parsePhoneNumber(dialString)} />;
+  }
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={({ phone }) => phone}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<SectionHeader title={t('dialer.matches')} />}
+      renderItem={({ item: { name, phone } }) => (
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name || formatPhoneNumber(phone)}
+          subtitle={name && formatPhoneNumber(phone)}
+          label={t('dialer.callClient', { name: [name, formatPhoneNumber(phone)].filter(Boolean).join(', ') })}
+          onPress={() => onCall(phone)}
+        />
+      )}
+    />
+  );
+}
+
+function EmptyMessage({ message, newClientPhone }: { message: string; newClientPhone?: string | null }) {
+  const { t } = useTranslation('calls');
+  return (
+    <Column style={styles.empty}>
+      <Text color="onSurfaceVariant" align="center">
+        {message}
+      </Text>
+      {!!newClientPhone && (
+        <Button
+          compact
+          variant="tonal"
+          icon="addPerson"
+          label={t('dialer.addClient')}
+          onPress={() => router.push({ pathname: '/client/new', params: { phone: newClientPhone } })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
+});
