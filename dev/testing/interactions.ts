@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
 export async function pressButton(name: Name): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function selectRadio(name: Name): Promise<void> {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function fillField(label: Name, text: string): Promise<void> {

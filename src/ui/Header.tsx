@@ -73,6 +73,6 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.md,
     backgroundColor: colors.primary,
   },
-  titles: { flex: 1, minHeight: 44, justifyContent: 'center', paddingLeft: spacing.xs },
-  tabTitles: { paddingLeft: spacing.md },
+  titles: { flex: 1, minHeight: 46, justifyContent: 'center', paddingLeft: spacing.xs },
+  tabTitles: { minHeight: 54, paddingLeft: spacing.md },
 }));

@@ -14,7 +14,8 @@ type ScreenProps = HeaderProps & {
   scroll?: boolean;
   /** Insets scrolling content from the screen's edges. */
   padded?: boolean;
-  onRefresh?: () => void;
+  /** Enables pull to refresh. The indicator shows until a returned promise settles, or while `refreshing`. */
+  onRefresh?: () => Promise<unknown> | void;
   refreshing?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
@@ -34,6 +35,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBannerContext);
   const bottomInset = footer || headerProps.kind === 'tab' ? 0 : insets.bottom;
+  const [isAwaitingRefresh, setIsAwaitingRefresh] = useState(false);
+
+  function refresh(): void {
+    setIsAwaitingRefresh(true);
+    void Promise.resolve(onRefresh?.()).finally(() => setIsAwaitingRefresh(false));
+  }
+
   return (
     <View style={styles.screen}>
       <Header {...headerProps} />
@@ -43,7 +51,13 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, padded && styles.padded, { paddingBottom: spacing.md + bottomInset }]}
           refreshControl={
-            onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.accent} />
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing || isAwaitingRefresh}
+                onRefresh={refresh}
+                tintColor={colors.accent}
+              />
+            )
           }
           tabIndex={0}
         >

@@ -34,10 +34,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
               onPress={() => selectTab(key)}
               style={styles.tab}
             >
-              <View>
-                {tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
-                <Badge count={Number(tabBarBadge ?? 0)} style={styles.badge} />
-              </View>
+              {tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
               <Text
                 color={color}
                 numberOfLines={1}
@@ -46,6 +43,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
               >
                 {title}
               </Text>
+              <Badge count={Number(tabBarBadge ?? 0)} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -66,7 +64,7 @@ const useStyles = createStyles((colors) => ({
   },
   // Tabs grow from their labels' widths, because the longest Greek label exceeds a fifth of a small screen.
   tab: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: { position: 'absolute', top: -6, left: ICON_SIZE - 8 },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
   focusedLabel: { fontWeight: '600' },
 }));

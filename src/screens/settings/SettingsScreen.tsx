@@ -88,7 +88,7 @@ export function SettingsScreen() {
             description={t('announcement.description')}
             value={account.recordAnnouncement}
             disabled={updateAccount.isRunning}
-            onValueChange={toggleAnnouncement}
+            onValueChange={(isOn) => void toggleAnnouncement(isOn)}
           />
           <MenuItem icon="block" label={t('blocked')} onPress={() => router.push('/settings/blocked')} />
         </MenuGroup>

@@ -35,7 +35,7 @@ export function CallChart({ days }: { days: Schemas['WeeklyReport']['days'] }) {
               {callCount}
             </Text>
             <Svg width={BAR_WIDTH} height={BAR_HEIGHT}>
-              {renderBar(BAR_HEIGHT, colors.background)}
+              {renderBar(BAR_HEIGHT, colors.divider)}
               {missedCallCount > 0 && renderBar(callCount * heightPerCall, colors.error)}
               {renderBar((callCount - missedCallCount) * heightPerCall, colors.accent)}
             </Svg>

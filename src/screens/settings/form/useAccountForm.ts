@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useState } from 'react';
 import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,7 +25,7 @@ function parseVatRate(text: string): number | null {
 }
 
 /** The schema's input is the form's values, and its output is the API's fields. */
-function createAccountSchema(t: TFunction<['settings', 'errors']>, today: string) {
+function createAccountSchema(t: TFunction<['settings', 'errors']>, earliestDayOff: string) {
   const reply = z
     .string()
     .trim()
@@ -50,7 +51,7 @@ function createAccountSchema(t: TFunction<['settings', 'errors']>, today: string
     closedOnHolidays: z.boolean(),
     timeOffUntil: z
       .string()
-      .refine((date) => date >= today, t('timeOff.pastDate'))
+      .refine((date) => date >= earliestDayOff, t('timeOff.pastDate'))
       .nullable(),
     outOfHoursReply: reply,
     missedCallReply: reply.nullable().transform((text) => text ?? ''),
@@ -66,7 +67,8 @@ export type AccountForm = UseFormReturn<AccountFormValues, unknown, AccountField
 export function useAccountForm(): AccountForm {
   const { t } = useTranslation(['settings', 'errors']);
   const account = useAccount();
-  const today = useToday();
+  // Fixed at mount: a stored last day off must not turn invalid at midnight, in a form that does not show it.
+  const [today] = useState(useToday());
   return useForm({
     resolver: zodResolver(createAccountSchema(t, today)),
     mode: 'onTouched',
