@@ -3,11 +3,12 @@
 import os
 import secrets
 import shutil
+import signal
 import socket
 import subprocess
 import sys
 import time
-from contextlib import contextmanager
+from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -57,12 +58,14 @@ class Installation:
             shutil.copytree(
                 SERVER_DIRECTORY / package, self.directory / package, ignore=shutil.ignore_patterns("tests")
             )
+        self.processes = []
+        self.redis_port = get_free_port()
         self.environment = {
             "PATH": os.environ["PATH"],
             **read_example_environment(),
             "PUBLIC_URL": "https://127.0.0.1",
             "DATABASE_URL": get_database_url(connection.settings_dict["NAME"]),
-            "REDIS_URL": env.str("REDIS_URL"),
+            "REDIS_URL": f"redis://127.0.0.1:{self.redis_port}",
             "MEDIA_ROOT": str(directory / "media"),
         }
 
@@ -70,22 +73,54 @@ class Installation:
         command = [sys.executable, "manage.py", *arguments]
         return subprocess.run(command, cwd=self.directory, env=self.environment, capture_output=True, text=True)
 
-    def start_module(self, *arguments):
-        return subprocess.Popen([sys.executable, "-m", *arguments], cwd=self.directory, env=self.environment)
+    def start_process(self, *command):
+        process = subprocess.Popen(command, cwd=self.directory, env=self.environment, start_new_session=True)
+        self.processes.append(process)
+        return process
 
-    @contextmanager
-    def serve(self):
-        """Starts a web process and yields a client that calls it as the reverse proxy does."""
+    def start_web(self):
         port = get_free_port()
-        process = self.start_module("uvicorn", "config.asgi:application", "--port", str(port), "--log-level", "warning")
-        client = httpx.Client(base_url=f"http://127.0.0.1:{port}", headers={"X-Forwarded-Proto": "https"}, timeout=60)
-        try:
-            wait_until(lambda: is_listening(port))
-            yield client
-        finally:
-            client.close()
-            process.terminate()
-            process.wait()
+        options = ["--port", str(port), "--log-level", "warning"]
+        process = self.start_process(sys.executable, "-m", "uvicorn", "config.asgi:application", *options)
+        wait_until(lambda: is_listening(port))
+        return WebProcess(process, port)
+
+    def start_worker(self):
+        options = ["--queues", "default,summaries", "--concurrency", "2", "--hostname", secrets.token_hex(4)]
+        return self.start_process(sys.executable, "-m", "celery", "-A", "config", "--quiet", "worker", *options)
+
+    def start_scheduler(self):
+        return self.start_process(sys.executable, "-m", "celery", "-A", "config", "--quiet", "beat")
+
+    def start_redis(self):
+        process = self.start_process(
+            "redis-server", "--bind", "127.0.0.1", "--port", str(self.redis_port), "--save", ""
+        )
+        wait_until(lambda: is_listening(self.redis_port))
+        return process
+
+    def kill_processes(self):
+        for process in self.processes:
+            kill_process(process)
+
+
+@dataclass
+class WebProcess:
+    process: subprocess.Popen
+    port: int
+
+    def request(self, method, path, *, token=None, headers=None, **options):
+        """Calls the server as the reverse proxy does."""
+        authorization = {"Authorization": f"Bearer {token}"} if token else {}
+        all_headers = {"X-Forwarded-Proto": "https", **authorization, **(headers or {})}
+        return httpx.request(method, f"http://127.0.0.1:{self.port}{path}", headers=all_headers, timeout=60, **options)
+
+
+def kill_process(process):
+    """Sends SIGKILL to `process` and its children."""
+    if process.poll() is None:
+        os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
 
 
 def is_listening(port):

@@ -1,19 +1,9 @@
-import pytest
 from django.apps import apps
 
-from dev.demo.account import DEMO_EMAIL, load_demo_account
-from oriste.accounts.models import Account
 from oriste.accounts.numbers import find_account_by_number
-from oriste.accounts.tests.factories import AccountFactory, BusinessNumberFactory, create_api_client
+from oriste.accounts.tests.factories import AccountFactory, create_api_client
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.tests.responses import get_error_code
-
-
-@pytest.fixture
-def demo_api():
-    BusinessNumberFactory()
-    load_demo_account()
-    return create_api_client(Account.objects.get(email=DEMO_EMAIL))
 
 
 def get_nonempty_tables():

@@ -4,7 +4,7 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.production import Installation, get_free_port
+from tests.production import get_free_port
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -16,11 +16,6 @@ class Mailbox:
     async def handle_DATA(self, server, session, envelope):
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
-
-
-@pytest.fixture
-def installation(tmp_path):
-    return Installation(tmp_path)
 
 
 @pytest.fixture
@@ -49,27 +44,27 @@ def test_missing_variable_stops_the_start_and_is_named(installation):
 
 
 def test_technician_signs_in_through_smtp(installation, mailbox):
-    with installation.serve() as client:
-        client.post("/auth/code", json={"email": "new@example.com"})
-        [message] = mailbox.messages
-        code = re.search(r"\d{6}", message.get_content())[0]
-        token = client.post("/auth/verify", json={"email": message["To"], "code": code}).json()["token"]
+    web = installation.start_web()
+    web.request("POST", "/auth/code", json={"email": "new@example.com"})
+    [message] = mailbox.messages
+    code = re.search(r"\d{6}", message.get_content())[0]
 
-        response = client.get("/account", headers={"Authorization": f"Bearer {token}"})
+    token = web.request("POST", "/auth/verify", json={"email": message["To"], "code": code}).json()["token"]
 
-    assert response.json()["email"] == "new@example.com"
+    assert web.request("GET", "/account", token=token).json()["email"] == "new@example.com"
 
 
 def test_no_dev_route_exists(installation):
+    web = installation.start_web()
     paths = ["/dev/", "/dev/calls", "/dev/sms", "/dev/sent-messages", "/dev/switches"]
 
-    with installation.serve() as client:
-        assert {client.get(path).status_code for path in paths} == {404}
+    assert {web.request("GET", path).status_code for path in paths} == {404}
 
 
-def test_no_login_works_without_an_emailed_code(installation):
-    with installation.serve() as client:
-        response = client.post("/auth/verify", json={"email": "demo@example.com", "code": "000000"})
+def test_demo_login_does_not_exist(installation):
+    web = installation.start_web()
+
+    response = web.request("POST", "/auth/verify", json={"email": "demo@example.com", "code": "000000"})
 
     assert response.json()["errors"][0]["code"] == "code_expired"
-    assert installation.run_command("dumpdata", "accounts.account").stdout.strip() == "[]"
+    assert "prepare_database" not in installation.run_command("help").stdout

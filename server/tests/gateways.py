@@ -1,0 +1,46 @@
+"""One local HTTP server that answers for Kannel, the push gateway and both model servers."""
+
+import json
+from collections import defaultdict
+from threading import Event
+
+from pytest_httpserver import HTTPServer
+from werkzeug import Response
+
+SUMMARY = {"summary": "Στάζει ο θερμοσίφωνας.", "next_steps": ["Στείλε προσφορά"]}
+
+REPLIES = {
+    "KANNEL_URL": "0: Accepted for delivery",
+    "PUSH_GATEWAY_URL": json.dumps({"success": "ok"}),
+    "TRANSCRIPTION_URL": json.dumps({"segments": [{"start": 0, "end": 1, "text": "Καλημέρα"}]}),
+    "LANGUAGE_MODEL_URL": json.dumps(
+        {"choices": [{"finish_reason": "stop", "message": {"content": json.dumps(SUMMARY)}}]}
+    ),
+}
+
+
+class Gateways:
+    """Each gateway is named after its environment variable. While `is_replying` is clear, requests hang."""
+
+    def __init__(self):
+        self.bodies = defaultdict(list)
+        self.is_replying = Event()
+        self.is_replying.set()
+        self.server = HTTPServer(host="127.0.0.1", threaded=True)
+        for name in REPLIES:
+            self.server.expect_request(f"/{name}").respond_with_handler(self.handle_request)
+        self.server.start()
+        self.environment = {name: self.server.url_for(f"/{name}") for name in REPLIES}
+
+    def handle_request(self, request):
+        name = request.path.strip("/")
+        self.bodies[name].append(request.get_data())
+        self.is_replying.wait()
+        return Response(REPLIES[name])
+
+    def get_sms_texts(self):
+        return [body.decode() for body in self.bodies["KANNEL_URL"]]
+
+    def stop(self):
+        self.is_replying.set()
+        self.server.stop()
