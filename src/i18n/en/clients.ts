@@ -27,8 +27,6 @@ export default {
   picker: {
     title: 'Choose a client',
     clear: 'Remove client',
-    create: 'Add as a new client',
-    emptyMessage: 'Type a name or a phone to add one.',
   },
   form: {
     newTitle: 'New client',

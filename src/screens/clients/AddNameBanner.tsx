@@ -26,7 +26,7 @@ export function AddNameBanner({ client }: { client: Client }) {
   return (
     <Row justify="center" wrap style={styles.strip}>
       <Chip tone="accent" icon="addPerson" label={t('addName')} onPress={() => router.push(`/client/${client.id}`)} />
-      <Chip icon="block" label={t('block.action')} onPress={() => confirmBlock(client)} />
+      <Chip icon="block" label={t('block.action')} onPress={() => void confirmBlock(client)} />
     </Row>
   );
 }

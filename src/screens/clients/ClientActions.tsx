@@ -31,9 +31,9 @@ export function ClientActions({ client, onDelete }: { client: Client; onDelete: 
         <Button variant="surface" icon="block" label={t('block.unblock')} onPress={() => unblockClient(client)} />
       )}
       {!client.isBlocked && (client.phones.length > 0 || client.isHiddenNumber) && (
-        <Button variant="surface" icon="block" label={t('block.action')} onPress={() => confirmBlock(client)} />
+        <Button variant="surface" icon="block" label={t('block.action')} onPress={() => void confirmBlock(client)} />
       )}
-      <Button variant="destructive" icon="delete" label={t('delete.action')} onPress={confirmDelete} />
+      <Button variant="destructive" icon="delete" label={t('delete.action')} onPress={() => void confirmDelete()} />
     </>
   );
 }

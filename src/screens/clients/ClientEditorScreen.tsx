@@ -8,7 +8,7 @@ import { ClientActions } from './ClientActions';
 import { ClientFields } from './ClientFields';
 import { getClientDisplayName } from './getClientDisplayName';
 import { MissingRowScreen } from './MissingRowScreen';
-import { useClientForm } from './useClientForm';
+import { useClientForm, type ClientPrefill } from './useClientForm';
 
 /** Also closes the deleted client's thread, which lies under the editor. */
 function returnToTabs(): void {
@@ -18,7 +18,7 @@ function returnToTabs(): void {
 
 export function ClientEditorScreen() {
   const { t } = useTranslation('clients');
-  const { clientId } = useLocalSearchParams<{ clientId?: string }>();
+  const { clientId, ...prefill } = useLocalSearchParams<ClientPrefill & { clientId?: string }>();
   const client = useRow('clients', clientId);
 
   if (clientId && !client) {
@@ -34,12 +34,12 @@ export function ClientEditorScreen() {
       </Screen>
     );
   }
-  return <ClientEditor client={client} />;
+  return <ClientEditor client={client} prefill={prefill} />;
 }
 
-function ClientEditor({ client }: { client: Client | undefined }) {
+function ClientEditor({ client, prefill }: { client: Client | undefined; prefill: ClientPrefill }) {
   const { t } = useTranslation(['clients', 'common']);
-  const { form, saveClient } = useClientForm(client);
+  const { form, saveClient } = useClientForm(client, prefill);
   const leave = useUnsavedChangesGuard(form.formState.isDirty);
 
   const submit = form.handleSubmit((details) => {

@@ -1,14 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CLIENT_FIELD_MAX_LENGTHS, collapseWhitespace } from '../../domain/clientDetails';
-import { parsePhoneNumber } from '../../domain/phoneNumbers';
-import { suggestSalutation } from '../../domain/salutation';
-import { buildNewClient, selectClientByPhone, type Client } from '../../state/clients';
+import type { Client } from '../../state/clients';
 import { useAppStore } from '../../state/hooks';
 import { selectRow } from '../../state/selectors';
-import { useOutbox } from '../../state/useOutbox';
-import { EmptyState, SearchBar, Sheet } from '../../ui';
+import { Avatar, ListRow, SearchBar, Sheet } from '../../ui';
 import { ClientResultList } from './ClientResultList';
+import { QuickClientForm } from './QuickClientForm';
+import { createPrefillFromQuery } from './useClientForm';
 import { useClientSearch } from './useClientSearch';
 
 type ClientPickerProps = { visible: boolean; onSelect: (client: Client) => void; onClose: () => void };
@@ -32,32 +31,28 @@ export function ClientPicker({ visible, onSelect, onClose }: ClientPickerProps) 
 function PickerContent({ onSelect }: Pick<ClientPickerProps, 'onSelect'>) {
   const { t } = useTranslation('clients');
   const store = useAppStore();
-  const outbox = useOutbox();
-  const { clients, matches, query, setQuery, isSearching } = useClientSearch();
+  const { matches, query, setQuery, isSearching } = useClientSearch();
+  const [isCreating, setIsCreating] = useState(false);
 
-  function createClientFromQuery() {
-    const phone = parsePhoneNumber(query);
-    const name = collapseWhitespace(query).slice(0, CLIENT_FIELD_MAX_LENGTHS.name);
-    const fields = phone ? { phones: [phone] } : { name, salutation: suggestSalutation(name) };
-    const existingClient = phone ? selectClientByPhone(store.getState(), phone) : undefined;
-    const clientId = existingClient?.id ?? outbox.create('clients', buildNewClient(fields));
+  function selectCreatedClient(clientId: string) {
     const client = selectRow(store.getState(), 'clients', clientId);
     if (client) onSelect(client);
   }
 
+  if (isCreating) {
+    return (
+      <QuickClientForm
+        prefill={createPrefillFromQuery(query)}
+        onCreate={selectCreatedClient}
+        onCancel={() => setIsCreating(false)}
+      />
+    );
+  }
   return (
     <>
       <SearchBar value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
-      {clients.length === 0 && !isSearching ? (
-        <EmptyState icon="clients" title={t('empty.subtitle')} message={t('picker.emptyMessage')} />
-      ) : (
-        <ClientResultList
-          clients={matches}
-          onPress={onSelect}
-          onCreate={createClientFromQuery}
-          createLabel={t('picker.create')}
-        />
-      )}
+      <ListRow title={t('form.newTitle')} leading={<Avatar icon="add" />} onPress={() => setIsCreating(true)} />
+      {(matches.length > 0 || isSearching) && <ClientResultList clients={matches} onPress={onSelect} />}
     </>
   );
 }

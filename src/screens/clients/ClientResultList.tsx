@@ -9,19 +9,18 @@ type ClientResultListProps = {
   clients: readonly Client[];
   onPress: (client: Client) => void;
   /** Offered when nothing matches. */
-  onCreate: () => void;
-  createLabel: string;
+  onCreate?: () => void;
 };
 
-export function ClientResultList({ clients, onPress, onCreate, createLabel }: ClientResultListProps) {
-  const { t } = useTranslation();
+export function ClientResultList({ clients, onPress, onCreate }: ClientResultListProps) {
+  const { t } = useTranslation(['common', 'clients']);
   if (clients.length === 0) {
     return (
       <EmptyState
         icon="search"
         title={t('noResults')}
         message={t('noResultsHelp')}
-        action={{ label: createLabel, icon: 'addPerson', onPress: onCreate }}
+        action={onCreate && { label: t('clients:form.newTitle'), icon: 'addPerson', onPress: onCreate }}
       />
     );
   }

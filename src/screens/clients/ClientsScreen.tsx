@@ -6,6 +6,7 @@ import type { Client } from '../../state/clients';
 import { EmptyState, Fab, Screen, SearchBar, useDialogs } from '../../ui';
 import { AlphabeticalClientList } from './AlphabeticalClientList';
 import { ClientResultList } from './ClientResultList';
+import { createPrefillFromQuery } from './useClientForm';
 import { useClientSearch } from './useClientSearch';
 
 const openThread = (client: Client) => router.push(`/thread/${client.id}`);
@@ -29,9 +30,8 @@ export function ClientsScreen() {
   }
 
   function addClientFromQuery() {
-    const field = /\d{3}/.test(query) ? 'phone' : 'name';
     setQuery('');
-    router.push({ pathname: '/client/new', params: { [field]: query.trim() } });
+    router.push({ pathname: '/client/new', params: createPrefillFromQuery(query) });
   }
 
   if (clients.length === 0) {
@@ -41,7 +41,7 @@ export function ClientsScreen() {
           icon="clients"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('add.title'), icon: 'addPerson', onPress: addClient }}
+          action={{ label: t('add.title'), icon: 'addPerson', onPress: () => void addClient() }}
         />
       </Screen>
     );
@@ -51,16 +51,11 @@ export function ClientsScreen() {
     <Screen kind="tab" title={t('common:tabs.clients')} subtitle={t('clientCount', { count: matches.length })}>
       <SearchBar value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
       {isSearching ? (
-        <ClientResultList
-          clients={matches}
-          onPress={openThread}
-          onCreate={addClientFromQuery}
-          createLabel={t('form.newTitle')}
-        />
+        <ClientResultList clients={matches} onPress={openThread} onCreate={addClientFromQuery} />
       ) : (
         <>
           <AlphabeticalClientList clients={clients} onPress={openThread} />
-          <Fab icon="addPerson" label={t('add.title')} onPress={addClient} />
+          <Fab icon="addPerson" label={t('add.title')} onPress={() => void addClient()} />
         </>
       )}
     </Screen>

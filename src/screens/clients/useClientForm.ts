@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,32 +13,36 @@ import { useAppStore } from '../../state/hooks';
 import { useOutbox } from '../../state/useOutbox';
 import { convertToFormValues, createClientFormSchema } from './clientFormSchema';
 
-type PrefillParams = { name?: string; address?: string; phone?: string };
+export type ClientPrefill = { name?: string; address?: string; phone?: string };
+
+/** Treats a search that found nobody as the new client's phone if it looks like one, else as the name. */
+export function createPrefillFromQuery(query: string): ClientPrefill {
+  return /^[\d\s()+-]+$/.test(query) ? { phone: query.trim() } : { name: query.trim() };
+}
 
 function pickDetails({ name, salutation, phones, email, address, notes }: ClientDetails): ClientDetails {
   return { name, salutation, phones, email, address, notes };
 }
 
-function applyPrefill(details: ClientDetails, params: PrefillParams): ClientDetails {
-  const name = params.name?.slice(0, CLIENT_FIELD_MAX_LENGTHS.name) || details.name;
-  const phones = params.phone ? [...details.phones, parsePhoneNumber(params.phone) ?? params.phone] : details.phones;
+function applyPrefill(details: ClientDetails, prefill: ClientPrefill): ClientDetails {
+  const name = prefill.name?.slice(0, CLIENT_FIELD_MAX_LENGTHS.name) || details.name;
+  const phones = prefill.phone ? [...details.phones, parsePhoneNumber(prefill.phone) ?? prefill.phone] : details.phones;
   return {
     ...details,
     name,
     salutation: details.salutation || suggestSalutation(name),
-    address: params.address?.slice(0, CLIENT_FIELD_MAX_LENGTHS.address) || details.address,
+    address: prefill.address?.slice(0, CLIENT_FIELD_MAX_LENGTHS.address) || details.address,
     phones: [...new Set(phones)].slice(0, MAX_PHONE_COUNT),
   };
 }
 
-/** The form state of `client`, or of a new client. Route parameters prefill the name, address and phone. */
-export function useClientForm(client: Client | undefined) {
+/** The form state of `client`, or of a new client. */
+export function useClientForm(client: Client | undefined, prefill: ClientPrefill) {
   const { t } = useTranslation('clients');
   const store = useAppStore();
   const outbox = useOutbox();
-  const params = useLocalSearchParams<PrefillParams>();
   const [initialDetails] = useState(() => pickDetails(client ?? buildNewClient({})));
-  const [defaultValues] = useState(() => convertToFormValues(applyPrefill(initialDetails, params)));
+  const [defaultValues] = useState(() => convertToFormValues(applyPrefill(initialDetails, prefill)));
 
   function findHolderName(phone: string): string | undefined {
     const holder = selectNamedClientsByPhone(store.getState()).get(phone);

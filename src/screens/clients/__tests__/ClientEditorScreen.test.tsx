@@ -1,0 +1,115 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildClient } from '../../../../dev/testing/factories/clients';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const renderEditor = (client, query = '') =>
+  renderApp({ url: `/client/${client.id}${query}`, rows: { clients: [client] } });
+
+test('saves a new client with its number in E.164 and a suggested salutation', async () => {
+  const { server } = await renderApp({ url: '/client/new' });
+  await fillField('Name', ' Γιώργος  Νίκου ');
+  await fillField('Phone', '694 000 0101');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(server.getRows('clients')).toMatchObject([
+      { name: 'Γιώργος Νίκου', salutation: 'Γιώργο', phones: ['+306940000101'] },
+    ]),
+  );
+});
+
+test('a salutation that the user wrote no longer follows the name', async () => {
+  await renderApp({ url: '/client/new' });
+  await fillField('Salutation', 'μάστορα');
+
+  await fillField('Name', 'Γιώργος');
+
+  expect(screen.getByLabelText('Salutation')).toHaveDisplayValue('μάστορα');
+});
+
+test.each([
+  ['Name', ' ', 'Enter the client’s name.'],
+  ['Phone', '69400', /not valid/],
+  ['E-mail', 'maria@', /an address like/],
+])('an invalid %s shows its error and saves nothing', async (label, text, expectedError) => {
+  const { store } = await renderApp({ url: '/client/new?name=Maria', isOnline: false });
+  await fillField(label, text);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  expect(store.getState().outbox.entries).toEqual([]);
+});
+
+test('names the client who already holds the number', async () => {
+  await renderApp({ url: '/client/new?name=Nikos&phone=6940000101', rows: { clients: [buildClient()] } });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('This number already belongs to Μαρία Παπαδάκη.')).toBeOnTheScreen();
+});
+
+test('accepts the number of an unnamed thread', async () => {
+  const rows = { clients: [buildClient({ name: '' })] };
+  const { server } = await renderApp({ url: '/client/new?name=Nikos&phone=6940000101', rows });
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRows('clients')).toContainEqual(expect.objectContaining({ name: 'Nikos' })));
+});
+
+test('offers no fourth phone', async () => {
+  await renderApp({ url: '/client/new' });
+
+  await pressButton('Add another phone');
+  await pressButton('Add another phone');
+
+  expect(screen.getByLabelText('Phone 3')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add another phone' })).toBeNull();
+});
+
+test('saves a suggested name and address with one tap', async () => {
+  const { server } = await renderEditor(buildClient({ name: '' }), '?name=Nikos&address=Aiolou%2012');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRows('clients')).toMatchObject([{ name: 'Nikos', address: 'Aiolou 12' }]));
+});
+
+test('keeps a field that another phone changed while the form was open', async () => {
+  const client = buildClient();
+  const { server } = await renderEditor(client);
+  await act(async () => server.putRow('clients', { ...client, address: 'Αιόλου 12' }));
+  await fillField('Notes', 'Ισόγειο');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRows('clients')).toMatchObject([{ address: 'Αιόλου 12', notes: 'Ισόγειο' }]));
+});
+
+test('deletes the client after a confirmation that names what goes', async () => {
+  const { server } = await renderEditor(buildClient());
+  await pressButton('Delete client');
+  expect(screen.getByText(/calls with their recordings/)).toBeOnTheScreen();
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(server.getRows('clients')).toEqual([]));
+});
+
+test('a deleted client shows that it no longer exists', async () => {
+  await renderApp({ url: `/client/${buildClient().id}` });
+
+  expect(screen.getByText('This client no longer exists')).toBeOnTheScreen();
+});
+
+test('the hidden number thread has no form', async () => {
+  await renderEditor(buildClient({ name: '', phones: [], isHiddenNumber: true }));
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Delete client' })).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildClient } from '../../../../dev/testing/factories/clients';
+import { buildTask } from '../../../../dev/testing/factories/tasks';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { AddNameBanner } from '../AddNameBanner';
+import { BlockedNumbersScreen } from '../BlockedNumbersScreen';
+
+const pressLastButton = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+
+test('an unnamed thread offers Add name', async () => {
+  const client = buildClient({ name: '' });
+  const app = await renderApp({ element: <AddNameBanner client={client} /> });
+
+  await pressLastButton('Add name');
+
+  expect(app.getPathname()).toBe(`/client/${client.id}`);
+});
+
+test('blocking a caller also removes its callback task', async () => {
+  const client = buildClient({ name: '' });
+  const rows = { clients: [client], tasks: [buildTask({ kind: 'callback', clientId: client.id })] };
+  const { server } = await renderApp({ element: <AddNameBanner client={client} />, rows });
+
+  await pressLastButton('Block');
+  await pressLastButton('Block');
+
+  await waitFor(() => expect(server.getRows('tasks')).toEqual([]));
+  expect(server.getRows('clients')).toMatchObject([{ isBlocked: true }]);
+});
+
+test('Unblock removes the number from the list', async () => {
+  await renderApp({ element: <BlockedNumbersScreen />, rows: { clients: [buildClient({ isBlocked: true })] } });
+
+  await pressLastButton('Unblock: Μαρία Παπαδάκη');
+
+  expect(screen.getByText('No blocked numbers')).toBeOnTheScreen();
+});
+
+test('blocks a number that has never called', async () => {
+  const { server } = await renderApp({ element: <BlockedNumbersScreen /> });
+  await pressLastButton('Block a number');
+  await fireEvent.changeText(screen.getByLabelText('Phone'), '210 000 0199');
+
+  await pressLastButton('Block');
+
+  await waitFor(() =>
+    expect(server.getRows('clients')).toMatchObject([{ phones: ['+302100000199'], isBlocked: true }]),
+  );
+});
+
+test('an invalid number is not blocked', async () => {
+  await renderApp({ element: <BlockedNumbersScreen /> });
+  await pressLastButton('Block a number');
+  await fireEvent.changeText(screen.getByLabelText('Phone'), '210');
+
+  await pressLastButton('Block');
+
+  expect(screen.getByText(/not valid/)).toBeOnTheScreen();
+});

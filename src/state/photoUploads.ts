@@ -1,0 +1,43 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A photo of a job note that exists only on this phone. Its `id` becomes the photo's ID on the server. */
+export interface PhotoUpload {
+  id: string;
+  noteId: string;
+  fileKey: string;
+  hasFailed: boolean;
+}
+
+const initialState: { uploads: PhotoUpload[]; isLoaded: boolean } = { uploads: [], isLoaded: false };
+
+export const photoUploadsSlice = createSlice({
+  name: 'photoUploads',
+  initialState,
+  reducers: {
+    uploadsLoaded(state, { payload: storedUploads }: PayloadAction<PhotoUpload[]>) {
+      if (!state.isLoaded) state.uploads.unshift(...storedUploads.map((upload) => ({ ...upload, hasFailed: false })));
+      state.isLoaded = true;
+    },
+    uploadsAdded(state, { payload: uploads }: PayloadAction<PhotoUpload[]>) {
+      state.uploads.push(...uploads);
+    },
+    uploadFailed(state, { payload: uploadId }: PayloadAction<string>) {
+      for (const upload of state.uploads) if (upload.id === uploadId) upload.hasFailed = true;
+    },
+    failedUploadsRetried(state) {
+      for (const upload of state.uploads) upload.hasFailed = false;
+    },
+    uploadRemoved(state, { payload: uploadId }: PayloadAction<string>) {
+      state.uploads = state.uploads.filter((upload) => upload.id !== uploadId);
+    },
+  },
+  selectors: {
+    selectPhotoUploads: (state) => state.uploads,
+    selectAreUploadsLoaded: (state) => state.isLoaded,
+  },
+});
+
+export const { uploadsLoaded, uploadsAdded, uploadFailed, failedUploadsRetried, uploadRemoved } =
+  photoUploadsSlice.actions;
+
+export const { selectPhotoUploads, selectAreUploadsLoaded } = photoUploadsSlice.selectors;
