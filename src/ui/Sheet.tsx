@@ -19,6 +19,7 @@ import { createStyles } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useHardwareBack } from './useHardwareBack';
+import { usePortalContent } from './usePortalContent';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
@@ -64,6 +65,33 @@ function PresentedSheet({
 
   useHardwareBack(onClose);
 
+  const content = usePortalContent(
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[
+        scroll ? { maxHeight } : { height: maxHeight },
+        { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+      ]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('close')} tone="neutral" onPress={onClose} />
+      </View>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>,
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -77,32 +105,7 @@ function PresentedSheet({
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[
-            scroll ? { maxHeight } : { height: maxHeight },
-            { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} tone="neutral" onPress={onClose} />
-          </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </BottomSheetView>
+      <BottomSheetView>{content}</BottomSheetView>
     </BottomSheetModal>
   );
 }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../services/context';
 import { Button, EmptyState } from '../../ui';
+import { usePermission } from '../permissions/usePermission';
 import { StepScreen } from './StepScreen';
 
 /** Explains a permission before the system asks for it. Onboarding continues whatever the answer. */
 export function PermissionStep({ name, onDone }: { name: 'microphone' | 'notifications'; onDone: () => void }) {
   const { t } = useTranslation('auth');
-  const { permissions } = useServices();
+  const { request } = usePermission(name);
 
   async function requestPermission(): Promise<void> {
-    await permissions.request(name);
+    await request();
     onDone();
   }
 

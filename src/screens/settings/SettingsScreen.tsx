@@ -9,6 +9,7 @@ import { translateErrorCode } from '../../i18n';
 import { useAccount } from '../../state/hooks';
 import { MenuGroup, MenuItem, Screen, showToast, SwitchRow, useDialogs, useFormat, useToday } from '../../ui';
 import { useSignOutPrompt } from '../sync/useSignOutPrompt';
+import { PermissionBanner } from './PermissionBanner';
 import { useOpenStatusLabel } from './useOpenStatusLabel';
 import { useUpdateAccount } from './useUpdateAccount';
 
@@ -59,6 +60,8 @@ export function SettingsScreen() {
   return (
     <Screen scroll padded={false} title={t('title')} subtitle={account.email}>
       <View>
+        <PermissionBanner name="microphone" />
+        <PermissionBanner name="notifications" />
         <MenuGroup title={t('groups.line')}>
           <MenuItem
             icon="callOutline"
