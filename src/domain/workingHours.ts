@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format, getISODay, set } from 'date-fns';
+import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
+
+import { getInstant, getWallClock } from './wallClock';
 
 /** Times are HH:mm. An end before its start is on the next day. `weekday` 0 is Monday. */
 export interface DayHours {
@@ -60,15 +61,17 @@ export function findHoursError(day: DayHours): 'empty_interval' | 'overlapping_i
   return first && second && second.start < first.end ? 'overlapping_intervals' : null;
 }
 
-/** Returns the intervals that start on `date`, in epoch milliseconds. */
-export function getOpenIntervals(schedule: Schedule, date: TZDate): Interval[] {
-  const dateValue = format(date, 'yyyy-MM-dd');
-  const day = schedule.workingHours.find(({ weekday }) => weekday === getISODay(date) - 1);
+/** Returns the intervals, in epoch milliseconds, that start on the calendar day that `date`'s own getters give. */
+export function getOpenIntervals(schedule: Schedule, date: Date): Interval[] {
+  const dateValue = formatISO(date, { representation: 'date' });
+  const weekday = getISODay(parseISO(dateValue)) - 1;
+  const day = schedule.workingHours.find((hours) => hours.weekday === weekday);
   const isHoliday = schedule.closedOnHolidays && schedule.holidays.includes(dateValue);
   if (!day?.open || isHoliday || isTimeOff(schedule, dateValue)) return [];
-  const toInstant = (minutes: number): number =>
-    set(date, { hours: 0, minutes, seconds: 0, milliseconds: 0 }).getTime();
-  return getMinuteIntervals(day).map(({ start, end }) => ({ start: toInstant(start), end: toInstant(end) }));
+  return getMinuteIntervals(day).map(({ start, end }) => ({
+    start: getInstant(dateValue, start, schedule.timezone),
+    end: getInstant(dateValue, end, schedule.timezone),
+  }));
 }
 
 export function isTimeOff({ timeOffUntil }: Pick<Schedule, 'timeOffUntil'>, dateValue: string): boolean {
@@ -76,12 +79,14 @@ export function isTimeOff({ timeOffUntil }: Pick<Schedule, 'timeOffUntil'>, date
 }
 
 export function getOpenStatus(schedule: Schedule, now: number): OpenStatus {
-  const today = new TZDate(now, schedule.timezone);
-  if (schedule.timeOffUntil && isTimeOff(schedule, format(today, 'yyyy-MM-dd'))) {
+  const today = getWallClock(now, schedule.timezone).date;
+  if (schedule.timeOffUntil && isTimeOff(schedule, today)) {
     return { kind: 'timeOff', lastDate: schedule.timeOffUntil };
   }
   // The search starts from yesterday, whose last interval may cross midnight.
-  const [next, ...later] = Array.from({ length: LOOKAHEAD_DAY_COUNT + 2 }, (_, index) => addDays(today, index - 1))
+  const [next, ...later] = Array.from({ length: LOOKAHEAD_DAY_COUNT + 2 }, (_, index) =>
+    addDays(parseISO(today), index - 1),
+  )
     .flatMap((date) => getOpenIntervals(schedule, date))
     .filter(({ end }) => end > now);
   if (!next || next.start > now) return { kind: 'closed', opensAt: next?.start ?? null };

@@ -1,8 +1,17 @@
 import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays, differenceInMinutes, format, isSameMonth, isSameYear, type Day } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  isSameMonth,
+  isSameYear,
+  parseISO,
+  type Day,
+} from 'date-fns';
 import { el } from 'date-fns/locale/el';
 import { enGB } from 'date-fns/locale/en-GB';
 
+import { getInstant, getWallClock } from '../domain/wallClock';
 import { i18n, type Language } from './index';
 
 export const DEFAULT_TIME_ZONE = 'Europe/Athens';
@@ -27,21 +36,24 @@ export function createFormat(language: Language, timeZone: string) {
 
   const toZoned = (instant: Instant): TZDate => new TZDate(new Date(instant).getTime(), timeZone);
   const formatPattern = (instant: Instant, pattern: string): string => format(toZoned(instant), pattern, { locale });
-  const formatTime = (instant: Instant): string => formatPattern(instant, 'HH:mm');
-  const isThisYear = (instant: Instant): boolean => isSameYear(toZoned(instant), toZoned(Date.now()));
-  const countDaysFromToday = (instant: Instant): number =>
-    differenceInCalendarDays(toZoned(instant), toZoned(Date.now()));
+  const toDateValue = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).date;
+  const formatTime = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).time;
+  // A plain Date whose calendar fields are those of `instant` in `timeZone`; it is much cheaper than a TZDate.
+  const toDay = (instant: Instant): Date => parseISO(toDateValue(instant));
+  const formatDay = (instant: Instant, pattern: string): string => format(toDay(instant), pattern, { locale });
+  const isThisYear = (instant: Instant): boolean => isSameYear(toDay(instant), toDay(Date.now()));
+  const countDaysFromToday = (instant: Instant): number => differenceInCalendarDays(toDay(instant), toDay(Date.now()));
 
   function formatNumber(value: number, maximumFractionDigits = 3): string {
     return value.toLocaleString(language, { maximumFractionDigits });
   }
 
   function formatShortDate(instant: Instant): string {
-    return formatPattern(instant, isThisYear(instant) ? 'd/M' : 'd/M/yyyy');
+    return formatDay(instant, isThisYear(instant) ? 'd/M' : 'd/M/yyyy');
   }
 
   function formatWeekdayDate(instant: Instant): string {
-    return `${formatPattern(instant, 'EEEE')} ${formatShortDate(instant)}`;
+    return `${formatDay(instant, 'EEEE')} ${formatShortDate(instant)}`;
   }
 
   function formatRelativeDay(instant: Instant, { inline = false } = {}): string {
@@ -58,7 +70,7 @@ export function createFormat(language: Language, timeZone: string) {
     const dayOffset = countDaysFromToday(instant);
     if (dayOffset === 0) return formatTime(instant);
     if (dayOffset === -1) return t('yesterday');
-    return dayOffset < 0 && dayOffset > -7 ? formatPattern(instant, 'EEE') : formatShortDate(instant);
+    return dayOffset < 0 && dayOffset > -7 ? formatDay(instant, 'EEE') : formatShortDate(instant);
   }
 
   function formatTimeAgo(instant: Instant): string {
@@ -85,9 +97,9 @@ export function createFormat(language: Language, timeZone: string) {
 
   function formatDateRange(start: Instant, end: Instant): string {
     const year = isThisYear(end) ? '' : ' yyyy';
-    return isSameMonth(toZoned(start), toZoned(end))
-      ? `${formatPattern(start, 'd')}–${formatPattern(end, `d MMMM${year}`)}`
-      : `${formatPattern(start, 'd MMM')} – ${formatPattern(end, `d MMM${year}`)}`;
+    return isSameMonth(toDay(start), toDay(end))
+      ? `${formatDay(start, 'd')}–${formatDay(end, `d MMMM${year}`)}`
+      : `${formatDay(start, 'd MMM')} – ${formatDay(end, `d MMM${year}`)}`;
   }
 
   /** `weekday` 0 is Monday. */
@@ -97,9 +109,8 @@ export function createFormat(language: Language, timeZone: string) {
 
   /** Converts a wall-clock `date` (yyyy-MM-dd) and `time` (HH:mm) to an ISO 8601 timestamp in UTC. */
   function toInstant(date: string, time = '00:00'): string {
-    const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
     const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
-    return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+    return new Date(getInstant(date, hours * 60 + minutes, timeZone)).toISOString();
   }
 
   return {
@@ -109,12 +120,12 @@ export function createFormat(language: Language, timeZone: string) {
     percent: (basisPoints: number): string => `${formatNumber(basisPoints / 100)}%`,
     time: formatTime,
     timeRange: (start: Instant, end: Instant): string => `${formatTime(start)}–${formatTime(end)}`,
-    date: (instant: Instant): string => formatPattern(instant, 'd/M/yyyy'),
+    date: (instant: Instant): string => formatDay(instant, 'd/M/yyyy'),
     shortDate: formatShortDate,
     weekdayDate: formatWeekdayDate,
     longDate: (instant: Instant): string =>
-      formatPattern(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy'),
-    month: (instant: Instant): string => formatPattern(instant, 'LLLL'),
+      formatDay(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy'),
+    month: (instant: Instant): string => formatDay(instant, 'LLLL'),
     weekday: formatWeekday,
     relativeDay: formatRelativeDay,
     relativeDayTime: formatRelativeDayTime,
@@ -124,7 +135,7 @@ export function createFormat(language: Language, timeZone: string) {
     duration: formatDuration,
     dateRange: formatDateRange,
     pattern: formatPattern,
-    toDateValue: (instant: Instant): string => formatPattern(instant, 'yyyy-MM-dd'),
+    toDateValue,
     toInstant,
     toZoned,
   };

@@ -1,0 +1,27 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { assert, constantFrom, integer, property } from 'fast-check';
+
+import { getInstant, getWallClock } from '../wallClock';
+
+test('agrees with TZDate around clock changes', () => {
+  const zones = constantFrom('Europe/Athens', 'America/New_York', 'Asia/Kolkata');
+  const clockChanges = constantFrom('2027-03-14T07:00Z', '2027-03-28T01:00Z', '2027-10-31T01:00Z');
+  assert(
+    property(zones, clockChanges, integer({ min: -2880, max: 2880 }), (timeZone, clockChange, minuteOffset) => {
+      const instant = Date.parse(clockChange) + minuteOffset * 60_000;
+      const { date, time } = getWallClock(instant, timeZone);
+      expect(`${date} ${time}`).toBe(format(new TZDate(instant, timeZone), 'yyyy-MM-dd HH:mm'));
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test.each([
+  ['before the clock change', 150, '2027-03-28T00:30Z'],
+  ['in the skipped hour', 210, '2027-03-28T01:30Z'],
+  ['after the clock change', 600, '2027-03-28T07:00Z'],
+  ['on the next day', 1500, '2027-03-28T22:00Z'],
+])('converts a time %s to an instant', (_, minutes, expected) => {
+  expect(getInstant('2027-03-28', minutes, 'Europe/Athens')).toBe(Date.parse(expected));
+});
