@@ -26,6 +26,21 @@ test('an outgoing call shows the business number, is announced, recorded and sum
   await expect(app.getByText(SUMMARY).last()).toBeVisible();
 });
 
+test('keypad tones reach the client', async ({ app, technician, clientNumber, carrier }) => {
+  await technician.api.patch('/account', { data: { recordAnnouncement: false } });
+  carrier.listenForCall(callee.talkUntilHangUp());
+  await dialNumber(app, clientNumber);
+  await talkFor(app, 0);
+
+  await getButton(app, 'Πλήκτρα').click();
+  await getButton(app, '5').click();
+  await getButton(app, '#').click();
+
+  await expect.poll(carrier.getHeardTones).toBe('5#');
+  await getButton(app, 'Τερματισμός').click();
+  await carrier.expectScenarioToComplete();
+});
+
 for (const { status, shouldRing, endReason, title } of [
   { status: '486 Busy Here', shouldRing: false, endReason: 'busy', title: 'Κατειλημμένο' },
   { status: '603 Decline', shouldRing: true, endReason: 'declined', title: 'Κατειλημμένο' },

@@ -5,12 +5,15 @@ import { expect } from '@playwright/test';
 
 import { apiUrl } from '../../support/urls';
 import { NOTICE_PATH } from './audio';
+import { startTlsProxy } from './tlsProxy';
 import { projectDirectory, runDirectory, startProcess, type RunningProcess } from './processes';
 
+const WEBSOCKET_PORT = 8088;
+const TLS_PROXY_PORT = 8443;
 export const ASTERISK_SIP_PORT = 5060;
 export const CARRIER_SIP_PORT = 5070;
 export const ASTERISK_ENVIRONMENT = {
-  ASTERISK_WEBSOCKET_URL: 'ws://127.0.0.1:8088/ws',
+  ASTERISK_WEBSOCKET_URL: `wss://127.0.0.1:${TLS_PROXY_PORT}/ws`,
   ASTERISK_CALLBACK_SECRET: 'telephony-test-secret',
 };
 
@@ -73,7 +76,7 @@ function writeConfiguration(): void {
   }
 }
 
-export async function startAsterisk(): Promise<RunningProcess> {
+export async function startAsterisk(): Promise<{ stop(): Promise<void> }> {
   writeConfiguration();
   const logPath = path.join(runDirectory, 'asterisk.log');
   const logOffset = existsSync(logPath) ? readFileSync(logPath, 'utf8').length : 0;
@@ -84,7 +87,13 @@ export async function startAsterisk(): Promise<RunningProcess> {
     ? startProcess('asterisk', 'chroot', [root, 'asterisk', ...args])
     : startProcess('asterisk', 'asterisk', args);
   await expect.poll(() => readFileSync(logPath, 'utf8').slice(logOffset)).toContain('Asterisk Ready');
-  return asterisk;
+  const proxy = await startTlsProxy(TLS_PROXY_PORT, WEBSOCKET_PORT);
+  return {
+    async stop() {
+      proxy.close();
+      await asterisk.stop();
+    },
+  };
 }
 
 export function startUploader(): RunningProcess {

@@ -8,7 +8,7 @@ import { expect } from '@playwright/test';
 import { ASTERISK_SIP_PORT, CARRIER_SIP_PORT } from './asterisk';
 import { decodeAudio } from './audio';
 import { runDirectory, startProcess, type RunningProcess } from './processes';
-import { CLIENT_RTP_PORT } from './sippScenarios';
+import { CLIENT_RTP_PORT, TONE_PAYLOAD_TYPE } from './sippScenarios';
 
 const RTP_HEADER_LENGTH = 12;
 const NON_CARRIER_SIP_PORT = 5080;
@@ -21,7 +21,14 @@ export type Carrier = Awaited<ReturnType<typeof startCarrier>>;
 /** The telephone network: SIPp signals and speaks for the client, and a UDP socket listens. One call at a time. */
 export async function startCarrier() {
   const payloads: Buffer[] = [];
-  const socket = createSocket('udp4').on('message', (packet) => payloads.push(packet.subarray(RTP_HEADER_LENGTH)));
+  // The packets of one RFC 4733 tone share their RTP timestamp.
+  const tonesByTimestamp = new Map<number, string>();
+  const socket = createSocket('udp4').on('message', (packet) => {
+    const payload = packet.subarray(RTP_HEADER_LENGTH);
+    const isTone = (packet.readUInt8(1) & 0x7f) === TONE_PAYLOAD_TYPE;
+    if (isTone) tonesByTimestamp.set(packet.readUInt32BE(4), '0123456789*#'.charAt(payload.readUInt8(0)));
+    else payloads.push(payload);
+  });
   await once(socket.bind(CLIENT_RTP_PORT, '127.0.0.1'), 'listening');
   let sipp: RunningProcess | undefined;
 
@@ -48,6 +55,7 @@ export async function startCarrier() {
     listenForCall: (steps: string[]) => startScenario(steps, CARRIER_SIP_PORT, []),
     readMessages,
     getHeardAudio: () => decodeAudio(Buffer.concat(payloads), 'al'),
+    getHeardTones: () => [...tonesByTimestamp.values()].join(''),
     async expectScenarioToComplete() {
       expect(await sipp?.exitCode, `SIPp's exit code after these messages:\n${readMessages()}`).toBe(0);
     },

@@ -3,6 +3,7 @@ import { getVoicePath } from './audio';
 
 /** The test listens here to what the client hears. */
 export const CLIENT_RTP_PORT = 16000;
+export const TONE_PAYLOAD_TYPE = 101;
 
 const NO_BODY = 'Content-Length: 0';
 const CONTACT = 'Contact: <sip:sipp@127.0.0.1:[local_port]>';
@@ -14,8 +15,9 @@ o=- 1 1 IN IP4 127.0.0.1
 s=-
 c=IN IP4 127.0.0.1
 t=0 0
-m=audio ${CLIENT_RTP_PORT} RTP/AVP 8
-a=rtpmap:8 PCMA/8000`;
+m=audio ${CLIENT_RTP_PORT} RTP/AVP 8 ${TONE_PAYLOAD_TYPE}
+a=rtpmap:8 PCMA/8000
+a=rtpmap:${TONE_PAYLOAD_TYPE} telephone-event/8000`;
 
 /** `transaction` names the Via branch, which a CANCEL and the ACK of a refusal share with their INVITE. */
 function sendRequest(method: string, sequenceNumber: number, transaction: string, lines = NO_BODY): string {

@@ -78,7 +78,9 @@ def find_valid_credential(username: str) -> SipCredential | None:
     except ValueError:
         return None
     now = timezone.now()
-    valid_credentials = SipCredential.objects.filter(expires_at__gt=now, device__expires_at__gt=now)
+    valid_credentials = SipCredential.objects.filter(
+        expires_at__gt=now, device__expires_at__gt=now, device__account__is_active=True
+    )
     return valid_credentials.filter(device_id=device_id).first()
 
 

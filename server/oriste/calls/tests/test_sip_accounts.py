@@ -30,6 +30,15 @@ def test_sign_out_revokes_the_credential(api):
     assert fetch_auth(username) == {}
 
 
+def test_suspending_the_account_revokes_the_credential(account, api):
+    username = api.post("/sip-credentials").json()["username"]
+
+    account.is_active = False
+    account.save()
+
+    assert fetch_auth(username) == {}
+
+
 def test_credential_expires(api):
     username = api.post("/sip-credentials").json()["username"]
 
