@@ -24,7 +24,7 @@ test('an answered call is announced, recorded per speaker, transcribed and summa
   });
   await test.step('the summary appears in the thread', async () => {
     await expect(app).toHaveURL(/\/thread\//);
-    await expect(app.getByText(SUMMARY).last()).toBeVisible();
+    await expect(app.getByText(SUMMARY).filter({ visible: true })).toBeVisible();
   });
   await test.step('each voice has its own channel', async () => {
     expect(await detectRecordedSpeakers(app, technician)).toEqual([['client'], ['technician']]);

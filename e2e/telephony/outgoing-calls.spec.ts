@@ -23,7 +23,7 @@ test('an outgoing call shows the business number, is announced, recorded and sum
   expect(carrier.readMessages()).toContain(`From: <sip:${technician.businessNumber}@`);
   expect(detectNoticeParts(carrier.getHeardAudio())).toEqual(['start', 'end']);
   expect(await detectRecordedSpeakers(app, technician)).toEqual([['client'], ['technician']]);
-  await expect(app.getByText(SUMMARY).last()).toBeVisible();
+  await expect(app.getByText(SUMMARY).filter({ visible: true })).toBeVisible();
 });
 
 test('keypad tones reach the client', async ({ app, technician, clientNumber, carrier }) => {
@@ -60,7 +60,7 @@ for (const { status, shouldRing, endReason, title } of [
     await dialNumber(app, clientNumber);
 
     await carrier.expectScenarioToComplete();
-    await expect(app.getByText(title).last()).toBeVisible();
+    await expect(app.getByText(title).filter({ visible: true })).toBeVisible();
     await expectCalls(technician, [{ direction: 'out', status: 'failed', endReason }, { status: 'missed' }]);
     expect(await fetchRows(technician, 'tasks')).toMatchObject([{ kind: 'callback', done: shouldRing }]);
   });

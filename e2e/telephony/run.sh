@@ -20,8 +20,10 @@ if [[ -z ${TELEPHONY_DIRECTORY:-} ]]; then
 fi
 
 ip link set lo up
-# Asterisk offers no ICE candidate in 127.0.0.0/8, so support/asterisk.ts maps this alias to loopback.
-ip address add 10.99.0.1/32 dev lo
+# With loopback alone, Chromium reports that it is offline and Asterisk offers no ICE candidate.
+ip link add lan0 up type veth peer name lan1
+ip link set lan1 up
+ip address add 10.99.0.1/32 dev lan0
 if [[ -n ${ASTERISK_ROOT:-} ]]; then
   mount --rbind /tmp "$ASTERISK_ROOT/tmp"
   mount --rbind /dev "$ASTERISK_ROOT/dev"

@@ -59,10 +59,6 @@ type = identify
 endpoint = carrier
 match = 127.0.0.1:${CARRIER_SIP_PORT}
 `,
-  'site/rtp.conf': `
-[ice_host_candidates]
-10.99.0.1 => 127.0.0.1
-`,
 };
 
 function writeConfiguration(): void {
