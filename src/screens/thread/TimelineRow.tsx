@@ -6,6 +6,7 @@ import { createStyles, DaySeparator } from '../../ui';
 import { AppointmentBubble } from '../appointments/AppointmentBubble';
 import { MessageBubble } from '../messaging/MessageBubble';
 import { ScheduledMessageBubble } from '../messaging/ScheduledMessageBubble';
+import { NoteBubble } from '../notes/NoteBubble';
 import { QuoteBubble } from '../quotes/QuoteBubble';
 import { RequestBubble } from '../requests/RequestBubble';
 import { CallCard } from './call/CallCard';
@@ -38,6 +39,8 @@ function renderBubble(item: TimelineItem) {
       return <QuoteBubble quote={item.row} />;
     case 'request':
       return <RequestBubble request={item.row} />;
+    case 'note':
+      return <NoteBubble note={item.row} />;
   }
 }
 
