@@ -5,13 +5,16 @@ import { test as base, expect } from '../../support/fixtures';
 import { createMobileNumber } from '../../support/numbers';
 import { spoolDirectory, startAsterisk, startUploader } from './asterisk';
 import { startCarrier, type Carrier } from './carrier';
+import { startKannel } from './kannel';
 import { startProviders, type Providers } from './providers';
 import { createServer } from './server';
+import { startSmsCarrier, type SmsCarrier } from './smsCarrier';
 
 interface WorkerFixtures {
   providers: Providers;
   server: ReturnType<typeof createServer>;
   asterisk: void;
+  smsCarrier: SmsCarrier;
 }
 
 interface TestFixtures {
@@ -48,6 +51,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const processes = [await startAsterisk(), startUploader()];
       await provide();
       await Promise.all(processes.map(({ stop }) => stop()));
+    },
+    { scope: 'worker', auto: true, timeout: STARTUP_TIMEOUT_MS },
+  ],
+
+  smsCarrier: [
+    async ({}, provide) => {
+      const smsCarrier = await startSmsCarrier();
+      const processes = await startKannel();
+      await smsCarrier.waitForKannel();
+      await provide(smsCarrier);
+      await Promise.all(processes.map(({ stop }) => stop()));
+      smsCarrier.stop();
     },
     { scope: 'worker', auto: true, timeout: STARTUP_TIMEOUT_MS },
   ],

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { getServerCommands } from '../../../dev/scripts/processes.mjs';
 import { apiUrl } from '../../support/urls';
 import { ASTERISK_ENVIRONMENT } from './asterisk';
+import { KANNEL_ENVIRONMENT } from './kannel';
 import { runDirectory, startProcess, waitForPort, type RunningProcess } from './processes';
 import { PROVIDER_ENVIRONMENT } from './providers';
 
@@ -12,6 +13,7 @@ const apiPort = Number(new URL(apiUrl).port);
 export const serverEnvironment = {
   ...process.env,
   ...ASTERISK_ENVIRONMENT,
+  ...KANNEL_ENVIRONMENT,
   ...PROVIDER_ENVIRONMENT,
   // Only a Unix socket reaches PostgreSQL from inside the network namespace.
   DATABASE_URL: `postgresql:///${process.env.TELEPHONY_DATABASE_NAME ?? 'oriste_telephony_test'}`,

@@ -1,14 +1,19 @@
-"""Plays a client who texts a business number."""
+"""Plays a client who texts a business number, and skips the wait for a scheduled message."""
 
 import json
 import uuid
 
 from django.http import HttpRequest, JsonResponse
+from django.shortcuts import get_object_or_404
 from django.urls import path
+from django.utils import timezone
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
+from oriste.clients.models import Client
+from oriste.core.transactions import account_transaction
 from oriste.messaging.incoming import receive_sms
+from oriste.messaging.models import ScheduledMessageStatus
 
 
 @csrf_exempt
@@ -26,4 +31,15 @@ def simulate_incoming_sms(request: HttpRequest) -> JsonResponse:
     return JsonResponse({"id": message.id})
 
 
-urlpatterns = [path("sms", simulate_incoming_sms)]
+@csrf_exempt
+@require_POST
+def make_scheduled_messages_due(request: HttpRequest) -> JsonResponse:
+    client = get_object_or_404(Client, id=json.loads(request.body)["clientId"])
+    with account_transaction(client.account_id):
+        row_count = client.scheduled_messages.filter(status=ScheduledMessageStatus.PENDING).update(
+            send_at=timezone.now()
+        )
+    return JsonResponse({"count": row_count})
+
+
+urlpatterns = [path("sms", simulate_incoming_sms), path("scheduled-messages/make-due", make_scheduled_messages_due)]

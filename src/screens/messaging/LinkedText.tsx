@@ -7,6 +7,7 @@ import { StyleSheet, Text } from 'react-native';
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { splitLinks } from '../../domain/textLinks';
 import { showToast, useDialogs } from '../../ui';
+import { useStartCall } from '../call/useStartCall';
 import { useCopyText } from './useCopyText';
 
 type LinkProps = { text: string; target: string; onLongPress: () => void };
@@ -34,16 +35,19 @@ function WebLink({ text, target, onLongPress }: LinkProps) {
 function PhoneLink({ text, target: phoneNumber, onLongPress }: LinkProps) {
   const { t } = useTranslation(['messaging', 'common']);
   const { chooseAction } = useDialogs();
+  const startCall = useStartCall();
   const copyText = useCopyText();
 
   async function offerActions() {
     const choice = await chooseAction({
       title: formatPhoneNumber(phoneNumber),
       options: [
+        { value: 'call', label: t('common:call'), icon: 'callOutline' },
         { value: 'addClient', label: t('bubble.addClient'), icon: 'addPerson' },
         { value: 'copy', label: t('common:copy'), icon: 'copy' },
       ],
     });
+    if (choice === 'call') await startCall({ phoneNumber });
     if (choice === 'addClient') router.push({ pathname: '/client/new', params: { phone: phoneNumber } });
     if (choice === 'copy') await copyText(text);
   }

@@ -1,10 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTemplate } from '../../../../dev/testing/factories/messaging';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 describe('template list', () => {
   it('shows placeholders by their names', async () => {
@@ -27,8 +25,8 @@ describe('template editor', () => {
   it('saves a new template', async () => {
     const { server } = await renderApp({ url: '/template/new' });
 
-    await typeText('Title', ' Ευχαριστώ ');
-    await typeText('Text', 'Ευχαριστούμε, {name}!');
+    await fillField('Title', ' Ευχαριστώ ');
+    await fillField('Text', 'Ευχαριστούμε, {name}!');
     await pressButton('Save');
 
     await waitFor(() =>
@@ -40,8 +38,8 @@ describe('template editor', () => {
     await renderApp({ url: '/templates', isOnline: false });
     await pressButton('New template');
 
-    await typeText('Title', 'Ευχαριστώ');
-    await typeText('Text', 'Ευχαριστούμε!');
+    await fillField('Title', 'Ευχαριστώ');
+    await fillField('Text', 'Ευχαριστούμε!');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /Ευχαριστώ.*sync/is })).toBeOnTheScreen();
@@ -49,7 +47,7 @@ describe('template editor', () => {
 
   it('inserts a placeholder at the cursor', async () => {
     await renderApp({ url: '/template/new' });
-    await typeText('Text', 'Γεια σας, έρχομαι.');
+    await fillField('Text', 'Γεια σας, έρχομαι.');
     await fireEvent(screen.getByLabelText('Text'), 'selectionChange', {
       nativeEvent: { selection: { start: 8, end: 8 } },
     });
@@ -62,16 +60,16 @@ describe('template editor', () => {
   it('previews the text with example values', async () => {
     await renderApp({ url: '/template/new', now: '2027-01-11T09:00:00+02:00' });
 
-    await typeText('Text', 'Ραντεβού {date} στις {time}. {business}');
+    await fillField('Text', 'Ραντεβού {date} στις {time}. {business}');
 
     expect(screen.getByText('Ραντεβού Τρίτη 12/1 στις 10:00. Υδραυλικά Νικολάου')).toBeOnTheScreen();
   });
 
   it('flags an unknown placeholder and saves nothing', async () => {
     const app = await renderApp({ url: '/template/new' });
-    await typeText('Title', 'Τιμή');
+    await fillField('Title', 'Τιμή');
 
-    await typeText('Text', 'Κοστίζει {price}');
+    await fillField('Text', 'Κοστίζει {price}');
     await pressButton('Save');
 
     expect(await screen.findByText(/Unknown placeholder: \{price\}/)).toBeOnTheScreen();
@@ -82,7 +80,7 @@ describe('template editor', () => {
     const template = buildTemplate();
     const { server } = await renderApp({ url: `/template/${template.id}`, rows: { templates: [template] } });
 
-    await typeText('Title', 'Φτάνω');
+    await fillField('Title', 'Φτάνω');
     await pressButton('Save');
 
     await waitFor(() =>
