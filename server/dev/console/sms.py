@@ -24,7 +24,11 @@ def simulate_incoming_sms(request: HttpRequest) -> JsonResponse:
         return JsonResponse({"detail": f"Expected a string in: {', '.join(invalid_names)}."}, status=400)
 
     message = receive_sms(
-        provider_id=str(uuid.uuid4()), from_number=values["from"], to_number=values["to"], body=values["body"]
+        provider_id=str(uuid.uuid4()),
+        from_number=values["from"],
+        to_number=values["to"],
+        body=values["body"],
+        received_at=timezone.now(),
     )
     if message is None:
         return JsonResponse({"detail": f"No account has the number {values['to']}."}, status=404)

@@ -1,5 +1,7 @@
 """Kannel's callbacks. Kannel repeats a request until the reply is 200 or 202, so both views tolerate repeats."""
 
+from datetime import UTC, datetime
+
 from django import forms
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.views.decorators.http import require_GET, require_POST
@@ -21,6 +23,8 @@ class InboundSmsForm(forms.Form):
     id = forms.UUIDField()
     sender = forms.CharField(required=False)
     recipient = forms.CharField()
+    # When Kannel received the SMS, which precedes a retried callback by up to hours.
+    timestamp = forms.IntegerField(min_value=0, max_value=2**32)
 
 
 class DeliveryReportForm(forms.Form):
@@ -44,6 +48,7 @@ def receive_inbound_sms(request: HttpRequest) -> HttpResponse:
             from_number=form.cleaned_data["sender"],
             to_number=form.cleaned_data["recipient"],
             body=request.body.decode(body_charset, errors="replace"),
+            received_at=datetime.fromtimestamp(form.cleaned_data["timestamp"], UTC),
         )
     return HttpResponse(content_type="text/plain")
 

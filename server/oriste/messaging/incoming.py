@@ -1,6 +1,5 @@
 import logging
-
-from django.utils import timezone
+from datetime import datetime
 
 from oriste.accounts.numbers import find_account_by_number
 from oriste.clients.activity import record_activity
@@ -22,7 +21,9 @@ from oriste.messaging.notifications import notify_message_received
 logger = logging.getLogger(__name__)
 
 
-def receive_sms(*, provider_id: str, from_number: str, to_number: str, body: str) -> Message | None:
+def receive_sms(
+    *, provider_id: str, from_number: str, to_number: str, body: str, received_at: datetime
+) -> Message | None:
     """Store an incoming SMS. Return None if it is a repeat, or if no account has `to_number`.
 
     A sender that is not a phone number, such as a carrier's name, goes to the hidden-number thread.
@@ -49,7 +50,8 @@ def receive_sms(*, provider_id: str, from_number: str, to_number: str, body: str
             # PostgreSQL cannot store U+0000.
             body=body.replace("\x00", ""),
             status=MessageStatus.DELIVERED,
-            sent_at=timezone.now(),
+            sent_at=received_at,
+            created_at=received_at,
         )
         record_activity(
             client,

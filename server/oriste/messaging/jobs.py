@@ -17,7 +17,8 @@ def send_due_messages() -> None:
     """Pick up retries, sends whose job was lost and scheduled messages, and fail the claims of dead workers."""
     for message_id in get_due_messages().order_by("created_at").values_list("id", flat=True):
         enqueue_job(send_message, str(message_id))
-    for account_id, scheduled_id in get_due_scheduled_messages().order_by("send_at").values_list("account_id", "id"):
+    scheduled_messages = get_due_scheduled_messages().filter(account__is_active=True).order_by("send_at")
+    for account_id, scheduled_id in scheduled_messages.values_list("account_id", "id"):
         queue_scheduled_message(account_id=account_id, scheduled_message_id=scheduled_id)
     fail_unconfirmed_messages(Message.objects.filter(claimed_at__lt=timezone.now() - CLAIM_TIMEOUT))
 

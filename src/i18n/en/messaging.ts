@@ -28,6 +28,7 @@ export default {
   suggestion: {
     loading: 'Writing a suggestion…',
     failed: 'No suggestion this time.',
+    throttled: 'You’ve reached this hour’s limit of suggestions.',
   },
   gaps: {
     date: 'The date is missing at {date}.',

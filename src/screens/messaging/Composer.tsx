@@ -168,7 +168,7 @@ function SuggestionNotice({ suggestion }: { suggestion: ReplySuggestion }) {
       rounded
       tone="error"
       icon="error"
-      message={t('suggestion.failed')}
+      message={t(`suggestion.${suggestion.status}`)}
       action={{ label: t('common:retry'), onPress: suggestion.request }}
     />
   );

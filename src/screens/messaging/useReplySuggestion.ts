@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { readData } from '../../api/client';
+import { ApiError } from '../../api/errors';
 import { useApi } from '../../state/hooks';
 
 export interface ReplySuggestion {
-  status: 'idle' | 'loading' | 'failed';
+  status: 'idle' | 'loading' | 'failed' | 'throttled';
   request(): Promise<void>;
   cancel(): void;
 }
@@ -27,8 +28,8 @@ export function useReplySuggestion(clientId: string, onSuggestion: (text: string
       if (signal.aborted) return;
       setStatus('idle');
       onSuggestion(text);
-    } catch {
-      if (!signal.aborted) setStatus('failed');
+    } catch (error) {
+      if (!signal.aborted) setStatus(error instanceof ApiError && error.code === 'throttled' ? 'throttled' : 'failed');
     }
   }
 

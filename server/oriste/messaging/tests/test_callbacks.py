@@ -1,4 +1,5 @@
 import base64
+import time
 import uuid
 from urllib.parse import urlencode
 
@@ -26,7 +27,12 @@ def kannel(anonymous_api, settings):
 @pytest.fixture
 def post_sms(kannel, account):
     def post_inbound_sms(content=b"\x03\x93", content_type='text/plain; charset="UTF-16BE"', **query):
-        defaults = {"id": uuid.uuid4(), "sender": "+306940000101", "recipient": account.business_number}
+        defaults = {
+            "id": uuid.uuid4(),
+            "sender": "+306940000101",
+            "recipient": account.business_number,
+            "timestamp": int(time.time()),
+        }
         url = f"/callbacks/sms/inbound?{urlencode(defaults | query)}"
         return kannel.generic("POST", url, content, content_type=content_type)
 
@@ -60,6 +66,12 @@ def test_every_form_of_a_number_reaches_one_thread(post_sms, account, maria, sen
     post_sms(sender=sender, recipient=account.business_number.removeprefix("+"))
 
     assert Message.objects.get().client == maria
+
+
+def test_delayed_callback_keeps_the_time_of_arrival(post_sms):
+    post_sms(timestamp=1_798_000_000)
+
+    assert Message.objects.get().created_at.timestamp() == 1_798_000_000
 
 
 def test_unknown_sender_gets_an_unnamed_thread(post_sms):

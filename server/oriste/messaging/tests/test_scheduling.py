@@ -97,6 +97,14 @@ def test_reminder_never_leaves_after_its_visit_started(maria, run_sweep):
     assert (get_outcome(), get_sent("sms")) == (("failed", "expired"), [])
 
 
+def test_suspended_account_sends_nothing(run_sweep):
+    ScheduledMessageFactory(client__account__is_active=False, due=True)
+
+    run_sweep()
+
+    assert get_sent("sms") == []
+
+
 def test_edited_message_leaves_once_at_the_new_time(api, maria, run_sweep):
     url = f"/scheduled-messages/{ScheduledMessageFactory(client=maria).id}"
     api.patch(url, {"body": "Νέο κείμενο.", "sendAt": format_future_time(hours=3)})

@@ -253,6 +253,14 @@ describe('AI suggestion', () => {
     expect(getInput()).toHaveDisplayValue('');
   });
 
+  it('names the hourly limit', async () => {
+    await renderComposer({ routes: { [SUGGESTION_ROUTE]: () => buildErrorReply(429, 'throttled') } });
+
+    await pressButton('AI suggest');
+
+    expect(await screen.findByText(/hour’s limit of suggestions/)).toBeOnTheScreen();
+  });
+
   it('can be retried after a failure', async () => {
     const { server } = await renderComposer({
       routes: { [SUGGESTION_ROUTE]: () => buildErrorReply(503, 'suggestion_unavailable') },
