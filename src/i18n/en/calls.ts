@@ -30,7 +30,7 @@ export default {
     busy: { title: 'Busy', help: 'The line is busy, or the client declined the call.' },
     noAnswer: { title: 'No answer', help: 'Try again later, or send a message.' },
     callerHungUp: { title: 'They hung up', help: 'The call ended before you could answer.' },
-    dropped: { title: 'Call dropped', help: 'The connection was lost. What was said so far is recorded.' },
+    dropped: { title: 'Call dropped', help: 'The connection was lost. What was recorded will be in the thread.' },
     microphoneDenied: {
       title: 'No microphone',
       help: "To talk on calls, allow the microphone in your phone's Settings.",

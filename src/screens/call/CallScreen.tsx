@@ -49,6 +49,7 @@ function CallView({ call }: { call: ActiveCall }) {
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
   const [sentTones, setSentTones] = useState('');
   const isKeypadOpen = isKeypadRequested && call.phase === 'connected' && !call.isHeld;
+  const hasAvatar = !isKeypadOpen && (isTall || call.phase !== 'connected');
   const failure = call.outcome && isCallFailure(call.outcome) ? call.outcome : null;
 
   function sendTone(tone: string): void {
@@ -65,7 +66,7 @@ function CallView({ call }: { call: ActiveCall }) {
         )}
       </View>
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
-        <CallerIdentity call={call} avatarSize={isKeypadOpen ? 0 : isTall ? 96 : 64} />
+        <CallerIdentity call={call} avatarSize={hasAvatar ? (isTall ? 96 : 64) : 0} />
         {failure && (
           <Text role="alert" variant="bodyLarge" color="onPrimary" align="center">
             {call.refusalCode ? translateErrorCode(call.refusalCode, 'calls') : t(`failures.${failure}.help`)}

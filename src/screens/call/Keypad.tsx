@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    backgroundColor: colors.background,
+    backgroundColor: colors.divider,
   },
   callKey: { backgroundColor: colors.callSurface },
   digit: { fontWeight: '500' },

@@ -104,6 +104,7 @@ export function DialPad({ dialString, onChange, onCall }: DialPadProps) {
 
 const useStyles = createStyles((colors) => ({
   panel: {
+    marginTop: -radii.sheet,
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -10,11 +10,17 @@ import { createSearchMatcher } from '../../domain/search';
 import { compareNames } from '../../domain/sorting';
 import { getClientNumber, selectRecentCalls } from '../../state/calls/selectors';
 import { useAppSelector, useIsCacheLoaded, useRow, useRows } from '../../state/hooks';
-import { Avatar, Button, Column, ListRow, SectionHeader, SkeletonList, spacing, Text, useFormat } from '../../ui';
+import { Avatar, Button, Column, ListRow, radii, SectionHeader, SkeletonList, spacing, Text, useFormat } from '../../ui';
 
 type CallHandler = (phoneNumber: string) => void;
 
 const CALL_ICONS = { incoming: 'callIncoming', outgoing: 'callOutgoing', missed: 'callMissed' } as const;
+
+/** New first rows stay in view, and the last row scrolls clear of the dial pad's rounded corners. */
+const listProps = {
+  maintainVisibleContentPosition: { disabled: true },
+  contentContainerStyle: { paddingBottom: radii.sheet },
+};
 
 export function RecentCalls({ onCall }: { onCall: CallHandler }) {
   const { t } = useTranslation('calls');
@@ -24,6 +30,7 @@ export function RecentCalls({ onCall }: { onCall: CallHandler }) {
   if (calls.length === 0) return <EmptyMessage message={t('dialer.noRecent')} />;
   return (
     <FlashList
+      {...listProps}
       data={calls}
       keyExtractor={(call) => call.id}
       ListHeaderComponent={<SectionHeader title={t('dialer.recent')} />}
@@ -73,9 +80,9 @@ export function MatchingClients({ dialString, onCall }: { dialString: string; on
   }
   return (
     <FlashList
+      {...listProps}
       data={matches}
       keyExtractor={({ phone }) => phone}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<SectionHeader title={t('dialer.matches')} />}
       renderItem={({ item: { name, phone } }) => (
         <ListRow
@@ -100,7 +107,7 @@ function EmptyMessage({ message, newClientPhone }: { message: string; newClientP
       {!!newClientPhone && (
         <Button
           compact
-          variant="tonal"
+          variant="surface"
           icon="addPerson"
           label={t('dialer.addClient')}
           onPress={() => router.push({ pathname: '/client/new', params: { phone: newClientPhone } })}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { callRoutes, DIALED_CLIENT_ID } from '../../../../dev/testing/callRoutes';
 import { buildAppointment } from '../../../../dev/testing/factories/appointments';
@@ -227,6 +228,13 @@ describe('an outgoing call', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
     await pressControl('Close');
     expect(app.getPathname()).toBe(threadPath);
+  });
+
+  test('returns to the thread that it started from, without opening it twice', async () => {
+    await placeCall({ url: threadPath });
+    await pressControl('Hang up');
+    expect(app.getPathname()).toBe(threadPath);
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('Call again dials the same number', async () => {
