@@ -76,7 +76,9 @@ test('a call from the callback task completes it', async ({ app, devConsole, tec
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'missed' });
   await app.getByRole('tab', { name: /Εργασίες/ }).click();
 
-  const callResponse = app.waitForResponse((response) => response.url().endsWith('/calls') && response.status() === 201);
+  const callResponse = app.waitForResponse(
+    (response) => response.url().endsWith('/calls') && response.status() === 201,
+  );
   await findButton(app, /^Κλήση: /).click();
   await expect(findText(app, 'Καλεί…')).toBeVisible();
   await devConsole.post(`/dev/calls/${(await (await callResponse).json()).id}/connect`);
@@ -127,4 +129,23 @@ test('both phones ring, and one stops when the other answers', async ({ app, bro
   await expect(findButton(app, 'Απάντηση')).toBeHidden();
   await expect(findText(secondPhone, 'Ηχογράφηση')).toBeVisible();
   await secondPhone.close();
+});
+
+test('a tap on the push of a missed call opens its thread', async ({ page, devConsole, technician }) => {
+  // Playwright cannot click a system notification, so this one clicks itself.
+  await page.addInitScript(`
+    window.Notification = class {
+      static permission = 'granted';
+      static requestPermission() {}
+      addEventListener(type, listener) { listener(); }
+    };
+  `);
+  const tokenResponse = page.waitForResponse('**/devices/current');
+  await signIn(page, devConsole, technician.email);
+  await tokenResponse;
+
+  await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'missed' });
+
+  await expect(page).toHaveURL(/\/thread\//);
+  await expect(findText(page, 'Αναπάντητη κλήση')).toBeVisible();
 });

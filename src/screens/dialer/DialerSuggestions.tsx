@@ -10,7 +10,18 @@ import { createSearchMatcher } from '../../domain/search';
 import { compareNames } from '../../domain/sorting';
 import { getClientNumber, selectRecentCalls } from '../../state/calls/selectors';
 import { useAppSelector, useIsCacheLoaded, useRow, useRows } from '../../state/hooks';
-import { Avatar, Button, Column, ListRow, radii, SectionHeader, SkeletonList, spacing, Text, useFormat } from '../../ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  ListRow,
+  radii,
+  SectionHeader,
+  SkeletonList,
+  spacing,
+  Text,
+  useFormat,
+} from '../../ui';
 
 type CallHandler = (phoneNumber: string) => void;
 

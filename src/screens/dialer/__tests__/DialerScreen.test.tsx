@@ -148,6 +148,11 @@ describe('calling', () => {
     expect(getDialedNumbers()).toHaveLength(1);
   });
 
+  test('a denied microphone is explained before any number is typed', async () => {
+    await openDialer({ services: { permissions: createFakePermissions('denied') } });
+    expect(await screen.findByText(/allow the microphone/)).toBeOnTheScreen();
+  });
+
   test('a denied microphone blocks the call and links to Settings', async () => {
     const permissions = createFakePermissions('denied');
     await openDialer({ url: '/dialer?phone=6981112233', services: { permissions } });
