@@ -48,7 +48,7 @@ function describeLastItem(client: Client, kind: PreviewKind, t: TFunction<'inbox
   const { textPosition } = PREVIEW_STYLES[kind];
   const text = client.previewText.replace(/\s+/g, ' ');
   if (text && textPosition) return textPosition === 'alone' ? text : `${label}: ${text}`;
-  if (client.previewAmountCents !== null) return `${label} · ${format.money(client.previewAmountCents)}`;
+  if (client.previewAmountCents !== null) return `${format.money(client.previewAmountCents)} · ${label}`;
   return kind === 'missed_call' && !client.name && !client.isHiddenNumber ? `${label} · ${t('newClient')}` : label;
 }
 

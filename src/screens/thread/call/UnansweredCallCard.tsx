@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../../api/types';
+import { formatPhoneNumber } from '../../../domain/phoneNumbers';
 import { Button, CardBubble, useFormat } from '../../../ui';
 import { useCallBlocker, useStartCall } from '../../call/useStartCall';
 import { useCallbackReminder } from '../../tasks/useCallTasks';
@@ -44,7 +45,7 @@ export function UnansweredCallCard({ call }: { call: Call }) {
             compact
             variant="tonal"
             label={t('common:call')}
-            accessibilityLabel={t(isIncoming ? 'call.callBack' : 'call.callAgain')}
+            accessibilityLabel={t('call.callNumber', { number: formatPhoneNumber(phoneNumber) })}
             disabled={callBlocker !== null}
             onPress={() => startCall({ phoneNumber })}
           />
