@@ -10,6 +10,7 @@ import { createDeviceLocalNotifications } from './src/services/deviceLocalNotifi
 import { devicePermissions } from './src/services/devicePermissions';
 import { devicePhotoPicker } from './src/services/devicePhotoPicker';
 import { createDevicePushService } from './src/services/devicePush';
+import { createDeviceSoftphone } from './src/services/deviceSoftphone';
 import { createDeviceSystemCallUi } from './src/services/deviceSystemCallUi';
 import { deviceUploadFiles } from './src/services/deviceUploadFiles';
 import { deviceFileSharing } from './src/services/fileSharing';
@@ -33,6 +34,7 @@ registerApp({
   photoPicker: devicePhotoPicker,
   push: createDevicePushService(),
   shareSheet: deviceShareSheet,
+  softphone: createDeviceSoftphone(),
   storage: deviceStorage,
   systemCallUi: createDeviceSystemCallUi(),
   tokenStore: deviceTokenStore,

@@ -18,6 +18,7 @@ import { deviceTokenStore } from '../src/services/tokenStore';
 import { createFakeBilling } from './services/billing';
 import { browserAudioPlayer } from './services/browserAudioPlayer';
 import { createBrowserNetwork } from './services/browserNetwork';
+import { createBrowserPushService } from './services/browserPush';
 import { createBrowserStorage } from './services/browserStorage';
 import { createFakeContacts } from './services/contacts';
 import { browserDatePicker } from './services/datePicker';
@@ -27,12 +28,14 @@ import { createFakePermissions } from './services/permissions';
 import { createBrowserPhotoCache } from './services/photoCache';
 import { createFakePushService } from './services/push';
 import { browserShareSheet } from './services/shareSheet';
+import { createDevSoftphone } from './services/softphone';
 import { createFakeSystemCallUi } from './services/systemCallUi';
 import { browserTokenStore } from './services/tokenStore';
 import { browserUploadFiles } from './services/uploadFiles';
 
 const isBrowser = Platform.OS === 'web';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const network = isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl);
 const billing = createFakeBilling();
 // The browser console and the acceptance tests choose the outcome of a purchase through this global.
 Object.assign(globalThis, { billing });
@@ -45,12 +48,13 @@ registerApp({
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
   localNotifications: createFakeLocalNotifications(),
-  network: isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl),
+  network,
   permissions: createFakePermissions(),
   photoCache: isBrowser ? createBrowserPhotoCache() : createDevicePhotoCache(),
   photoPicker: devicePhotoPicker,
-  push: createFakePushService(),
+  push: isBrowser ? createBrowserPushService(network.apiUrl) : createFakePushService(),
   shareSheet: isBrowser ? browserShareSheet : deviceShareSheet,
+  softphone: createDevSoftphone(network.apiUrl),
   storage: isBrowser ? createBrowserStorage() : deviceStorage,
   systemCallUi: createFakeSystemCallUi(),
   tokenStore: isBrowser ? browserTokenStore : deviceTokenStore,

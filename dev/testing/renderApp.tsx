@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
 
+import * as rootLayout from '../../app/_layout';
 import type { Account, CollectionName, Row } from '../../src/api/types';
 import { i18n } from '../../src/i18n';
-import { RootLayout } from '../../src/screens/root/RootLayout';
 import type { Services } from '../../src/services/context';
 import { createRuntime, type Runtime } from '../../src/state/runtime';
 import { RuntimeProvider } from '../../src/state/RuntimeProvider';
@@ -25,6 +25,9 @@ interface RenderAppOptions {
   services?: Partial<Services>;
   routes?: Record<string, RouteHandler>;
 }
+
+// The route guard knows its two destinations by name, so the catch-all route cannot stand in for them.
+const BLANK_ROUTES = { 'sign-in': () => null, onboarding: () => null, '[...path]': () => null };
 
 const runtimes: Runtime[] = [];
 
@@ -62,7 +65,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     );
   }
 
-  const context = element ? { _layout: RootLayout, index: () => element, '[...path]': () => null } : './app';
+  const context = element ? { _layout: rootLayout, index: () => element, ...BLANK_ROUTES } : './app';
   const router = await renderRouter(context, { initialUrl: url, wrapper: Providers });
   return { ...router, server, services, runtime, store: runtime.store };
 }

@@ -9,6 +9,7 @@ import { createMemoryStorage } from '../services/memoryStorage';
 import { createMemoryTokenStore } from '../services/tokenStore';
 import { ACCOUNT_ID, buildAccount } from './factories/base';
 import { createInMemoryServer, type InMemoryServer } from './inMemoryServer';
+import { createTestServices } from './testServices';
 
 export const TEST_CREDENTIALS = { token: 'test-token', accountId: ACCOUNT_ID };
 
@@ -34,7 +35,7 @@ export async function startPhone(
   storage: Storage = createMemoryStorage(),
   tokenStore: TokenStore = createMemoryTokenStore(TEST_CREDENTIALS),
 ) {
-  const runtime = createRuntime({ network, storage, tokenStore });
+  const runtime = createRuntime({ ...createTestServices(network, null), storage, tokenStore });
   await advanceTime();
   const { getState } = runtime.store;
   return {

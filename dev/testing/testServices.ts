@@ -17,6 +17,7 @@ import { createFakeShareSheet } from '../services/shareSheet';
 import { createFakeSystemCallUi } from '../services/systemCallUi';
 import { createMemoryTokenStore } from '../services/tokenStore';
 import { createFakeUploadFiles } from '../services/uploadFiles';
+import { createFakeSoftphone } from './fakeSoftphone';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -36,6 +37,7 @@ export function createTestServices(network: Network, credentials: Credentials | 
     photoPicker: createFakePhotoPicker(),
     push: createFakePushService(),
     shareSheet: createFakeShareSheet(),
+    softphone: createFakeSoftphone(),
     storage: createMemoryStorage(),
     systemCallUi: createFakeSystemCallUi(),
     tokenStore: createMemoryTokenStore(credentials),

@@ -14,6 +14,7 @@ import type { PhotoCache } from './photoCache';
 import type { PhotoPicker } from './photoPicker';
 import type { PushService } from './push';
 import type { ShareSheet } from './shareSheet';
+import type { Softphone } from './softphone';
 import type { Storage } from './storage';
 import type { SystemCallUi } from './systemCallUi';
 import type { TokenStore } from './tokenStore';
@@ -34,6 +35,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   push: PushService;
   shareSheet: ShareSheet;
+  softphone: Softphone;
   storage: Storage;
   systemCallUi: SystemCallUi;
   tokenStore: TokenStore;

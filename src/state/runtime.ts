@@ -3,6 +3,7 @@ import { requireApiError, type ApiError } from '../api/errors';
 import type { ServerEvent } from '../api/types';
 import type { Services } from '../services/context';
 import type { Credentials } from '../services/tokenStore';
+import { createCallController, type CallController } from './calls/callController';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 import { createStore, type AppStore } from './store';
 import { eraseCache, removeKeys } from './sync/storageLayout';
@@ -15,6 +16,7 @@ type Unsubscribe = () => void;
 export interface Runtime {
   store: AppStore;
   api: Api;
+  callController: CallController;
   /** Resolves once the stored session, if there is one, has its token in the store. */
   sessionRestore: Promise<void>;
   /** Returns a client whose requests carry `idempotencyKey`. */
@@ -42,11 +44,8 @@ async function runCleanup(cleanup: Cleanup): Promise<void> {
   }
 }
 
-export function createRuntime({
-  network,
-  storage,
-  tokenStore,
-}: Pick<Services, 'network' | 'storage' | 'tokenStore'>): Runtime {
+export function createRuntime(services: Services): Runtime {
+  const { network, permissions, softphone, storage, systemCallUi, tokenStore } = services;
   const store = createStore();
   const eventListeners = new Set<(event: ServerEvent) => void>();
   const cleanups = new Set<Cleanup>();
@@ -89,13 +88,17 @@ export function createRuntime({
     await readData(getApi().POST('/auth/sign-out')).catch(requireApiError);
   }
 
+  const api = getApi();
+  const sessionRestore = tokenStore.load().then((credentials) => {
+    if (credentials) startSession(credentials);
+    else store.dispatch(sessionEnded());
+  });
+
   return {
     store,
-    api: getApi(),
-    sessionRestore: tokenStore.load().then((credentials) => {
-      if (credentials) startSession(credentials);
-      else store.dispatch(sessionEnded());
-    }),
+    api,
+    callController: createCallController({ store, api, sessionRestore, permissions, softphone, systemCallUi }),
+    sessionRestore,
     getApi,
     getSyncEngine: () => engine,
     async signIn({ token, accountId }) {

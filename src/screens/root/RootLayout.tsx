@@ -7,6 +7,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectOptionalAccount } from '../../state/selectors';
 import { selectSessionStage } from '../../state/sessionStage';
 import { UiProvider } from '../../ui';
+import { CallHost } from '../call/CallHost';
 import { SyncBanner } from '../sync/SyncBanner';
 import { RouteGuard } from './RouteGuard';
 import { SessionEffects } from './SessionEffects';
@@ -25,6 +26,7 @@ export function RootLayout() {
 
   return (
     <UiProvider timeZone={timeZone} datePicker={datePicker} banner={banner}>
+      {stage === 'ready' && <CallHost />}
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}

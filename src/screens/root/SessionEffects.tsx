@@ -2,6 +2,7 @@ import { useServices } from '../../services/context';
 import { useSignOutCleanup } from '../../state/useSession';
 import { useAppointmentNotifications } from '../appointments/useAppointmentNotifications';
 import { usePhotoCacheCleanup } from '../photos/usePhotoCacheCleanup';
+import { usePushes } from '../push/usePushes';
 
 /** Holds the work that runs for as long as an account is signed in, whichever screen is open. */
 export function SessionEffects() {
@@ -9,5 +10,6 @@ export function SessionEffects() {
   useSignOutCleanup(() => fileSharing.clear());
   usePhotoCacheCleanup();
   useAppointmentNotifications();
+  usePushes();
   return null;
 }

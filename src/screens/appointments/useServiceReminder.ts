@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Row } from '../../api/types';
+import { buildServiceReminderText } from '../../domain/appointmentMessages';
+import { getServiceReminderTime } from '../../domain/appointments';
+import { translateErrorCode } from '../../i18n';
+import { useAccount, useClientRows, useIsOnline } from '../../state/hooks';
+import { useCommand } from '../../state/useCommand';
+import { showToast, useDialogs, useFormat } from '../../ui';
+
+const MONTH_COUNTS = [6, 12];
+
+interface ServiceReminder {
+  pendingReminder: Row<'scheduledMessages'> | undefined;
+  isScheduling: boolean;
+  offerReminder(): Promise<void>;
+}
+
+export function useServiceReminder(clientId: string): ServiceReminder {
+  const { t } = useTranslation('calendar');
+  const account = useAccount();
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const { chooseAction } = useDialogs();
+  const body = buildServiceReminderText(account);
+  const scheduledMessages = useClientRows('scheduledMessages', clientId);
+  const schedule = useCommand((api, sendAt: string) =>
+    api.POST('/scheduled-messages', { body: { clientId, body, sendAt } }),
+  );
+
+  async function offerReminder(): Promise<void> {
+    if (!isOnline) {
+      showToast({ message: t('service.offline') });
+      return;
+    }
+    const options = MONTH_COUNTS.map((count) => {
+      const value = new Date(getServiceReminderTime(Date.now(), count, account.timezone)).toISOString();
+      return {
+        value,
+        icon: 'service' as const,
+        label: t('service.option', { count }),
+        description: format.longDate(value),
+      };
+    });
+    const sendAt = await chooseAction({
+      title: t('service.title'),
+      message: t('service.message', { body }),
+      options: [...options, { value: null, icon: 'close', label: t('service.decline') }],
+    });
+    if (!sendAt) return;
+    const result = await schedule.run(sendAt);
+    showToast(
+      result.ok
+        ? { tone: 'success', message: t('service.scheduled', { date: format.date(sendAt) }) }
+        : { tone: 'error', message: translateErrorCode(result.error.code, 'calendar') },
+    );
+  }
+
+  return {
+    pendingReminder: scheduledMessages.find((message) => message.status === 'pending' && message.body === body),
+    isScheduling: schedule.isRunning,
+    offerReminder,
+  };
+}

@@ -1,0 +1,81 @@
+import type { TZDate } from '@date-fns/tz';
+import { isEqual } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
+
+import { findVisitsOnDay, listWeekDays } from '../../domain/calendar';
+import { getOpenIntervals } from '../../domain/workingHours';
+import type { Appointment } from '../../state/appointments';
+import { useAccount } from '../../state/hooks';
+import { createStyles, FAB_CLEARANCE, Icon, spacing, Text, Touchable, TOUCH_TARGET, useFormat } from '../../ui';
+import { DayBadge } from './DayBadge';
+import { VisitBlock } from './VisitBlock';
+
+interface WeekAgendaProps {
+  selectedDay: TZDate;
+  today: TZDate;
+  appointments: readonly Appointment[];
+  refreshControl: ReactElement<RefreshControlProps>;
+  onOpenDay: (day: TZDate) => void;
+  onBook: (day: TZDate) => void;
+}
+
+/** A row per day, because seven columns leave no room for a name on a phone. */
+export function WeekAgenda({ selectedDay, today, appointments, refreshControl, onOpenDay, onBook }: WeekAgendaProps) {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  const account = useAccount();
+  const format = useFormat();
+  return (
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      {listWeekDays(selectedDay).map((day) => {
+        const visits = findVisitsOnDay(appointments, day);
+        const isToday = isEqual(day, today);
+        const emptyLabel = t(getOpenIntervals(account, day).length > 0 ? 'freeDay' : 'closedDay');
+        return (
+          <View key={day.getTime()} style={styles.day}>
+            <Touchable label={format.longDate(day)} onPress={() => onOpenDay(day)} style={styles.badge}>
+              <DayBadge day={day} isToday={isToday} isSelected={isToday} />
+            </Touchable>
+            <View style={styles.visits}>
+              {visits.map((appointment) => (
+                <VisitBlock key={appointment.id} appointment={appointment} detailLineCount={1} />
+              ))}
+              {visits.length === 0 && (
+                <Touchable
+                  label={`${emptyLabel}. ${t('bookOn', { date: format.longDate(day) })}`}
+                  onPress={() => onBook(day)}
+                  style={styles.empty}
+                >
+                  <Text color="onSurfaceVariant">{emptyLabel}</Text>
+                  <Icon name="add" color="accent" />
+                </Touchable>
+              )}
+            </View>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { paddingBottom: FAB_CLEARANCE },
+  day: {
+    flexDirection: 'row',
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  badge: { width: 64 },
+  visits: { flex: 1, justifyContent: 'center', gap: 6 },
+  empty: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
+}));

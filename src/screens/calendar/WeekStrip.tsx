@@ -1,0 +1,50 @@
+import type { TZDate } from '@date-fns/tz';
+import { isEqual } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findVisitsOnDay, listWeekDays } from '../../domain/calendar';
+import type { Appointment } from '../../state/appointments';
+import { createStyles, radii, spacing, Touchable, useFormat } from '../../ui';
+import { DayBadge } from './DayBadge';
+
+interface WeekStripProps {
+  selectedDay: TZDate;
+  today: TZDate;
+  appointments: readonly Appointment[];
+  onSelect: (day: TZDate) => void;
+}
+
+export function WeekStrip({ selectedDay, today, appointments, onSelect }: WeekStripProps) {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <View role="tablist" aria-label={t('week')} style={styles.strip}>
+      {listWeekDays(selectedDay).map((day) => {
+        const count = findVisitsOnDay(appointments, day).length;
+        const isSelected = isEqual(day, selectedDay);
+        return (
+          <Touchable
+            key={day.getTime()}
+            role="tab"
+            aria-selected={isSelected}
+            label={`${format.longDate(day)}, ${t('appointmentCount', { count })}`}
+            onPress={() => onSelect(day)}
+            style={styles.day}
+          >
+            <DayBadge day={day} isToday={isEqual(day, today)} isSelected={isSelected} />
+            <View style={[styles.dot, count > 0 && styles.filledDot]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  strip: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  day: { flex: 1, alignItems: 'center', gap: 3 },
+  dot: { width: 5, height: 5, borderRadius: radii.pill },
+  filledDot: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,114 @@
+import { createMemoryStorage } from '../../../dev/services/memoryStorage';
+import { buildClient } from '../../../dev/testing/factories/clients';
+import { buildMessage } from '../../../dev/testing/factories/messaging';
+import { buildTask } from '../../../dev/testing/factories/tasks';
+import { advanceTime, createAccountServer, restartPhone, startPhone } from '../../../dev/testing/testPhone';
+import { selectSessionStage } from '../sessionStage';
+
+const LONG_TEXT = 'Στάζει ο θερμοσίφωνας από χθες και πέφτει η ασφάλεια. ';
+
+function createLargeAccount() {
+  const server = createAccountServer();
+  const clients = Array.from({ length: 2000 }, () => buildClient({ notes: LONG_TEXT }));
+  for (const client of clients) server.putRow('clients', client);
+  for (let index = 0; index < 20_000; index++) {
+    server.putRow('messages', buildMessage({ clientId: clients[index % clients.length].id, body: LONG_TEXT }));
+  }
+  return { server, clients };
+}
+
+test('2,000 clients, 20,000 items and the outbox survive a restart offline in small values', async () => {
+  const { server } = createLargeAccount();
+  const phone = await startPhone(server.network);
+  server.setOnline(false);
+  phone.outbox.create('tasks', buildTask({ title: 'Queued' }));
+
+  const restarted = await restartPhone(phone, server.network);
+
+  expect(restarted.getRows('clients')).toHaveLength(2000);
+  expect(restarted.getRows('messages')).toHaveLength(20_000);
+  expect(restarted.getRows('tasks')).toMatchObject([{ title: 'Queued' }]);
+  expect(Math.max(...[...phone.storage.values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(
+    200_000,
+  );
+});
+
+test('one new message in a large account writes under 100 KB', async () => {
+  const { server, clients } = createLargeAccount();
+  const phone = await startPhone(server.network);
+  const multiSet = jest.spyOn(phone.storage, 'multiSet');
+
+  server.putRow('messages', buildMessage({ clientId: clients[0].id, body: 'New message' }));
+  server.putRow('clients', { ...clients[0], previewText: 'New message' });
+  await advanceTime();
+
+  const writtenText = multiSet.mock.calls.flat(3).join('');
+  expect(writtenText).toContain('New message');
+  expect(Buffer.byteLength(writtenText)).toBeLessThan(100_000);
+});
+
+test('screens open with the clients before the other collections are read', async () => {
+  const server = createAccountServer();
+  server.putRow('clients', buildClient());
+  server.putRow('tasks', buildTask());
+  const { storage } = await startPhone(server.network);
+  const multiGet = (keys) => (keys[0].includes('/tasks/') ? new Promise(() => {}) : storage.multiGet(keys));
+
+  const phone = await startPhone(server.network, { ...storage, multiGet });
+
+  expect(selectSessionStage(phone.getState())).toBe('ready');
+  expect(phone.getRows('clients')).toHaveLength(1);
+});
+
+test('a deleted client leaves nothing in storage', async () => {
+  const server = createAccountServer();
+  const client = buildClient({ name: 'Σωτήρης' });
+  server.putRow('clients', client);
+  server.putRow('tasks', buildTask({ clientId: client.id }));
+  const phone = await startPhone(server.network);
+
+  phone.outbox.remove('clients', client.id);
+  await advanceTime();
+
+  expect([...phone.storage.values.values()].join()).not.toContain(client.id);
+});
+
+test('an unreadable cache is pulled again and the outbox stays', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const server = createAccountServer();
+  server.putRow('clients', buildClient());
+  const storage = createMemoryStorage();
+  const phone = await startPhone(server.network, storage);
+  server.setOnline(false);
+  phone.outbox.create('tasks', buildTask({ title: 'Queued' }));
+  await phone.getSyncEngine().stop();
+  storage.values.set(
+    [...storage.values.keys()].find((key) => key.includes('/clients/')),
+    '{"truncated',
+  );
+
+  server.setOnline(true);
+  const restarted = await startPhone(server.network, storage);
+
+  expect(restarted.getRows('clients')).toHaveLength(1);
+  expect(server.getRows('tasks')).toMatchObject([{ title: 'Queued' }]);
+  warn.mockRestore();
+});
+
+test('a failed storage write is reported and retried', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const server = createAccountServer();
+  const phone = await startPhone(server.network);
+  server.setOnline(false);
+  const multiSet = jest.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('database or disk is full'));
+  phone.outbox.create('tasks', buildTask({ title: 'Queued' }));
+  await advanceTime();
+  expect(phone.getState().session.hasStorageFailed).toBe(true);
+
+  multiSet.mockRestore();
+  await advanceTime(30_000);
+
+  expect(phone.getState().session.hasStorageFailed).toBe(false);
+  expect([...phone.storage.values.values()].join()).toContain('Queued');
+  warn.mockRestore();
+});
