@@ -1,6 +1,7 @@
 import { useServices } from '../../services/context';
 import { useSignOutCleanup } from '../../state/useSession';
 import { useAppointmentNotifications } from '../appointments/useAppointmentNotifications';
+import { usePhotoUploader } from '../notes/usePhotoUploader';
 import { usePhotoCacheCleanup } from '../photos/usePhotoCacheCleanup';
 import { usePushes } from '../push/usePushes';
 
@@ -10,6 +11,7 @@ export function SessionEffects() {
   useSignOutCleanup(() => fileSharing.clear());
   usePhotoCacheCleanup();
   useAppointmentNotifications();
+  usePhotoUploader();
   usePushes();
   return null;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../state/hooks';
+import { selectPhotoUploads } from '../../state/photoUploads';
 import { useSession } from '../../state/useSession';
 import { useDialogs } from '../../ui';
 
@@ -12,7 +13,9 @@ export function useSignOutPrompt(): () => Promise<void> {
   const store = useAppStore();
 
   return async () => {
-    const count = store.getState().outbox.entries.filter((entry) => entry.status !== 'accepted').length;
+    const state = store.getState();
+    const unsyncedEntries = state.outbox.entries.filter((entry) => entry.status !== 'accepted');
+    const count = unsyncedEntries.length + selectPhotoUploads(state).length;
     const isConfirmed = await confirm({
       title: t('signOut.title'),
       message: count > 0 ? t('signOut.unsyncedMessage', { count }) : t('signOut.message'),
