@@ -13,15 +13,14 @@ const COMMA_GROUPED_NUMBER = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const AMBIGUOUS_NUMBER = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 
 /** Parses a non-negative number that has a comma or a point as its decimal mark, to `scale` decimal places. */
-export function parseDecimalInput(input: string, scale: number): DecimalParseResult {
+export function parseDecimalInput(input: string, scale: number, decimalMark = ','): DecimalParseResult {
   const text = input.replace(IGNORED_CHARACTERS, '');
   if (!/\d/.test(text)) return { kind: 'invalid' };
 
   const [, leadingDigits, separator, trailingDigits] = AMBIGUOUS_NUMBER.exec(text) ?? [];
-  // Where three decimal places are allowed, "1,234" has its Greek meaning; formatDecimalInput relies on that.
-  if (separator === '.' || (separator === ',' && scale < 3)) {
-    const groupedNumber = Number(`${leadingDigits}${trailingDigits}`);
-    const groupedValue = groupedNumber * 10 ** scale;
+  // Where three decimal places are allowed, the language's own `decimalMark` is not ambiguous.
+  if (separator && (separator !== decimalMark || scale < 3)) {
+    const groupedValue = Number(`${leadingDigits}${trailingDigits}`) * 10 ** scale;
     return { kind: 'ambiguous', groupedValue, fractionalValue: Math.round(groupedValue / 1000) };
   }
 
@@ -33,10 +32,10 @@ export function parseDecimalInput(input: string, scale: number): DecimalParseRes
   return { kind: 'valid', value: Number(integerDigits + fractionDigits.padEnd(scale, '0')) };
 }
 
-/** Formats `value` as editable text: a decimal comma, no grouping, and no trailing zeros past `minFractionDigits`. */
-export function formatDecimalInput(value: number, scale: number, minFractionDigits = 0): string {
+/** Formats `value` as editable text: no grouping, and no trailing zeros past `minFractionDigits`. */
+export function formatDecimalInput(value: number, scale: number, minFractionDigits = 0, decimalMark = ','): string {
   const digits = String(value).padStart(scale + 1, '0');
   const integerDigits = digits.slice(0, -scale);
   const fractionDigits = digits.slice(-scale).replace(/0+$/, '').padEnd(minFractionDigits, '0');
-  return fractionDigits ? `${integerDigits},${fractionDigits}` : integerDigits;
+  return fractionDigits ? `${integerDigits}${decimalMark}${fractionDigits}` : integerDigits;
 }

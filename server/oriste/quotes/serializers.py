@@ -7,6 +7,7 @@ from oriste.core.link_pages import MAX_LINK_MESSAGE_LENGTH
 from oriste.core.serializers import CamelCaseSerializer, SyncedModelSerializer
 from oriste.messaging.models import MessageChannel
 from oriste.quotes.models import Quote, QuoteDecision
+from oriste.quotes.totals import QuoteLine
 
 MAX_LINE_COUNT = 50
 
@@ -26,7 +27,7 @@ class QuoteLineSerializer(CamelCaseSerializer):
 
 
 class QuoteSerializer(SyncedModelSerializer[Quote]):
-    lines = serializers.ListSerializer(child=QuoteLineSerializer(), min_length=1, max_length=MAX_LINE_COUNT)
+    lines = serializers.ListSerializer[QuoteLine](child=QuoteLineSerializer(), min_length=1, max_length=MAX_LINE_COUNT)
     public_url = serializers.CharField(read_only=True)
 
     class Meta:

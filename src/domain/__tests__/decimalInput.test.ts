@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatDecimalInput, parseDecimalInput } from '../decimalInput';
 
@@ -27,6 +27,10 @@ test('the quantity 1.500 is ambiguous', () => {
   expect(parseDecimalInput('1.500', 3)).toEqual({ kind: 'ambiguous', groupedValue: 1_500_000, fractionalValue: 1500 });
 });
 
+test('the quantity 1,500 is ambiguous where the decimal mark is a point', () => {
+  expect(parseDecimalInput('1,500', 3, '.')).toMatchObject({ kind: 'ambiguous' });
+});
+
 test.each([
   ['1,234', 1234],
   ['0.125', 125],
@@ -44,8 +48,11 @@ test('a fraction of a cent is refused, not rounded', () => {
 
 test('any formatted value parses back to itself', () => {
   fc.assert(
-    fc.property(fc.nat(100_000_000), fc.constantFrom(2, 3), (value, scale) => {
-      expect(parseDecimalInput(formatDecimalInput(value, scale), scale)).toEqual({ kind: 'valid', value });
+    fc.property(fc.nat(100_000_000), fc.constantFrom(2, 3), fc.constantFrom(',', '.'), (value, scale, mark) => {
+      expect(parseDecimalInput(formatDecimalInput(value, scale, 0, mark), scale, mark)).toEqual({
+        kind: 'valid',
+        value,
+      });
     }),
   );
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import cases from '../../../test-cases/quote-totals.json';
 import { computeLineAmounts, computeQuoteTotals } from '../quoteTotals';

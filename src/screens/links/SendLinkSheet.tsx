@@ -86,7 +86,12 @@ export function SendLinkSheet({ kind, title, explanation, client, url, error, ..
     <>
       {disabledReason && <Banner rounded icon="info" message={disabledReason} />}
       {!disabledReason && error && (
-        <Banner rounded tone="error" icon="error" message={translateErrorCode(error.code, 'messaging')} />
+        <Banner
+          rounded
+          tone="error"
+          icon="error"
+          message={translateErrorCode(error.code, error.code === 'quote_closed' ? 'quotes' : 'messaging')}
+        />
       )}
       <Button
         label={t(isSms ? 'link.sendSms' : 'link.shareToViber')}

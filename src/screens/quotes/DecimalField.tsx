@@ -1,10 +1,9 @@
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { formatDecimalInput, parseDecimalInput } from '../../domain/decimalInput';
 import type { QuoteLine } from '../../state/quotes';
 import { Chip, Column, FormTextField, Row, useFormat } from '../../ui';
-import type { DecimalRule, LineFormValues } from './quoteForms';
+import { formatDecimalField, parseDecimalField, type DecimalRule, type LineFormValues } from './quoteForms';
 
 interface DecimalFieldProps {
   control: Control<LineFormValues, unknown, QuoteLine>;
@@ -21,7 +20,7 @@ interface DecimalFieldProps {
 export function DecimalField({ rule, ...fieldProps }: DecimalFieldProps) {
   const format = useFormat();
   const { field, fieldState } = useController({ control: fieldProps.control, name: fieldProps.name });
-  const result = parseDecimalInput(field.value, rule.scale);
+  const result = parseDecimalField(field.value, rule, format);
   return (
     <Column gap="sm" style={styles.field}>
       <FormTextField keyboardType="decimal-pad" selectTextOnFocus maxLength={20} {...fieldProps} />
@@ -32,7 +31,7 @@ export function DecimalField({ rule, ...fieldProps }: DecimalFieldProps) {
               key={value}
               tone="accent"
               label={rule.formatValue(value, format)}
-              onPress={() => field.onChange(formatDecimalInput(value, rule.scale))}
+              onPress={() => field.onChange(formatDecimalField(value, rule, format))}
             />
           ))}
         </Row>

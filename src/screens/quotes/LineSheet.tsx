@@ -36,7 +36,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: LineSheetProps) {
   const schema = createLineSchema(t, format);
   const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toLineFormValues(line),
+    defaultValues: toLineFormValues(line, format),
   });
   const values = useWatch({ control });
   const [isSuggesting, setIsSuggesting] = useState(!line.description);
@@ -46,7 +46,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: LineSheetProps) {
   const saveLine = handleSubmit(onSave);
 
   function applySuggestion(suggestion: QuoteLine): void {
-    const suggestedValues = toLineFormValues(suggestion);
+    const suggestedValues = toLineFormValues(suggestion, format);
     for (const name of ['description', 'unitPriceCents', 'vatRateBps'] as const) {
       setValue(name, suggestedValues[name], { shouldDirty: true, shouldValidate: true });
     }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { formatDecimalInput, parseDecimalInput } from '../../domain/decimalInput';
+import { formatDecimalInput, parseDecimalInput, type DecimalParseResult } from '../../domain/decimalInput';
 import type { QuoteLine } from '../../state/quotes';
 import type { Format } from '../../ui';
 
@@ -12,6 +12,7 @@ export const DEFAULT_VALID_DAYS = 30;
 
 export interface DecimalRule {
   scale: number;
+  minFractionDigits?: number;
   min: number;
   max: number;
   formatValue: (value: number, format: Format) => string;
@@ -25,6 +26,7 @@ export const QUANTITY_RULE: DecimalRule = {
 };
 export const PRICE_RULE: DecimalRule = {
   scale: 2,
+  minFractionDigits: 2,
   min: 0,
   max: 100_000_000,
   formatValue: (value, format) => format.money(value),
@@ -36,9 +38,22 @@ const VAT_RATE_RULE: DecimalRule = {
   formatValue: (value, format) => format.percent(value),
 };
 
-function createDecimalSchema({ scale, min, max, formatValue }: DecimalRule, t: TFunction<'quotes'>, format: Format) {
+function getDecimalMark(format: Format): string {
+  return format.number(0.5).charAt(1);
+}
+
+export function parseDecimalField(text: string, rule: DecimalRule, format: Format): DecimalParseResult {
+  return parseDecimalInput(text, rule.scale, getDecimalMark(format));
+}
+
+export function formatDecimalField(value: number, rule: DecimalRule, format: Format): string {
+  return formatDecimalInput(value, rule.scale, rule.minFractionDigits, getDecimalMark(format));
+}
+
+function createDecimalSchema(rule: DecimalRule, t: TFunction<'quotes'>, format: Format) {
+  const { scale, min, max, formatValue } = rule;
   return z.string().transform((text, context) => {
-    const result = parseDecimalInput(text, scale);
+    const result = parseDecimalField(text, rule, format);
     switch (result.kind) {
       case 'valid':
         if (result.value >= min && result.value <= max) return result.value;
@@ -76,13 +91,13 @@ export type LineFormValues = z.input<ReturnType<typeof createLineSchema>>;
 /** A line whose price has not been entered yet. */
 export type PartialLine = Omit<QuoteLine, 'unitPriceCents'> & { unitPriceCents?: number };
 
-export function toLineFormValues(line: PartialLine): LineFormValues {
+export function toLineFormValues(line: PartialLine, format: Format): LineFormValues {
   const { unitPriceCents } = line;
   return {
     description: line.description,
-    quantityMilli: formatDecimalInput(line.quantityMilli, QUANTITY_RULE.scale),
-    unitPriceCents: unitPriceCents === undefined ? '' : formatDecimalInput(unitPriceCents, PRICE_RULE.scale, 2),
-    vatRateBps: formatDecimalInput(line.vatRateBps, VAT_RATE_RULE.scale),
+    quantityMilli: formatDecimalField(line.quantityMilli, QUANTITY_RULE, format),
+    unitPriceCents: unitPriceCents === undefined ? '' : formatDecimalField(unitPriceCents, PRICE_RULE, format),
+    vatRateBps: formatDecimalField(line.vatRateBps, VAT_RATE_RULE, format),
   };
 }
 
