@@ -6,7 +6,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 const clients = [buildClient(), buildClient()];
 
 async function renderWithCachedPhotos() {
-  const app = await renderApp({ element: <></>, rows: { clients } });
+  const app = await renderApp({ url: '/quotes', rows: { clients } });
   const { photoCache } = app.services;
   for (const { id } of clients) await photoCache.loadPhoto({ clientId: id, uri: `http://server/${id}`, headers: {} });
   return { ...app, getCachedClientIds: () => [...photoCache.cachedPhotos.values()].map(({ clientId }) => clientId) };
