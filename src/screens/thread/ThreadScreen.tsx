@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -63,6 +64,8 @@ function Thread({ client, targetItemId }: { client: Row<'clients'>; targetItemId
 function MissingThread() {
   const { t } = useTranslation(['thread', 'common']);
   const { isRefreshing, refresh } = useRefresh();
+  const refreshOnMount = useEffectEvent(refresh);
+  useEffect(() => void refreshOnMount(), []);
   return (
     <Screen title={t('title')}>
       {isRefreshing ? (

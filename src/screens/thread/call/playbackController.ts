@@ -3,46 +3,62 @@ import type { AudioPlayer, AudioSource, Playback, PlaybackStatus } from '../../.
 const RATES = [1, 1.5, 2];
 const STOPPED: PlaybackStatus = { phase: 'paused', positionSec: 0 };
 
+interface Session {
+  callId: string;
+  status: PlaybackStatus;
+  playback?: Playback;
+  /** Where to seek once the recording has loaded. */
+  startSec?: number;
+}
+
 export type PlaybackController = ReturnType<typeof createPlaybackController>;
 
 /** Plays one recording at a time. It lives outside the call cards, which the list recycles while audio plays. */
 export function createPlaybackController(audioPlayer: AudioPlayer) {
   const listeners = new Set<() => void>();
   let rate = 1;
-  let current: { callId: string; status: PlaybackStatus; playback?: Playback } | undefined;
+  let current: Session | undefined;
 
   function notifyListeners() {
     listeners.forEach((listener) => listener());
   }
 
-  function stop() {
+  function replaceSession(session: Session | undefined) {
     current?.playback?.release();
-    current = undefined;
+    current = session;
     notifyListeners();
   }
 
-  async function open(callId: string, source: AudioSource, positionSec: number) {
-    stop();
-    const session: NonNullable<typeof current> = { callId, status: { phase: 'loading', positionSec } };
-    current = session;
-    notifyListeners();
+  /** Releases the audio but keeps the position, from which `play` opens it again. */
+  function suspend({ callId, status }: Session, phase: 'paused' | 'failed') {
+    replaceSession({ callId, status: { phase, positionSec: status.positionSec } });
+  }
 
-    function handleStatus(status: PlaybackStatus) {
-      if (current !== session || session.status.phase === 'failed') return;
-      if (status.phase === 'finished') return stop();
+  function handleStatus(session: Session, status: PlaybackStatus) {
+    if (session !== current) return;
+    if (status.phase === 'failed') return suspend(session, 'failed');
+    if (status.phase === 'finished') return replaceSession(undefined);
+    const { startSec, playback } = session;
+    if (!startSec) {
       session.status = status;
       notifyListeners();
+    } else if (playback && status.phase !== 'loading') {
+      session.startSec = undefined;
+      void playback.seekTo(startSec);
     }
+  }
 
+  async function open(callId: string, source: AudioSource, startSec: number) {
+    const session: Session = { callId, startSec, status: { phase: 'loading', positionSec: startSec } };
+    replaceSession(session);
     try {
-      const playback = await audioPlayer.open(source, handleStatus);
-      if (current !== session) return playback.release();
+      const playback = await audioPlayer.open(source, (status) => handleStatus(session, status));
+      if (session !== current) return playback.release();
       session.playback = playback;
       playback.setRate(rate);
       playback.play();
-      if (positionSec > 0) await playback.seekTo(positionSec);
     } catch {
-      handleStatus({ phase: 'failed', positionSec });
+      handleStatus(session, { phase: 'failed', positionSec: startSec });
     }
   }
 
@@ -51,7 +67,7 @@ export function createPlaybackController(audioPlayer: AudioPlayer) {
   }
 
   return {
-    stop,
+    stop: () => replaceSession(undefined),
     getStatus,
     getRate: () => rate,
     subscribe(listener: () => void) {
@@ -61,14 +77,14 @@ export function createPlaybackController(audioPlayer: AudioPlayer) {
     /** Plays from `positionSec`, or else from where the recording was paused. */
     async play(callId: string, source: AudioSource, positionSec?: number) {
       const status = getStatus(callId);
-      const playback = current?.callId === callId && status.phase !== 'failed' ? current.playback : undefined;
+      const playback = current?.callId === callId && status.phase !== 'loading' ? current.playback : undefined;
       if (!playback) return open(callId, source, positionSec ?? status.positionSec);
       playback.play();
       if (positionSec !== undefined) await playback.seekTo(positionSec);
     },
     pause() {
-      if (current?.playback && current.status.phase === 'playing') current.playback.pause();
-      else stop();
+      if (current?.status.phase === 'loading') suspend(current, 'paused');
+      else current?.playback?.pause();
     },
     cycleRate() {
       rate = RATES[RATES.indexOf(rate) + 1] ?? 1;
