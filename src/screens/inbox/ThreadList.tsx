@@ -7,6 +7,7 @@ import type { Row } from '../../api/types';
 import { useAppSelector, useRefresh } from '../../state/hooks';
 import { selectThreadsByFilter, type InboxFilter } from '../../state/inbox';
 import { ChipGroup, createStyles, EmptyState, FAB_CLEARANCE, spacing, useFormat, useNow } from '../../ui';
+import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
 import { ThreadRow } from './ThreadRow';
 
 const FILTERS: InboxFilter[] = ['all', 'unread', 'missed'];
@@ -43,6 +44,7 @@ export function ThreadList() {
       onRefresh={refresh}
       ListHeaderComponent={
         <>
+          <NextAppointmentCard />
           <View style={styles.filters}>
             <ChipGroup label={t('filters.label')} options={options} value={filter} onChange={setFilter} />
           </View>
