@@ -24,7 +24,9 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
   const [initialIndex] = useState(() => items.findIndex((item) => item.row.id === targetItemId));
 
   // Sending shows the new message even when the list is scrolled far back.
-  const lastSentId = items.findLast((item) => item.type === 'message' && item.row.direction === 'out' && item.row.kind === 'manual')?.row.id;
+  const lastSentId = items.findLast(
+    (item) => item.type === 'message' && item.row.direction === 'out' && item.row.kind === 'manual',
+  )?.row.id;
   const shownSentId = useRef(lastSentId);
   useEffect(() => {
     if (shownSentId.current !== lastSentId) listRef.current?.scrollToEnd();
