@@ -59,8 +59,8 @@ test('a new template is offered in the thread', async ({ app, client }) => {
   await app.getByLabel('Κείμενο').fill('Η απόδειξη είναι έτοιμη,');
   await getButton(app, 'Όνομα').click();
   await getButton(app, 'Αποθήκευση').click();
-  await expect(getVisibleText(app, 'Περιμένει συγχρονισμό')).toBeHidden();
   await expect(getVisibleText(app, '7 πρότυπα')).toBeVisible();
+  await expect(getVisibleText(app, 'Περιμένει συγχρονισμό')).toBeHidden();
 
   await app.goto(`/thread/${client.id}`);
   await getButton(app, 'Πρότυπα').click();

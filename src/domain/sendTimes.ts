@@ -1,4 +1,4 @@
-import { addDays, addHours, addMonths, nextMonday, roundToNearestMinutes, set } from 'date-fns';
+import { addDays, addHours, addMonths, isSunday, nextMonday, roundToNearestMinutes, set } from 'date-fns';
 
 const MORNING = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
@@ -11,11 +11,13 @@ export function getTomorrowMorning(now: Date): Date {
 /** Returns the times that the editor offers, as wall-clock times in the zone of `now` (a TZDate). */
 export function getQuickPicks(now: Date): { name: QuickPick; sendAt: Date }[] {
   const morning = set(now, MORNING);
-  return [
+  const picks: { name: QuickPick; sendAt: Date }[] = [
     { name: 'inOneHour', sendAt: roundToNearestMinutes(addHours(now, 1), { nearestTo: 5, roundingMethod: 'ceil' }) },
     { name: 'tomorrowMorning', sendAt: getTomorrowMorning(now) },
     { name: 'nextMonday', sendAt: nextMonday(morning) },
     { name: 'inOneMonth', sendAt: addMonths(morning, 1) },
     { name: 'inSixMonths', sendAt: addMonths(morning, 6) },
   ];
+  // On a Sunday, Monday is tomorrow.
+  return picks.filter(({ name }) => name !== 'nextMonday' || !isSunday(now));
 }

@@ -16,6 +16,12 @@ describe('getQuickPicks', () => {
     expect(getSendAt('2027-03-27T12:00:00Z', 'tomorrowMorning')).toBe('2027-03-28T06:00:00.000Z');
   });
 
+  it('does not offer Monday twice on a Sunday', () => {
+    const picks = getQuickPicks(new TZDate('2027-01-10T12:00:00Z', 'Europe/Athens'));
+
+    expect(picks.map(({ name }) => name)).not.toContain('nextMonday');
+  });
+
   it('offers the following Monday on a Monday', () => {
     expect(getSendAt('2027-01-11T05:00:00Z', 'nextMonday')).toBe('2027-01-18T07:00:00.000Z');
   });

@@ -113,6 +113,14 @@ function DraftEditor({ client }: { client: StoredRow<'clients'> }) {
         />
       </Row>
 
+      {/* Above the input, so that the input does not move when typing starts. */}
+      {body !== '' && isSms && <SmsCounter text={body} />}
+      {body !== '' && !isOnline && (
+        <Text variant="small" color="warning" align="right">
+          {t('composer.offline')}
+        </Text>
+      )}
+
       <Row align="flex-end">
         <AttachMenu clientId={client.id} draftText={draft.text} />
         <MessageInput
@@ -138,12 +146,6 @@ function DraftEditor({ client }: { client: StoredRow<'clients'> }) {
         )}
       </Row>
 
-      {body !== '' && isSms && <SmsCounter text={body} />}
-      {body !== '' && !isOnline && (
-        <Text variant="small" color="warning" align="right">
-          {t('composer.offline')}
-        </Text>
-      )}
       {isTemplateSheetOpen && (
         <TemplateSheet client={client} onSelect={draft.replaceText} onClose={() => setIsTemplateSheetOpen(false)} />
       )}
@@ -177,7 +179,7 @@ function SuggestionNotice({ suggestion }: { suggestion: ReplySuggestion }) {
 const useStyles = createStyles((colors) => ({
   composer: {
     gap: spacing.xs,
-    paddingTop: spacing.xs,
+    paddingTop: 6,
     paddingHorizontal: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.divider,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { createStyles, spacing, Text, useColors } from '../../ui';
+import { createStyles, spacing, useColors } from '../../ui';
 
 /** The server's limit. It is far above the SMS limit, so that a pasted text can be shortened by hand. */
 const MAX_DRAFT_LENGTH = 5000;

@@ -32,7 +32,8 @@ export function ScheduledMessageForm({ prefill, scheduledMessage }: ScheduledMes
     client && getSmsPhone(client) === null && t('messaging:errors.no_mobile'),
     !isOnline && t('common:needsConnection'),
   ].find(Boolean);
-  const footerMessage = blockingReason || editor.errorMessage;
+  // On a small phone the time fields are below the fold, so their error goes in the pinned footer.
+  const footerMessage = blockingReason || errors.sendAt?.message || editor.errorMessage;
   const editLabel = failureReason ? t('reschedule') : t('common:save');
 
   return (
@@ -82,11 +83,7 @@ export function ScheduledMessageForm({ prefill, scheduledMessage }: ScheduledMes
         </Row>
       </Card>
 
-      <SendTimeCard
-        value={sendAt}
-        error={errors.sendAt?.message}
-        onChange={(newSendAt) => form.setValue('sendAt', newSendAt, EDIT_OPTIONS)}
-      />
+      <SendTimeCard value={sendAt} onChange={(newSendAt) => form.setValue('sendAt', newSendAt, EDIT_OPTIONS)} />
 
       {scheduledMessage && !isClosed && (
         <Button

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getQuickPicks } from '../../domain/sendTimes';
-import { Card, Chip, DateField, FieldError, Row, TimeField, useFormat, useNow } from '../../ui';
+import { Card, Chip, DateField, Row, TimeField, useFormat, useNow } from '../../ui';
 
 type SendTimeCardProps = {
   /** An ISO 8601 timestamp in UTC. */
   value: string;
   onChange: (sendAt: string) => void;
-  error?: string;
 };
 
-export function SendTimeCard({ value, onChange, error }: SendTimeCardProps) {
+export function SendTimeCard({ value, onChange }: SendTimeCardProps) {
   const { t } = useTranslation('scheduled');
   const format = useFormat();
   const now = format.toZoned(useNow());
@@ -47,7 +46,6 @@ export function SendTimeCard({ value, onChange, error }: SendTimeCardProps) {
           style={styles.time}
         />
       </Row>
-      <FieldError message={error} />
     </Card>
   );
 }
