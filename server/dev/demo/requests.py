@@ -20,7 +20,7 @@ MESSAGES = {
 
 def load(account: Account) -> None:
     pictures = draw_fault_pictures()
-    request = create_request(account, "maria", RequestKind.PHOTO, timedelta(hours=4), status=RequestStatus.ANSWERED)
+    request = create_request(account, "maria", RequestKind.PHOTO, timedelta(minutes=190), status=RequestStatus.ANSWERED)
     for index, picture in enumerate(pictures):
         photo = store_files(request, picture)
         photo.index = index
@@ -60,7 +60,7 @@ def create_request(
         message=f"{account.business_name}: {MESSAGES[kind]}",
         created_at=created_at,
         expires_at=created_at + REQUEST_LIFETIME,
-        answered_at=created_at + timedelta(minutes=20) if is_answered else None,
+        answered_at=created_at + timedelta(minutes=6) if is_answered else None,
         **fields,
     )
 

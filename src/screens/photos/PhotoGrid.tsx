@@ -63,7 +63,7 @@ function Thumbnail({ clientId, photo }: { clientId: string; photo: PhotoSource }
   const { uri, hasFailed } = usePhotoUri(clientId, photo, 'thumbnail');
   if (!uri) return <Icon name={hasFailed ? 'offline' : 'photo'} size={26} color="onSurfaceVariant" />;
   // expo-image's disk cache would keep a copy that PhotoCache cannot delete.
-  return <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+  return <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" style={StyleSheet.absoluteFill} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -23,6 +23,7 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<PhotoSource>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   // Part of the keys below: a remount repeats a failed download.
   const [retryCount, setRetryCount] = useState(0);
@@ -50,7 +51,8 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
           pagingEnabled
           scrollEnabled={!isZoomed}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.pages}
+          onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+          style={styles.pages}
           data={photos}
           keyExtractor={getPhotoKey}
           initialScrollIndex={initialIndex}
@@ -59,7 +61,7 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => setIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))}
           renderItem={({ item, index: itemIndex }) => (
-            <View style={[styles.page, { width }]}>
+            <View style={[styles.page, { width, height: pageHeight }]}>
               <PhotoPage
                 key={retryCount}
                 clientId={clientId}
@@ -143,7 +145,7 @@ function PhotoPage({ clientId, photo, onRetry, ...imageProps }: PhotoPageProps) 
 const useStyles = createStyles((colors) => ({
   viewer: { flex: 1, backgroundColor: colors.mediaBackground },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: spacing.sm },
-  pages: { height: '100%' },
-  page: { height: '100%', overflow: 'hidden' },
+  pages: { flex: 1 },
+  page: { overflow: 'hidden' },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
 }));

@@ -59,11 +59,8 @@ body {
   min-height: 100vh;
   background: var(--background);
   color: var(--on-surface);
-  font:
-    1rem/1.4 system-ui,
-    -apple-system,
-    Roboto,
-    sans-serif;
+  font-family: -apple-system, Roboto, 'Segoe UI', sans-serif;
+  line-height: 1.4;
   overflow-wrap: break-word;
 }
 svg {

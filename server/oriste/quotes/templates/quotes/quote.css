@@ -61,6 +61,9 @@
   margin: 20mm;
 }
 @media print {
+  :root {
+    color-scheme: light;
+  }
   .screen-only {
     display: none;
   }

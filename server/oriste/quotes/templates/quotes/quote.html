@@ -53,7 +53,7 @@
   {% endif %}
   <p class="secondary">Σύνολο {{ gross_total }} με ΦΠΑ. Η απάντησή σας φτάνει αμέσως σε εμάς και δεν αλλάζει μετά.</p>
   <div class="button-row">
-    <a class="button" href="{{ request.path }}" autofocus>Πίσω</a>
+    <a class="button" href="{{ request.path }}">Πίσω</a>
     <button class="button primary" name="decision" value="{{ pending_decision }}">{% if pending_decision == "accepted" %}Ναι, την αποδέχομαι{% else %}Ναι, την απορρίπτω{% endif %}</button>
   </div>
 </form>
