@@ -20,12 +20,12 @@ REPLIES = {
 
 
 class Gateways:
-    """Each gateway is named after its environment variable. While `is_replying` is clear, requests hang."""
+    """Each gateway is named after its environment variable. A request to one in `stalled_names` hangs."""
 
     def __init__(self):
         self.bodies = defaultdict(list)
-        self.is_replying = Event()
-        self.is_replying.set()
+        self.stalled_names = set()
+        self.is_stopping = Event()
         self.server = HTTPServer(host="127.0.0.1", threaded=True)
         for name in REPLIES:
             self.server.expect_request(f"/{name}").respond_with_handler(self.handle_request)
@@ -35,12 +35,13 @@ class Gateways:
     def handle_request(self, request):
         name = request.path.strip("/")
         self.bodies[name].append(request.get_data())
-        self.is_replying.wait()
+        if name in self.stalled_names:
+            self.is_stopping.wait()
         return Response(REPLIES[name])
 
     def get_sms_texts(self):
         return [body.decode() for body in self.bodies["KANNEL_URL"]]
 
     def stop(self):
-        self.is_replying.set()
+        self.is_stopping.set()
         self.server.stop()

@@ -8,7 +8,6 @@ import socket
 import subprocess
 import sys
 import time
-from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -26,11 +25,11 @@ def get_free_port():
         return listener.getsockname()[1]
 
 
-def wait_until(predicate, timeout_seconds=90):
+def wait_until(predicate, poll_seconds=0.1, timeout_seconds=90):
     deadline = time.monotonic() + timeout_seconds
     while not (result := predicate()):
         assert time.monotonic() < deadline, f"{predicate} stayed false for {timeout_seconds} s."
-        time.sleep(0.1)
+        time.sleep(poll_seconds)
     return result
 
 
@@ -85,8 +84,8 @@ class Installation:
         wait_until(lambda: is_listening(port))
         return WebProcess(process, port)
 
-    def start_worker(self):
-        options = ["--queues", "default,summaries", "--concurrency", "2", "--hostname", secrets.token_hex(4)]
+    def start_worker(self, queues="default,summaries", concurrency=2):
+        options = ["--queues", queues, "--concurrency", str(concurrency), "--hostname", secrets.token_hex(4)]
         return self.start_process(sys.executable, "-m", "celery", "-A", "config", "--quiet", "worker", *options)
 
     def start_scheduler(self):
@@ -94,26 +93,29 @@ class Installation:
 
     def start_redis(self):
         process = self.start_process(
-            "redis-server", "--bind", "127.0.0.1", "--port", str(self.redis_port), "--save", ""
+            "redis-server", "--bind", "127.0.0.1", "--port", str(self.redis_port), "--save", "", "--loglevel", "warning"
         )
         wait_until(lambda: is_listening(self.redis_port))
         return process
 
     def kill_processes(self):
-        for process in self.processes:
+        for process in reversed(self.processes):
             kill_process(process)
 
 
-@dataclass
 class WebProcess:
-    process: subprocess.Popen
-    port: int
+    def __init__(self, process, port):
+        self.process = process
+        self.port = port
+        # The idle timeout is below uvicorn's 5 s, so that no request meets a closing connection.
+        limits = httpx.Limits(keepalive_expiry=2)
+        self.client = httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, limits=limits)
 
     def request(self, method, path, *, token=None, headers=None, **options):
         """Calls the server as the reverse proxy does."""
         authorization = {"Authorization": f"Bearer {token}"} if token else {}
         all_headers = {"X-Forwarded-Proto": "https", **authorization, **(headers or {})}
-        return httpx.request(method, f"http://127.0.0.1:{self.port}{path}", headers=all_headers, timeout=60, **options)
+        return self.client.request(method, path, headers=all_headers, **options)
 
 
 def kill_process(process):

@@ -109,13 +109,13 @@ def wait_for_version(websocket, version):
 def test_worker_killed_during_a_send_fails_the_sms_visibly_and_never_repeats_it(
     installation, gateways, account, post_sms
 ):
-    gateways.is_replying.clear()
+    gateways.stalled_names.add("KANNEL_URL")
     worker = installation.start_worker()
     post_sms(installation.start_web())
     wait_until(gateways.get_sms_texts)
 
     kill_process(worker)
-    gateways.is_replying.set()
+    gateways.stalled_names.clear()
     backdate_rows(account, Message, "claimed_at")
     installation.start_worker()
     installation.start_scheduler()
@@ -151,13 +151,13 @@ def test_send_retried_after_the_web_process_died_goes_out_once(installation, gat
 
 
 def test_summary_whose_worker_was_killed_is_finished_by_another(installation, gateways, account, call_upload):
-    gateways.is_replying.clear()
+    gateways.stalled_names.add("TRANSCRIPTION_URL")
     worker = installation.start_worker()
     post_call(installation.start_web(), call_upload)
     wait_until(lambda: gateways.bodies["TRANSCRIPTION_URL"])
 
     kill_process(worker)
-    gateways.is_replying.set()
+    gateways.stalled_names.clear()
     backdate_rows(account, Call, "processing_due_at")
     installation.start_worker()
     enqueue_periodic_job(installation, "oriste.calls.summary_jobs", "recover_overdue_calls")

@@ -10,6 +10,7 @@ from oriste.accounts.services import onboard_account
 from oriste.core.transactions import account_transaction
 
 DEMO_EMAIL = "demo@example.com"
+DEMO_DETAILS = {"business_name": "Υδραυλικά Νικολάου", "trade": Trade.PLUMBER, "vat_number": "123456783"}
 FEATURES = ["clients", "tasks", "messaging", "calls", "appointments", "quotes", "requests", "notes"]
 
 
@@ -19,7 +20,7 @@ def load_demo_account() -> None:
     if Account.objects.filter(email=DEMO_EMAIL).exists():
         return
     account = Account.objects.create_account(DEMO_EMAIL, created_at=timezone.now() - timedelta(days=60))
-    onboard_account(account, business_name="Υδραυλικά Νικολάου", trade=Trade.PLUMBER, vat_number="123456783")
+    onboard_account(account, **DEMO_DETAILS)
     with account_transaction(account.id):
         for feature in FEATURES:
             if find_spec(f"dev.demo.{feature}"):
