@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format, startOfMinute } from 'date-fns';
 
 import { MINUTE_MS } from './appointments';
 
@@ -33,7 +33,7 @@ export function buildConfirmationText(
 
 /** Rounds up to five minutes, because an exact minute would promise more than traffic allows. */
 export function getArrivalTime(now: number, travelMin: number): number {
-  return Math.ceil((now + travelMin * MINUTE_MS) / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS;
+  return Math.ceil((startOfMinute(now).getTime() + travelMin * MINUTE_MS) / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS;
 }
 
 export function buildOnMyWayText({ businessName, timezone }: Sender, arrivalTime: number): string {

@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import type { Account, CollectionName, Row } from '../api/types';
 import type { RootState } from './rootReducer';
@@ -11,8 +10,12 @@ import { findRow, type StoredRow, type Table } from './sync/tables';
 const EMPTY_TABLE: Table = {};
 const NO_ROWS: readonly StoredRow[] = [];
 
+function hasSameElements(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((element, index) => element === right[index]);
+}
+
 /** Keeps the previous array while its elements are the same, so that dependent selectors do not run again. */
-const stableArrayOptions = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } };
+const stableArrayOptions = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameElements } };
 
 const selectEntries = (state: RootState) => state.outbox.entries;
 

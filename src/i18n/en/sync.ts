@@ -23,6 +23,7 @@ export default {
     emptyTitle: 'All clear',
     emptyMessage: 'If a change is ever refused, you will find it here with what you typed.',
     dependency: 'It is waiting for an earlier change that was not saved. Fix that one first.',
+    clientDeleted: 'The client has been deleted. Choose another client or copy the text.',
     discardTitle: 'Discard this change?',
     discardMessage: 'What you typed in it will be lost.',
     appointments: { create: 'New appointment', update: 'Appointment edit', delete: 'Appointment deletion' },

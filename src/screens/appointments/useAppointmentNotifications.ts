@@ -10,6 +10,7 @@ import { selectRow } from '../../state/selectors';
 import { useSignOutCleanup } from '../../state/useSession';
 import { useFormat, useNow } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
+import { usePermission } from '../permissions/usePermission';
 import { joinDetails } from './appointmentText';
 
 const NOTICE_MIN = 30;
@@ -22,6 +23,7 @@ export function useAppointmentNotifications(): void {
   const { localNotifications } = useServices();
   const format = useFormat();
   const isCacheLoaded = useIsCacheLoaded();
+  const isPermitted = usePermission('notifications').status === 'granted';
   const now = useNow(60 * MINUTE_MS);
   const scheduledAppointments = useAppSelector(selectScheduledAppointments);
   const appointments = useMemo(
@@ -37,7 +39,7 @@ export function useAppointmentNotifications(): void {
   );
 
   useEffect(() => {
-    if (!isCacheLoaded) return;
+    if (!isCacheLoaded || !isPermitted) return;
     const notifications = appointments
       .map(({ id, startAt, address, note }, index) => ({
         time: Date.parse(startAt) - NOTICE_MIN * MINUTE_MS,
@@ -47,7 +49,7 @@ export function useAppointmentNotifications(): void {
       }))
       .filter(({ time }) => time > Date.now());
     void localNotifications.replaceAll(notifications);
-  }, [appointments, clientNames, format, isCacheLoaded, localNotifications, t]);
+  }, [appointments, clientNames, format, isCacheLoaded, isPermitted, localNotifications, t]);
 
   // The session also ends when the token is revoked from another phone.
   useEffect(() => () => void localNotifications.replaceAll([]), [localNotifications]);

@@ -144,7 +144,7 @@ const useStyles = createStyles((colors) => ({
   line: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
   visits: { position: 'absolute', top: 0, bottom: 0, left: LABEL_WIDTH + 2, right: spacing.sm },
   blockFrame: { paddingVertical: 1, paddingHorizontal: 2 },
-  block: { flex: 1 },
+  block: { flex: 1, boxShadow: `0 0 0 1px ${colors.surface}` },
   now: {
     position: 'absolute',
     left: LABEL_WIDTH - 4,

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { i18n } from '../../i18n';
 import { useServices } from '../../services/context';
@@ -20,7 +20,7 @@ export function RootLayout() {
   const timeZone = useAppSelector((state) => selectOptionalAccount(state)?.timezone);
   const language = useAppSelector((state) => selectOptionalAccount(state)?.language);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (language && language !== i18n.language) void i18n.changeLanguage(language);
   }, [language]);
 
@@ -29,7 +29,7 @@ export function RootLayout() {
       {stage === 'ready' && <CallHost />}
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+        screenLayout={({ children }) => <RouteGuard>{children}</RouteGuard>}
       />
       {stage === 'ready' && <SessionEffects />}
     </UiProvider>

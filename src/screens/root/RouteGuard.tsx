@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation, useRoute } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,17 +15,20 @@ function getRedirectPath(stage: SessionStage, routeName: string): string | null 
 }
 
 /** Wraps every screen, so that a new route requires a synced, onboarded account without being listed anywhere. */
-export function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+export function RouteGuard({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const route = useRoute();
   const stage = useAppSelector(selectSessionStage);
-  const redirectPath = getRedirectPath(stage, routeName);
+  const redirectPath = getRedirectPath(stage, route.name);
 
   useFocusEffect(
     useCallback(() => {
       if (!redirectPath) return;
-      if (router.canDismiss()) router.dismissAll();
-      else router.replace(redirectPath);
-    }, [redirectPath]),
+      // The stack empties first, so that Back cannot return to a screen of the ended session.
+      if (navigation.getState()?.routes[0]?.key === route.key) router.replace(redirectPath);
+      else router.dismissAll();
+    }, [navigation, redirectPath, route.key]),
   );
 
   if (stage === 'firstSync') return <FirstSyncScreen />;

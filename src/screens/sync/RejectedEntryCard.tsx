@@ -25,8 +25,11 @@ import {
   spacing,
   Text,
   useDialogs,
+  useFormat,
   type IconName,
 } from '../../ui';
+import { joinDetails } from '../appointments/appointmentText';
+import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { listTypedTexts } from './entryText';
 
 const COLLECTIONS = {
@@ -44,14 +47,25 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
   const { confirm } = useDialogs();
   const { clipboard } = useServices();
   const row = useRow(entry.collection as CollectionName, entry.rowId);
+  const { clientId, startAt }: OutboxEntry['fields'] = { ...row, ...entry.fields };
+  const client = useRow('clients', typeof clientId === 'string' ? clientId : null);
+  const format = useFormat();
 
   const collection = entry.collection as keyof typeof COLLECTIONS;
   const { icon, editorPath, namespace } = COLLECTIONS[collection];
-  const code = entry.rejection?.code ?? '';
-  const reason = code === DEPENDENCY_REJECTED ? t('notSaved.dependency') : translateErrorCode(code, namespace);
   const text = listTypedTexts(entry.fields).join('\n');
-  const rowName = row && listTypedTexts(row)[0];
+  const subject = joinDetails(
+    client ? getClientDisplayName(client) : row && listTypedTexts(row)[0],
+    typeof startAt === 'string' && format.relativeDayTime(startAt),
+  );
   const isEditable = entry.operation === 'create' || (entry.operation === 'update' && row !== undefined);
+
+  function describeRejection(): string {
+    const { code = '', field } = entry.rejection ?? {};
+    if (code === DEPENDENCY_REJECTED) return t('notSaved.dependency');
+    if (code === 'does_not_exist' && field === 'clientId') return t('notSaved.clientDeleted');
+    return translateErrorCode(code, namespace);
+  }
 
   function openEditor(): void {
     dispatch(rejectedEditingChanged(true));
@@ -79,9 +93,9 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
         <IconTile icon={icon} />
         <Column gap="xs" style={styles.fill}>
           <Text variant="bodyStrong">{t(`notSaved.${collection}.${entry.operation}`)}</Text>
-          {!!rowName && (
+          {!!subject && (
             <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-              {rowName}
+              {subject}
             </Text>
           )}
         </Column>
@@ -89,7 +103,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
         <IconButton icon="delete" color="error" label={t('common:discard')} onPress={discardEntry} />
       </Row>
       {!!text && <Text selectable>{text}</Text>}
-      <Banner rounded tone="error" icon="error" message={reason} />
+      <Banner rounded tone="error" icon="error" message={describeRejection()} />
       <Row wrap>
         {isEditable && <Button compact icon="edit" label={t('common:edit')} onPress={openEditor} />}
         <Button

@@ -67,6 +67,9 @@ function correctRejectedRow(state: OutboxState, correction: NewEntry): boolean {
 }
 
 function addEntry(state: OutboxState, entry: NewEntry): void {
+  if (entry.operation === 'delete' && state.isEditingRejected) {
+    state.entries = state.entries.filter(({ status, rowId }) => status !== 'rejected' || rowId !== entry.rowId);
+  }
   const last = state.entries.at(-1);
   if (entry.operation === 'update') {
     if (state.isEditingRejected && correctRejectedRow(state, entry)) return;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildAppointment } from '../../../../dev/testing/factories/appointments';
@@ -16,7 +16,7 @@ async function openEditor(url, { appointments = [], ...options } = {}) {
   return app;
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test("books with the client's address and a 24-hour reminder, and previews its text", async () => {
   const { server } = await openEditor(NEW_URL);
@@ -42,7 +42,7 @@ test('one tap after booking drafts the confirmation', async () => {
   const { server } = await openEditor(NEW_URL);
   await pressButton('Save');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Confirm by SMS' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Confirm by SMS' }));
 
   const messageDraft = 'Υδραυλικά Νικολάου: Επιβεβαιώνουμε το ραντεβού μας την Τρίτη 12/1 στις 10:00, Αιόλου 12.';
   await waitFor(() => expect(server.getRows('clients')).toMatchObject([{ messageDraft }]));
@@ -61,7 +61,7 @@ test("choosing a client fills in the client's address", async () => {
   await openEditor('/appointment/new');
 
   await pressButton('Client');
-  await fireEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Αιόλου 12');
 });
@@ -71,14 +71,14 @@ test('choosing a client keeps an address that was typed', async () => {
   await fireEvent.changeText(screen.getByLabelText('Address'), 'Ερμού 5');
 
   await pressButton('Client');
-  await fireEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Ερμού 5');
 });
 
 test.each(['14', '481', '', '1,5'])('refuses the duration "%s"', async (minutes) => {
   await openEditor(NEW_URL);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Other' }));
   await fireEvent.changeText(screen.getByLabelText('Duration in minutes'), minutes);
 
   await pressButton('Save');
@@ -99,7 +99,7 @@ test('warns of an overlap and still saves', async () => {
 
 test('a 24-hour reminder that is under 5 minutes away is refused, and 1 hour is offered', async () => {
   const { server } = await openEditor(NEW_URL, { now: '2027-01-11T09:57+02:00' });
-  await fireEvent.press(screen.getByRole('radio', { name: '24 hours before' }));
+  await userEvent.press(screen.getByRole('radio', { name: '24 hours before' }));
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Mark as done' });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAppointment } from '../../../../dev/testing/factories/appointments';
 import { buildClient } from '../../../../dev/testing/factories/clients';
@@ -15,7 +15,7 @@ function openAppointment(fields = {}, { scheduledMessages = [], ...options } = {
 }
 
 async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
 

@@ -22,7 +22,7 @@ test("shows today's first visit that is still to come", async () => {
   );
 
   expect(screen.getByText('12:30 · Μαρία Παπαδάκη')).toBeOnTheScreen();
-  expect(screen.getByText('Next appointment · Πατησίων 80')).toBeOnTheScreen();
+  expect(screen.getByText('Next · Πατησίων 80')).toBeOnTheScreen();
 });
 
 test('shows nothing when the next visit is tomorrow', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildTask } from '../../../../dev/testing/factories/tasks';
@@ -21,7 +21,7 @@ async function openNotSaved() {
 }
 
 async function pressFirst(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+  await userEvent.press((await screen.findAllByRole('button', { name }))[0]);
 }
 
 test('keeps the typed text and gives the reason', async () => {
@@ -56,7 +56,7 @@ test('Discard removes only that change, after a confirmation', async () => {
   await openNotSaved();
   await pressFirst('Discard');
 
-  await fireEvent.press((await screen.findAllByRole('button', { name: 'Discard' })).at(-1));
+  await userEvent.press((await screen.findAllByRole('button', { name: 'Discard' })).at(-1));
 
   await waitFor(() => expect(screen.queryByText(/Κουδούνι 3/)).toBeNull());
   expect(screen.getByText('Πάρε σιφόνι')).toBeOnTheScreen();

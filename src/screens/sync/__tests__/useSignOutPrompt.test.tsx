@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -13,7 +13,7 @@ function LeaveButton() {
 async function promptWithUnsyncedClient() {
   const app = await renderApp({ element: <LeaveButton />, isOnline: false });
   await act(async () => createOutbox(app.store).create('clients', buildClient()));
-  await fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
   return app;
 }
 
@@ -21,7 +21,7 @@ test('warns of unsynced work, and Cancel keeps it', async () => {
   const { store } = await promptWithUnsyncedClient();
   expect(screen.getByText('1 change has not synced. If you sign out now, it will be lost.')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
   expect(store.getState().outbox.entries).toHaveLength(1);
 });
@@ -29,7 +29,7 @@ test('warns of unsynced work, and Cancel keeps it', async () => {
 test('confirming erases the storage and the delivered notifications', async () => {
   const { services } = await promptWithUnsyncedClient();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Sign out and erase' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Sign out and erase' }));
 
   await waitFor(() => expect(services.storage.values.size).toBe(0));
   expect(services.localNotifications.dismissCount).toBe(1);
