@@ -1,10 +1,18 @@
 import { expect, test } from './support/fixtures';
 import { createMobileNumber } from './support/numbers';
 
-test('a text that arrives while the phone is offline appears once after reconnecting', async ({ app, devConsole, technician }) => {
+test('a text that arrives while the phone is offline appears once after reconnecting', async ({
+  app,
+  devConsole,
+  technician,
+}) => {
   await app.context().setOffline(true);
   await expect(app.getByText(/^Εκτός σύνδεσης/)).toBeVisible();
-  await devConsole.post('/dev/sms', { from: createMobileNumber(), to: technician.businessNumber, body: 'Πότε έρχεστε;' });
+  await devConsole.post('/dev/sms', {
+    from: createMobileNumber(),
+    to: technician.businessNumber,
+    body: 'Πότε έρχεστε;',
+  });
 
   await app.context().setOffline(false);
 
@@ -12,7 +20,10 @@ test('a text that arrives while the phone is offline appears once after reconnec
   await expect(app.getByText(/^Εκτός σύνδεσης/)).toHaveCount(0);
 });
 
-test('an appointment booked offline for a deleted client is kept under Not saved', async ({ app, technician: { api } }) => {
+test('an appointment booked offline for a deleted client is kept under Not saved', async ({
+  app,
+  technician: { api },
+}) => {
   const { id } = await (await api.post('/clients', { data: { name: 'Μαρία Παπαδάκη' } })).json();
   await app.goto(`/appointment/new?clientId=${id}`);
   await expect(app.getByRole('button', { name: 'Πελάτης: Μαρία Παπαδάκη' })).toBeVisible();

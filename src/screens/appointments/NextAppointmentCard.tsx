@@ -28,7 +28,10 @@ function AppointmentCard({ appointment, hasStarted }: { appointment: Appointment
             {joinDetails(format.time(appointment.startAt), clientName)}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {joinDetails(t(hasStarted ? 'currentAppointment' : 'nextAppointment'), appointment.address || appointment.note || t('appointment'))}
+            {joinDetails(
+              t(hasStarted ? 'currentAppointment' : 'nextAppointment'),
+              appointment.address || appointment.note || t('appointment'),
+            )}
           </Text>
         </View>
       </Touchable>
