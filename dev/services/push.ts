@@ -2,6 +2,7 @@ import type { Push, PushService } from '../../src/services/push';
 import { createEmitter } from './emitter';
 
 export interface FakePushService extends PushService {
+  isRegistered: boolean;
   receivedPushes: Push[];
   receivePush(push: Push): void;
   openPush(push: Push): void;
@@ -13,9 +14,16 @@ export function createFakePushService(token = `dev-${Math.random().toString(36).
   const receiveEmitter = createEmitter<Push>();
   const openEmitter = createEmitter<Push>();
   const receivedPushes: Push[] = [];
-  return {
+  const service: FakePushService = {
+    isRegistered: false,
     receivedPushes,
-    register: async () => token,
+    async register() {
+      service.isRegistered = true;
+      return token;
+    },
+    async unregister() {
+      service.isRegistered = false;
+    },
     onTokenChange: tokenEmitter.subscribe,
     onReceive: receiveEmitter.subscribe,
     onOpen: openEmitter.subscribe,
@@ -26,4 +34,5 @@ export function createFakePushService(token = `dev-${Math.random().toString(36).
     openPush: openEmitter.emit,
     changeToken: tokenEmitter.emit,
   };
+  return service;
 }

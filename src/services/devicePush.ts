@@ -33,6 +33,10 @@ export function createDevicePushService(): PushService {
       });
       return (await Notifications.getDevicePushTokenAsync()).data;
     },
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
     onTokenChange(handler) {
       const subscription = Notifications.addPushTokenListener((token) => handler(token.data));
       return () => subscription.remove();

@@ -9,6 +9,8 @@ export interface Push {
 export interface PushService {
   /** Returns the device token. It needs no notification permission. */
   register(): Promise<string>;
+  /** Removes the pushes already shown and invalidates the device token. */
+  unregister(): Promise<void>;
   onTokenChange(handler: (token: string) => void): () => void;
   /** Reports pushes that arrive while the app is in the foreground. */
   onReceive(handler: (push: Push) => void): () => void;

@@ -7,6 +7,7 @@ import { requireApiError } from '../../api/errors';
 import { useServices } from '../../services/context';
 import { useIsOnline } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
+import { useSignOutCleanup } from '../../state/useSession';
 
 /** Gives the server this phone's push tokens, and opens the screen of a tapped push. */
 export function usePushes(): void {
@@ -30,6 +31,9 @@ export function usePushes(): void {
     ];
     return () => removers.forEach((removeHandler) => removeHandler());
   }, [isOnline, push, runtime, systemCallUi]);
+
+  // The server keeps the token after an offline sign-out. Not awaited, because Android needs a network for it.
+  useSignOutCleanup(() => void push.unregister().catch(console.warn));
 
   useEffect(() => push.onReceive(() => void runtime.getSyncEngine()?.synchronize()), [push, runtime]);
 

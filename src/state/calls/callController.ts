@@ -75,7 +75,9 @@ export function createCallController(dependencies: CallDependencies): CallContro
 
   function handleSystemIncomingCall(call: SystemCall): void {
     if (call.id === session?.callId) return;
-    if (isInCall()) systemCallUi.endCall(call.id, 'unanswered').catch(console.warn);
+    // A VoIP token cannot be invalidated, so pushes still arrive after an offline sign-out.
+    const { isRestored, credentials } = store.getState().session;
+    if (isInCall() || (isRestored && !credentials)) systemCallUi.endCall(call.id, 'unanswered').catch(console.warn);
     else startSession(call, 'in').ring();
   }
 

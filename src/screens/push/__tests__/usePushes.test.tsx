@@ -39,6 +39,13 @@ test('sends no token while signed out', async () => {
   expect(getSentTokens()).toEqual([]);
 });
 
+test('signing out unregisters the phone', async () => {
+  const { push, runtime } = await openApp({ element: undefined });
+  expect(push.isRegistered).toBe(true);
+  await act(() => runtime.signOut());
+  expect(push.isRegistered).toBe(false);
+});
+
 test('a tap opens the path of the push', async () => {
   const { push, getPathname, getSearchParams } = await openApp();
   await act(async () => push.openPush(tappedPush));

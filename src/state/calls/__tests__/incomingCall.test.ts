@@ -75,6 +75,19 @@ describe('ringing', () => {
     expect(phone.getCall().outcome).toBe('missed');
   });
 
+  test('a push stops ringing at once after a sign-out', async () => {
+    await (await phone.launchApp()).signOut();
+    await emitSystemEvent('incoming', { call: phone.systemCall });
+    expect(phone.systemCallUi.statusByCallId.get(phone.row.id)).toBe('unanswered');
+  });
+
+  test('a push that wakes a signed-out app stops ringing at once', async () => {
+    await phone.tokenStore.clear();
+    await emitSystemEvent('incoming', { call: phone.systemCall });
+    await phone.launchApp();
+    expect(phone.systemCallUi.statusByCallId.get(phone.row.id)).toBe('failed');
+  });
+
   test('declining on the system screen tells the server', async () => {
     await ringPhone();
     await emitSystemEvent('endedByUser');
