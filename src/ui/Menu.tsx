@@ -65,7 +65,7 @@ export function MenuItem({
         )}
       </View>
       {!!value && (
-        <Text color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+        <Text color="onSurfaceVariant" align="right" style={styles.value}>
           {value}
         </Text>
       )}
@@ -76,7 +76,12 @@ export function MenuItem({
   return (
     <View style={styles.surface}>
       {onPress ? (
-        <Touchable label={[label, description, value, badgeCount].filter(Boolean).join(', ')} disabled={disabled} onPress={() => onPress()} style={styles.item}>
+        <Touchable
+          label={[label, description, value, badgeCount].filter(Boolean).join(', ')}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.item}
+        >
           {content}
         </Touchable>
       ) : (

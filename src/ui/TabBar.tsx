@@ -63,7 +63,15 @@ const useStyles = createStyles((colors) => ({
     boxShadow: shadows.bar,
   },
   // Tabs grow from their labels' widths, because the longest Greek label exceeds a fifth of a small screen.
-  tab: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
   focusedLabel: { fontWeight: '600' },

@@ -31,6 +31,8 @@ export function Switch({ label, ...props }: SwitchProps) {
   const thumbColors = { thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary };
   return (
     <NativeSwitch
+      accessible
+      accessibilityState={{ checked: props.value }}
       aria-label={label}
       hitSlop={spacing.md}
       trackColor={{ true: colors.primary, false: colors.outline }}

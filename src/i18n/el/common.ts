@@ -22,8 +22,6 @@ export default {
   saved: 'Αποθηκεύτηκε',
   optional: 'Προαιρετικό',
   other: 'Άλλο',
-  yes: 'Ναι',
-  no: 'Όχι',
   openSettings: 'Άνοιγμα ρυθμίσεων',
   offline: 'Εκτός σύνδεσης',
   needsConnection: 'Χρειάζεται σύνδεση στο ίντερνετ.',

@@ -24,8 +24,6 @@ export default {
   saved: 'Saved',
   optional: 'Optional',
   other: 'Other',
-  yes: 'Yes',
-  no: 'No',
   openSettings: 'Open settings',
   offline: 'Offline',
   needsConnection: 'This needs an internet connection.',
