@@ -129,3 +129,24 @@ test('a phone that vanishes ends the call and keeps the recording', async ({
   await carrier.expectScenarioToComplete();
   await expectCalls(technician, [{ status: 'answered', hasRecording: true }]);
 });
+
+test('a call in progress survives a server outage, and its recording arrives afterwards', async ({
+  app,
+  technician,
+  callTechnician,
+  carrier,
+  server,
+}) => {
+  await technician.api.patch('/account', { data: { recordAnnouncement: false } });
+  callTechnician(caller.talkUntilHangUp());
+  await getButton(app, 'Απάντηση').click();
+  await talkFor(app, 0);
+
+  await server.stop();
+  await talkFor(app, 3);
+  await getButton(app, 'Τερματισμός').click();
+  await carrier.expectScenarioToComplete();
+  await server.start();
+
+  expect(await detectRecordedSpeakers(app, technician)).toEqual([['client'], ['technician']]);
+});

@@ -1,4 +1,8 @@
+import { cpSync, rmSync } from 'node:fs';
+
 import type { Technician } from '../support/fixtures';
+import { installedNoticePath } from './support/asterisk';
+import { NOTICE_PATH } from './support/audio';
 import { expectCalls, fetchRows, getButton } from './support/calls';
 import { expect, test, waitForUploader } from './support/fixtures';
 import { caller } from './support/sippScenarios';
@@ -72,6 +76,20 @@ test('a hang-up during the notice is a missed call without a recording', async (
     { status: 'missed', endReason: 'cancelled', hasRecording: false, summaryState: 'none' },
   ]);
   await expectTaskAndReply(technician, clientNumber);
+});
+
+test.describe('without the notice file', () => {
+  test.beforeEach(() => rmSync(installedNoticePath));
+  test.afterEach(() => cpSync(NOTICE_PATH, installedNoticePath));
+
+  test('a call is refused, not recorded unannounced', async ({ app, technician, callTechnician, carrier }) => {
+    callTechnician(caller.ringUntilRefused(503));
+
+    await getButton(app, 'Απάντηση').click();
+
+    await carrier.expectScenarioToComplete();
+    await expectCalls(technician, [{ status: 'missed', endReason: 'failed' }]);
+  });
 });
 
 for (const { name, from, headers } of [

@@ -22,6 +22,7 @@ const serverUrl = apiUrl.replace('localhost', '127.0.0.1');
 const deployDirectory = path.join(projectDirectory, 'deploy/asterisk');
 const configDirectory = path.join(runDirectory, 'asterisk-config');
 const stateDirectory = path.join(runDirectory, 'asterisk-state');
+export const installedNoticePath = path.join(configDirectory, 'notice.wav');
 export const spoolDirectory = path.join(runDirectory, 'spool');
 
 /** What an operator adds to the files in deploy/asterisk/etc. */
@@ -63,7 +64,7 @@ match = 127.0.0.1:${CARRIER_SIP_PORT}
 
 function writeConfiguration(): void {
   cpSync(path.join(deployDirectory, 'etc'), configDirectory, { recursive: true });
-  cpSync(NOTICE_PATH, path.join(configDirectory, 'notice.wav'));
+  cpSync(NOTICE_PATH, installedNoticePath);
   for (const directory of [path.join(configDirectory, 'site'), stateDirectory, spoolDirectory]) {
     mkdirSync(directory, { recursive: true });
   }

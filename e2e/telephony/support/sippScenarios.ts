@@ -57,7 +57,15 @@ const pause = (durationMs: number) => `<pause milliseconds="${durationMs}"/>`;
 
 const speak = () => `<nop><action><exec rtp_stream="${getVoicePath('client')},-1,8"/></action></nop>`;
 const invite = (headers = '') => [sendRequest('INVITE', 1, 'invite', headers + SDP), allowResponse(100)];
-const connect = () => [...invite(), expectResponse(180), expectResponse(200), sendRequest('ACK', 1, 'ack'), speak()];
+// Asterisk sends a second 180 when it dials the phone.
+const connect = () => [
+  ...invite(),
+  expectResponse(180),
+  allowResponse(180),
+  expectResponse(200),
+  sendRequest('ACK', 1, 'ack'),
+  speak(),
+];
 const acknowledgeRefusal = (status: number) => [expectResponse(status), sendRequest('ACK', 1, 'invite')];
 const awaitHangUp = () => [expectRequest('BYE'), sendResponse('200 OK', { toTag: '' })];
 

@@ -8,10 +8,10 @@ from oriste.calls.models import CallDirection, EndReason
 from oriste.calls.records import CallRecord
 
 MAX_UNIX_TIME = 2**32
-CAUSE_CALL_REJECTED = "21"
 
 END_REASONS_BY_DIAL_STATUS = {
     "BUSY": EndReason.BUSY,
+    "DECLINED": EndReason.DECLINED,
     "NOANSWER": EndReason.NO_ANSWER,
     "CANCEL": EndReason.CANCELLED,
     # A hang-up during the notice.
@@ -55,7 +55,6 @@ class CallRecordSerializer(IncomingCallSerializer):
     answered_at = UnixTimeField(min_value=0, max_value=MAX_UNIX_TIME, required=False)
     ended_at = UnixTimeField(min_value=0, max_value=MAX_UNIX_TIME)
     dial_status = serializers.CharField(allow_blank=True, default="")
-    cause = serializers.CharField(allow_blank=True, default="")
     has_rung = serializers.BooleanField(default=False)
     caller_audio = serializers.FileField(allow_empty_file=True, required=False)
     callee_audio = serializers.FileField(allow_empty_file=True, required=False)
@@ -82,7 +81,4 @@ class CallRecordSerializer(IncomingCallSerializer):
         values = self.validated_data
         if "answered_at" in values:
             return EndReason.COMPLETED if values["dial_status"] == "ANSWER" else EndReason.FAILED
-        # A carrier that refuses the call sends the same cause as a client who declines it, but without ringing.
-        if values["cause"] == CAUSE_CALL_REJECTED and values["has_rung"]:
-            return EndReason.DECLINED
         return END_REASONS_BY_DIAL_STATUS.get(values["dial_status"], EndReason.FAILED)
