@@ -54,9 +54,9 @@ export default {
     added: 'Προστέθηκε',
   },
   suggestions: {
-    client: 'Αποθήκευση: {{details}}',
-    visit: 'Ραντεβού: {{date}}, {{time}}',
-    quote: 'Προσφορά: {{description}}',
+    client: 'Στοιχεία πελάτη',
+    visit: 'Ραντεβού',
+    quote: 'Προσφορά',
   },
   transcript: {
     title: 'Απομαγνητοφώνηση',

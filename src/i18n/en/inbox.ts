@@ -19,7 +19,7 @@ export default {
   },
   empty: {
     title: 'Make or await your first call',
-    message: 'Every call will appear here with its summary.',
+    message: 'Every call and message will appear here, with summaries and next steps.',
     numberPendingMessage: 'We will notify you as soon as your number is ready.',
     shareNumber: 'Share number',
     shareText: '{{business}}: call us on {{number}}',

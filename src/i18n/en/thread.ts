@@ -56,9 +56,9 @@ export default {
     added: 'Added',
   },
   suggestions: {
-    client: 'Save: {{details}}',
-    visit: 'Appointment: {{date}}, {{time}}',
-    quote: 'Quote: {{description}}',
+    client: 'Client details',
+    visit: 'Appointment',
+    quote: 'Quote',
   },
   transcript: {
     title: 'Transcript',

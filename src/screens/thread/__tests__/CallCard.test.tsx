@@ -105,7 +105,7 @@ describe('summary', () => {
 });
 
 test.each([
-  ['Save: Αιόλου 12', `/client/${client.id}`, { address: 'Αιόλου 12' }],
+  ['Client details: Αιόλου 12', `/client/${client.id}`, { address: 'Αιόλου 12' }],
   ['Appointment: Tuesday 12/1, 10:00', '/appointment/new', { startAt: '2027-01-12T08:00:00.000Z' }],
   ['Quote: Βρύση & σιφόνι', '/quote/new', { description: 'Βρύση & σιφόνι' }],
 ])('the suggestion "%s" opens its form prefilled and saves nothing', async (name, expectedPath, expectedParams) => {

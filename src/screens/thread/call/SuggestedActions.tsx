@@ -1,14 +1,27 @@
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Row } from '../../../api/types';
 import { listSuggestedActions, type SuggestedAction } from '../../../domain/suggestedActions';
 import { useClientRows, useRow } from '../../../state/hooks';
-import { Button, useFormat, useNow, type IconName } from '../../../ui';
+import {
+  createStyles,
+  Icon,
+  radii,
+  spacing,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+  useFormat,
+  useNow,
+  type IconName,
+} from '../../../ui';
 
 export function SuggestedActions({ call }: { call: Row<'calls'> }) {
   const { clientId } = call;
   const { t } = useTranslation('thread');
+  const styles = useStyles();
   const format = useFormat();
   const client = useRow('clients', clientId);
   const appointments = useClientRows('appointments', clientId);
@@ -16,13 +29,13 @@ export function SuggestedActions({ call }: { call: Row<'calls'> }) {
   const now = useNow();
   if (!client) return null;
 
-  function describeAction(action: SuggestedAction): { icon: IconName; label: string; href: Href } {
+  function describeAction(action: SuggestedAction): { icon: IconName; detail: string; href: Href } {
     switch (action.type) {
       case 'client': {
         const { name, address } = action;
         return {
           icon: 'addPerson',
-          label: t('suggestions.client', { details: [name, address].filter(Boolean).join(', ') }),
+          detail: [name, address].filter(Boolean).join(', '),
           href: { pathname: '/client/[clientId]', params: { clientId, name, address } },
         };
       }
@@ -30,7 +43,7 @@ export function SuggestedActions({ call }: { call: Row<'calls'> }) {
         const { startAt, address, note } = action;
         return {
           icon: 'calendar',
-          label: t('suggestions.visit', { date: format.weekdayDate(startAt), time: format.time(startAt) }),
+          detail: `${format.weekdayDate(startAt)}, ${format.time(startAt)}`,
           href: { pathname: '/appointment/new', params: { clientId, startAt, address, note } },
         };
       }
@@ -38,7 +51,7 @@ export function SuggestedActions({ call }: { call: Row<'calls'> }) {
         const { description } = action;
         return {
           icon: 'quoteOutline',
-          label: t('suggestions.quote', { description }),
+          detail: description,
           href: { pathname: '/quote/new', params: { clientId, description } },
         };
       }
@@ -46,7 +59,40 @@ export function SuggestedActions({ call }: { call: Row<'calls'> }) {
   }
 
   return listSuggestedActions(call, { client, appointments, quotes }, now).map((action) => {
-    const { icon, label, href } = describeAction(action);
-    return <Button key={action.type} variant="tonal" icon={icon} label={label} onPress={() => router.push(href)} />;
+    const { icon, detail, href } = describeAction(action);
+    const title = t(`suggestions.${action.type}`);
+    return (
+      <Touchable
+        key={action.type}
+        label={`${title}: ${detail}`}
+        onPress={() => router.push(href)}
+        style={styles.action}
+      >
+        <Icon name={icon} size={20} color="accent" />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color="accent">
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {detail}
+          </Text>
+        </View>
+        <Icon name="next" size={16} color="accent" />
+      </Touchable>
+    );
   });
 }
+
+const useStyles = createStyles((colors) => ({
+  action: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs + 2,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentContainer,
+  },
+  texts: { flex: 1 },
+}));
