@@ -50,23 +50,17 @@ def schedule_message(
         )
 
 
-def update_scheduled_message(
-    *, scheduled_message: ScheduledMessage, body: str, send_at: datetime, not_after: datetime | None = None
-) -> ScheduledMessage:
-    """Change the text and the time. A `not_after` of None keeps the stored one.
-
-    A message that failed before it was queued becomes pending again.
-    """
+def update_scheduled_message(*, scheduled_message: ScheduledMessage, body: str, send_at: datetime) -> ScheduledMessage:
+    """Change the text and the time. A message that failed before it was queued becomes pending again."""
     with account_transaction(scheduled_message.account_id):
         scheduled_message.refresh_from_db()
-        not_after = not_after or scheduled_message.not_after
         is_rescheduled = scheduled_message.status == ScheduledMessageStatus.FAILED and not scheduled_message.message
         if is_rescheduled:
             validate_recipient(scheduled_message.client.sms_phone)
         else:
             require_unsent(scheduled_message)
         if is_rescheduled or send_at != scheduled_message.send_at:
-            validate_send_at(send_at, not_after)
+            validate_send_at(send_at, scheduled_message.not_after)
         validate_sms_length(body)
 
         withdraw_queued_message(scheduled_message)
@@ -74,7 +68,6 @@ def update_scheduled_message(
         scheduled_message.failure_reason = None
         scheduled_message.body = body
         scheduled_message.send_at = send_at
-        scheduled_message.not_after = not_after
         scheduled_message.save()
     return scheduled_message
 
@@ -91,16 +84,13 @@ def cancel_scheduled_message(*, scheduled_message: ScheduledMessage) -> Schedule
     return scheduled_message
 
 
-def get_pending_reminder(*, appointment_id: UUID) -> ScheduledMessage | None:
-    """Return the appointment's reminder if it can still be changed."""
-    return ScheduledMessage.objects.filter(
-        appointment_id=appointment_id, status=ScheduledMessageStatus.PENDING, message__claimed_at=None
-    ).first()
-
-
 def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
     with account_transaction(account_id):
-        while reminder := get_pending_reminder(appointment_id=appointment_id):
+        for reminder in ScheduledMessage.objects.filter(
+            appointment_id=appointment_id,
+            status__in=(ScheduledMessageStatus.PENDING, ScheduledMessageStatus.FAILED),
+            message__claimed_at=None,
+        ):
             cancel_scheduled_message(scheduled_message=reminder)
         # A reminder that a worker is submitting cannot be stopped, but it must not be retried or resent.
         Message.objects.filter(

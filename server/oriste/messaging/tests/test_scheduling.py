@@ -204,6 +204,14 @@ def test_cancelling_reminders_leaves_other_appointments_alone(account, maria):
     assert ScheduledMessage.objects.get(status="pending") == kept
 
 
+def test_cancelling_reminders_dismisses_one_that_failed(account, maria):
+    reminder = ScheduledMessageFactory(client=maria, appointment_id=uuid.uuid4(), status="failed")
+
+    cancel_reminders(account_id=account.id, appointment_id=reminder.appointment_id)
+
+    assert get_outcome() == ("cancelled", None)
+
+
 def test_reminder_cancelled_during_a_refused_attempt_is_not_retried(account, maria, run_sweep):
     reminder = create_claimed_message(maria, appointment_id=uuid.uuid4())
 

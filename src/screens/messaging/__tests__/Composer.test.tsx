@@ -1,40 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeShareSheet } from '../../../../dev/services/shareSheet';
-import { buildAppointment } from '../../../../dev/testing/factories/appointments';
-import { buildClient } from '../../../../dev/testing/factories/clients';
-import { buildTemplate } from '../../../../dev/testing/factories/messaging';
 import { buildErrorReply } from '../../../../dev/testing/inMemoryServer';
 import { fillField, pressButton } from '../../../../dev/testing/interactions';
-import { renderApp } from '../../../../dev/testing/renderApp';
-import { Composer } from '../Composer';
-
-const client = buildClient({ name: 'Γιώργος Αντωνίου' });
-const SUGGESTION_ROUTE = 'POST /clients/:id/reply-suggestion';
-
-function renderComposer({ clientFields = {}, rows = {}, ...options } = {}) {
-  return renderApp({
-    element: <Composer clientId={client.id} />,
-    now: '2027-01-11T09:00:00+02:00',
-    rows: { clients: [{ ...client, ...clientFields }], ...rows },
-    ...options,
-  });
-}
-
-const getInput = () => screen.getByLabelText('Message');
-const getSendButton = () => screen.getByRole('button', { name: 'Send' });
-const expectDraft = (text) => waitFor(() => expect(getInput()).toHaveDisplayValue(text));
-
-async function pickTemplate() {
-  await pressButton('Templates');
-  await pressButton(/^Έρχομαι/);
-}
-
-/** A route that replies only when the test calls `sendReply`. */
-function createDeferredRoute() {
-  const { promise, resolve } = Promise.withResolvers();
-  return { handler: () => promise, sendReply: (reply) => act(async () => resolve(reply)) };
-}
+import { client, createDeferredRoute, expectDraft, getInput, getSendButton, renderComposer } from './renderComposer';
 
 describe('sending an SMS', () => {
   it('sends the text and empties the draft', async () => {
@@ -154,124 +123,6 @@ describe('Viber', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'Share to Viber' })).toBeEnabled());
     expect(getInput()).toHaveDisplayValue('Έρχομαι.');
     expect(server.getRows('messages')).toEqual([]);
-  });
-});
-
-describe('templates', () => {
-  const visitTemplate = buildTemplate({ body: 'Ραντεβού {date} στις {time}.' });
-
-  it('fills the name in the vocative', async () => {
-    await renderComposer({ rows: { templates: [buildTemplate()] } });
-
-    await pickTemplate();
-
-    await expectDraft('Γεια σας Γιώργο, έρχομαι.');
-  });
-
-  it('drops the name of an unnamed client', async () => {
-    await renderComposer({ clientFields: { name: '', salutation: '' }, rows: { templates: [buildTemplate()] } });
-
-    await pickTemplate();
-
-    await expectDraft('Γεια σας, έρχομαι.');
-  });
-
-  it('takes the date and time from the next appointment', async () => {
-    const appointment = buildAppointment({ clientId: client.id, startAt: '2027-01-14T12:00:00+02:00' });
-    await renderComposer({ rows: { templates: [visitTemplate], appointments: [appointment] } });
-
-    await pickTemplate();
-
-    await expectDraft('Ραντεβού Πέμπτη 14/1 στις 12:00.');
-  });
-
-  it('marks the gap and disables Send without an appointment', async () => {
-    await renderComposer({ rows: { templates: [visitTemplate] } });
-
-    await pickTemplate();
-
-    expect(await screen.findByText('The date and time are missing.')).toBeOnTheScreen();
-    expect(getSendButton()).toBeDisabled();
-  });
-
-  it('fills a gap from the pickers', async () => {
-    await renderComposer({ clientFields: { messageDraft: visitTemplate.body } });
-
-    await pressButton('Fill in');
-    await fillField(/^Time/, '17:30');
-    await pressButton('Done');
-
-    await expectDraft('Ραντεβού Τρίτη 12/1 στις 17:30.');
-    expect(getSendButton()).toBeEnabled();
-  });
-
-  it('restores typed text after two replacements', async () => {
-    await renderComposer({ rows: { templates: [buildTemplate()] } });
-    await fillField('Message', 'Το δικό μου');
-    await pickTemplate();
-    await pickTemplate();
-
-    await pressButton('Undo');
-
-    await expectDraft('Το δικό μου');
-  });
-});
-
-describe('AI suggestion', () => {
-  const suggestionReply = { status: 200, body: { text: 'Θα περάσω αύριο.' } };
-
-  it('fills the draft and sends nothing', async () => {
-    const { server } = await renderComposer({ routes: { [SUGGESTION_ROUTE]: () => suggestionReply } });
-
-    await pressButton('AI suggest');
-
-    await expectDraft('Θα περάσω αύριο.');
-    expect(server.getRows('messages')).toEqual([]);
-  });
-
-  it('can be undone to text that was typed while it loaded', async () => {
-    const route = createDeferredRoute();
-    await renderComposer({ routes: { [SUGGESTION_ROUTE]: route.handler } });
-    await pressButton('AI suggest');
-    await fillField('Message', 'Το δικό μου');
-    await route.sendReply(suggestionReply);
-
-    await pressButton('Undo');
-
-    await expectDraft('Το δικό μου');
-  });
-
-  it('ignores the reply after Cancel', async () => {
-    const route = createDeferredRoute();
-    await renderComposer({ routes: { [SUGGESTION_ROUTE]: route.handler } });
-    await pressButton('AI suggest');
-
-    await pressButton('Cancel');
-    await route.sendReply(suggestionReply);
-
-    expect(screen.queryByText('Writing a suggestion…')).toBeNull();
-    expect(getInput()).toHaveDisplayValue('');
-  });
-
-  it('names the hourly limit', async () => {
-    await renderComposer({ routes: { [SUGGESTION_ROUTE]: () => buildErrorReply(429, 'throttled') } });
-
-    await pressButton('AI suggest');
-
-    expect(await screen.findByText(/hour’s limit of suggestions/)).toBeOnTheScreen();
-  });
-
-  it('can be retried after a failure', async () => {
-    const { server } = await renderComposer({
-      routes: { [SUGGESTION_ROUTE]: () => buildErrorReply(503, 'suggestion_unavailable') },
-    });
-    await pressButton('AI suggest');
-    await screen.findByText('No suggestion this time.');
-    server.setRoute(SUGGESTION_ROUTE, () => suggestionReply);
-
-    await pressButton('Retry');
-
-    await expectDraft('Θα περάσω αύριο.');
   });
 });
 
