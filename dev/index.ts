@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import '../src/i18n/polyfills';
+import './browser.css';
 
 import { Platform } from 'react-native';
 

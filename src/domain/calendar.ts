@@ -1,7 +1,7 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, startOfDay, startOfISOWeek } from 'date-fns';
+import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
 
 import { findVisitsBetween, getEndTime, type Visit } from './appointments';
+import { getInstant, getWallClock } from './wallClock';
 import { getOpenIntervals, type Schedule } from './workingHours';
 
 export const MINUTES_PER_DAY = 24 * 60;
@@ -20,31 +20,53 @@ export interface Block<Item> extends MinuteRange {
   columnCount: number;
 }
 
-/** In this module, a `day` is its midnight in the account's time zone. */
-export function getDay(time: number, timeZone: string): TZDate {
-  return startOfDay(new TZDate(time, timeZone));
+/** A calendar day in `timeZone`. `start` and `end` are its midnights in epoch milliseconds. */
+export interface Day {
+  /** yyyy-MM-dd */
+  date: string;
+  /** 0 is Monday. */
+  weekday: number;
+  start: number;
+  end: number;
+  timeZone: string;
 }
 
-export function listWeekDays(day: TZDate): TZDate[] {
-  const monday = startOfISOWeek(day);
-  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+export function createDay(date: string, timeZone: string): Day {
+  const [start, end] = [getInstant(date, 0, timeZone), getInstant(date, MINUTES_PER_DAY, timeZone)];
+  return { date, weekday: getISODay(parseISO(date)) - 1, start, end, timeZone };
+}
+
+export function getDay(time: number, timeZone: string): Day {
+  return createDay(getWallClock(time, timeZone).date, timeZone);
+}
+
+export function shiftDay({ date, timeZone }: Day, dayCount: number): Day {
+  return createDay(formatISO(addDays(parseISO(date), dayCount), { representation: 'date' }), timeZone);
+}
+
+export function listWeekDays(day: Day): Day[] {
+  return Array.from({ length: 7 }, (_, weekday) => shiftDay(day, weekday - day.weekday));
 }
 
 /** Includes a visit of the day before that runs past midnight. */
-export function findVisitsOnDay<Item extends Visit>(visits: readonly Item[], day: TZDate): Item[] {
-  return findVisitsBetween(visits, day.getTime(), addDays(day, 1).getTime());
+export function findVisitsOnDay<Item extends Visit>(visits: readonly Item[], day: Day): Item[] {
+  return findVisitsBetween(visits, day.start, day.end);
 }
 
 /** Returns the wall-clock minute of `time`, limited to `day`. */
-export function getMinuteOfDay(time: number, day: TZDate): number {
-  if (time <= day.getTime()) return 0;
-  if (time >= addDays(day, 1).getTime()) return MINUTES_PER_DAY;
-  const date = new TZDate(time, day.timeZone);
-  return date.getHours() * 60 + date.getMinutes();
+export function getMinuteOfDay(time: number, day: Day): number {
+  if (time <= day.start) return 0;
+  if (time >= day.end) return MINUTES_PER_DAY;
+  const [hours = 0, minutes = 0] = getWallClock(time, day.timeZone).time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+export function isWorkingDay(schedule: Schedule, day: Day): boolean {
+  return getOpenIntervals(schedule, parseISO(day.date)).length > 0;
 }
 
 /** Places overlapping visits side by side. `visits` must be sorted by start. */
-export function layOutVisits<Item extends Visit>(visits: readonly Item[], day: TZDate): Block<Item>[] {
+export function layOutVisits<Item extends Visit>(visits: readonly Item[], day: Day): Block<Item>[] {
   const blocks: Block<Item>[] = [];
   let cluster: Block<Item>[] = [];
   for (const visit of visits) {
@@ -74,10 +96,10 @@ export function listFreeSlots(bookedRanges: readonly MinuteRange[]): MinuteRange
   }).filter(({ start, end }) => start < end);
 }
 
-export function listClosedRanges(schedule: Schedule, day: TZDate): MinuteRange[] {
+export function listClosedRanges(schedule: Schedule, day: Day): MinuteRange[] {
   // The last interval of the day before may cross midnight.
-  const openRanges = [addDays(day, -1), day]
-    .flatMap((date) => getOpenIntervals(schedule, date))
+  const openRanges = [shiftDay(day, -1), day]
+    .flatMap(({ date }) => getOpenIntervals(schedule, parseISO(date)))
     .map(({ start, end }) => ({ start: getMinuteOfDay(start, day), end: getMinuteOfDay(end, day) }));
   const closedRanges: MinuteRange[] = [];
   let closingMinute = 0;

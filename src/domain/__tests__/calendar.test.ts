@@ -11,7 +11,9 @@ function buildSchedule(hours) {
 }
 
 test('the week of a Sunday starts on the Monday before', () => {
-  expect(listWeekDays(getAthensDay('2027-01-17')).map((day) => day.getDate())).toEqual([11, 12, 13, 14, 15, 16, 17]);
+  expect(listWeekDays(getAthensDay('2027-01-17')).map((day) => Number(day.date.slice(8)))).toEqual([
+    11, 12, 13, 14, 15, 16, 17,
+  ]);
 });
 
 test('overlapping visits share the width, reuse a free column, and leave later visits at full width', () => {

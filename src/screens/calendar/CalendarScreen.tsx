@@ -1,12 +1,10 @@
-import type { TZDate } from '@date-fns/tz';
-import { addDays, isEqual, startOfISOWeek } from 'date-fns';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
 import { findVisitsBetween } from '../../domain/appointments';
-import { findVisitsOnDay, getDay } from '../../domain/calendar';
+import { findVisitsOnDay, getDay, shiftDay, type Day } from '../../domain/calendar';
 import { selectBookedAppointments } from '../../state/appointments';
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
 import {
@@ -43,38 +41,40 @@ export function CalendarScreen() {
   const { isRefreshing, refresh } = useRefresh();
   const [mode, setMode] = useState<Mode>('day');
   // Null follows the clock, so that the screen still shows today after midnight.
-  const [chosenDay, setChosenDay] = useState<TZDate | null>(null);
+  const [chosenDay, setChosenDay] = useState<Day | null>(null);
 
   const today = getDay(now, format.timeZone);
   const day = chosenDay ?? today;
-  const monday = startOfISOWeek(day);
+  const monday = shiftDay(day, -day.weekday);
+  const sunday = shiftDay(monday, 6);
   const bookedAppointments = useAppSelector(selectBookedAppointments);
-  const weekAppointments = findVisitsBetween(bookedAppointments, monday.getTime(), addDays(monday, 7).getTime());
+  const weekAppointments = findVisitsBetween(bookedAppointments, monday.start, sunday.end);
   const dayAppointments = findVisitsOnDay(weekAppointments, day);
 
-  const moveWeeks = (weekCount: number) => setChosenDay(addDays(day, 7 * weekCount));
-  const moveDays = (dayCount: number) => setChosenDay(addDays(day, dayCount));
+  const moveWeeks = (weekCount: number) => setChosenDay(shiftDay(day, 7 * weekCount));
+  const moveDays = (dayCount: number) => setChosenDay(shiftDay(day, dayCount));
 
-  function openDay(selectedDay: TZDate): void {
+  function openDay(selectedDay: Day): void {
     setChosenDay(selectedDay);
     setMode('day');
   }
 
-  function bookVisit(visitDay: TZDate, time?: string): void {
+  function bookVisit(visitDay: Day, time?: string): void {
     // With no time on today, the editor proposes the next hour.
-    const hasStart = time !== undefined || !isEqual(visitDay, today);
-    const startAt = format.toInstant(format.toDateValue(visitDay), time ?? DEFAULT_BOOKING_TIME);
+    const hasStart = time !== undefined || visitDay.date !== today.date;
+    const startAt = format.toInstant(visitDay.date, time ?? DEFAULT_BOOKING_TIME);
     router.push({ pathname: '/appointment/new', params: hasStart ? { startAt } : {} });
   }
 
-  const period = mode === 'day' ? format.pattern(day, 'EEEE d') : format.dateRange(monday, addDays(monday, 6));
+  const isThisYear = day.date.slice(0, 4) === today.date.slice(0, 4);
+  const period = mode === 'day' ? format.pattern(day.start, 'EEEE d') : format.dateRange(monday.start, sunday.start);
   const count = (mode === 'day' ? dayAppointments : weekAppointments).length;
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.accent} />;
 
   return (
     <Screen
       kind="tab"
-      title={day.getFullYear() === today.getFullYear() ? format.month(day) : format.pattern(day, 'LLLL yyyy')}
+      title={format.pattern(day.start, isThisYear ? 'LLLL' : 'LLLL yyyy')}
       subtitle={joinDetails(period, isCacheLoaded && t('appointmentCount', { count }))}
       actions={[{ icon: 'today', label: t('common:today'), onPress: () => setChosenDay(null) }]}
     >

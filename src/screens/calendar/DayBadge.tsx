@@ -1,11 +1,10 @@
-import type { TZDate } from '@date-fns/tz';
-import { getISODay } from 'date-fns';
 import { View } from 'react-native';
 
+import type { Day } from '../../domain/calendar';
 import { createStyles, radii, Text, useFormat } from '../../ui';
 
 interface DayBadgeProps {
-  day: TZDate;
+  day: Day;
   isToday: boolean;
   isSelected: boolean;
 }
@@ -17,11 +16,11 @@ export function DayBadge({ day, isToday, isSelected }: DayBadgeProps) {
   return (
     <View style={styles.badge}>
       <Text variant="caption" color={isToday ? 'accent' : 'onSurfaceVariant'} maxFontSizeMultiplier={1.3}>
-        {format.weekday(getISODay(day) - 1, 'narrow')}
+        {format.weekday(day.weekday, 'narrow')}
       </Text>
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
         <Text variant="headline" color={isSelected ? 'onPrimary' : unselectedColor} tabular maxFontSizeMultiplier={1.3}>
-          {day.getDate()}
+          {Number(day.date.slice(-2))}
         </Text>
       </View>
     </View>

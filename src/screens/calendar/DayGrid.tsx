@@ -1,5 +1,3 @@
-import type { TZDate } from '@date-fns/tz';
-import { isSameDay } from 'date-fns';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,6 +16,7 @@ import {
   listFreeSlots,
   type Block,
   type MinuteRange,
+  type Day,
 } from '../../domain/calendar';
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
@@ -30,12 +29,12 @@ const DEFAULT_FIRST_MINUTE = 8 * 60;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface DayGridProps {
-  day: TZDate;
+  day: Day;
   now: number;
   /** The visits of `day`, by start. */
   appointments: readonly Appointment[];
   refreshControl: ReactElement<RefreshControlProps>;
-  onBook: (day: TZDate, time: string) => void;
+  onBook: (day: Day, time: string) => void;
 }
 
 function toOffset(minutes: number): number {
@@ -61,7 +60,7 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
   const account = useAccount();
   const scrollView = useRef<ScrollViewInstance>(null);
   const blocks = layOutVisits(appointments, day);
-  const nowMinute = isSameDay(day, now) ? getMinuteOfDay(now, day) : null;
+  const nowMinute = now >= day.start && now < day.end ? getMinuteOfDay(now, day) : null;
 
   function scrollToFirstHour(): void {
     const dayStart = Math.min(blocks[0]?.start ?? DEFAULT_FIRST_MINUTE, DEFAULT_FIRST_MINUTE);
@@ -69,8 +68,7 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
     scrollView.current?.scrollTo({ y: toOffset(firstMinute - (firstMinute % 60)), animated: false });
   }
   const handleDayChange = useEffectEvent(scrollToFirstHour);
-  const dayTime = day.getTime();
-  useEffect(() => handleDayChange(), [dayTime]);
+  useEffect(() => handleDayChange(), [day.date]);
 
   return (
     <ScrollView

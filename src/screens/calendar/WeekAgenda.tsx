@@ -1,11 +1,8 @@
-import type { TZDate } from '@date-fns/tz';
-import { isEqual } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
 
-import { findVisitsOnDay, listWeekDays } from '../../domain/calendar';
-import { getOpenIntervals } from '../../domain/workingHours';
+import { findVisitsOnDay, isWorkingDay, listWeekDays, type Day } from '../../domain/calendar';
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
 import { createStyles, FAB_CLEARANCE, Icon, spacing, Text, Touchable, TOUCH_TARGET, useFormat } from '../../ui';
@@ -13,12 +10,12 @@ import { DayBadge } from './DayBadge';
 import { VisitBlock } from './VisitBlock';
 
 interface WeekAgendaProps {
-  selectedDay: TZDate;
-  today: TZDate;
+  selectedDay: Day;
+  today: Day;
   appointments: readonly Appointment[];
   refreshControl: ReactElement<RefreshControlProps>;
-  onOpenDay: (day: TZDate) => void;
-  onBook: (day: TZDate) => void;
+  onOpenDay: (day: Day) => void;
+  onBook: (day: Day) => void;
 }
 
 /** A row per day, because seven columns leave no room for a name on a phone. */
@@ -31,11 +28,11 @@ export function WeekAgenda({ selectedDay, today, appointments, refreshControl, o
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       {listWeekDays(selectedDay).map((day) => {
         const visits = findVisitsOnDay(appointments, day);
-        const isToday = isEqual(day, today);
-        const emptyLabel = t(getOpenIntervals(account, day).length > 0 ? 'freeDay' : 'closedDay');
+        const isToday = day.date === today.date;
+        const emptyLabel = t(isWorkingDay(account, day) ? 'freeDay' : 'closedDay');
         return (
-          <View key={day.getTime()} style={styles.day}>
-            <Touchable label={format.longDate(day)} onPress={() => onOpenDay(day)} style={styles.badge}>
+          <View key={day.start} style={styles.day}>
+            <Touchable label={format.longDate(day.start)} onPress={() => onOpenDay(day)} style={styles.badge}>
               <DayBadge day={day} isToday={isToday} isSelected={isToday} />
             </Touchable>
             <View style={styles.visits}>
@@ -44,7 +41,7 @@ export function WeekAgenda({ selectedDay, today, appointments, refreshControl, o
               ))}
               {visits.length === 0 && (
                 <Touchable
-                  label={`${emptyLabel}. ${t('bookOn', { date: format.longDate(day) })}`}
+                  label={`${emptyLabel}. ${t('bookOn', { date: format.longDate(day.start) })}`}
                   onPress={() => onBook(day)}
                   style={styles.empty}
                 >

@@ -1,18 +1,16 @@
-import type { TZDate } from '@date-fns/tz';
-import { isEqual } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { findVisitsOnDay, listWeekDays } from '../../domain/calendar';
+import { findVisitsOnDay, listWeekDays, type Day } from '../../domain/calendar';
 import type { Appointment } from '../../state/appointments';
 import { createStyles, radii, spacing, Touchable, useFormat } from '../../ui';
 import { DayBadge } from './DayBadge';
 
 interface WeekStripProps {
-  selectedDay: TZDate;
-  today: TZDate;
+  selectedDay: Day;
+  today: Day;
   appointments: readonly Appointment[];
-  onSelect: (day: TZDate) => void;
+  onSelect: (day: Day) => void;
 }
 
 export function WeekStrip({ selectedDay, today, appointments, onSelect }: WeekStripProps) {
@@ -23,17 +21,17 @@ export function WeekStrip({ selectedDay, today, appointments, onSelect }: WeekSt
     <View role="tablist" aria-label={t('week')} style={styles.strip}>
       {listWeekDays(selectedDay).map((day) => {
         const count = findVisitsOnDay(appointments, day).length;
-        const isSelected = isEqual(day, selectedDay);
+        const isSelected = day.date === selectedDay.date;
         return (
           <Touchable
-            key={day.getTime()}
+            key={day.start}
             role="tab"
             aria-selected={isSelected}
-            label={`${format.longDate(day)}, ${t('appointmentCount', { count })}`}
+            label={`${format.longDate(day.start)}, ${t('appointmentCount', { count })}`}
             onPress={() => onSelect(day)}
             style={styles.day}
           >
-            <DayBadge day={day} isToday={isEqual(day, today)} isSelected={isSelected} />
+            <DayBadge day={day} isToday={day.date === today.date} isSelected={isSelected} />
             <View style={[styles.dot, count > 0 && styles.filledDot]} />
           </Touchable>
         );

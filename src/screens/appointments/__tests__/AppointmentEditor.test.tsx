@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { buildAppointment } from '../../../../dev/testing/factories/appointments';
 import { buildClient } from '../../../../dev/testing/factories/clients';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const client = buildClient({ address: 'Αιόλου 12' });
@@ -15,8 +16,6 @@ async function openEditor(url, { appointments = [], ...options } = {}) {
   await act(async () => router.push(url));
   return app;
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test("books with the client's address and a 24-hour reminder, and previews its text", async () => {
   const { server } = await openEditor(NEW_URL);
