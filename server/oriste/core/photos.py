@@ -1,11 +1,12 @@
 import hashlib
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
 from uuid import uuid4
 
 from django.core.files.base import ContentFile, File
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 from rest_framework.exceptions import ValidationError
 
@@ -15,6 +16,15 @@ MAX_EDGE_PIXELS = 2048
 THUMBNAIL_EDGE_PIXELS = 480
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 JPEG_QUALITIES = (85, 70, 50, 30)
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 register_heif_opener(thumbnails=False)
 
@@ -46,14 +56,20 @@ def decode_image(content: bytes) -> Image.Image:
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            upright = ImageOps.exif_transpose(source).convert("RGBA")
+            upright = apply_orientation(source).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise ValidationError(f"The photo exceeds {MAX_PIXEL_COUNT} pixels.", code="photo_too_many_pixels") from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError, struct.error) as error:
         raise ValidationError("The file is not a JPEG, PNG, WebP or HEIF image.", code="photo_invalid") from error
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)
     return image
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the EXIF block, which raises when any other tag is malformed.
+    method = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    return image if method is None else image.transpose(method)
 
 
 def encode_jpeg(image: Image.Image) -> "ContentFile[bytes]":

@@ -38,6 +38,15 @@ def test_heif_photo_is_turned_upright_once():
     assert (image.format, image.size) == ("JPEG", (300, 400))
 
 
+def test_photo_with_a_malformed_exif_tag_is_turned_upright():
+    # Two tags: orientation 6, and XResolution stored as text instead of a rational.
+    tags = bytes.fromhex("0002011200030000000100060000011a0002000000026100000000000000")
+
+    photo = process_photo(build_upload(exif=b"Exif\0\0MM\0*\0\0\0\x08" + tags, dpi=(72, 72)))
+
+    assert Image.open(photo.image).size == (48, 64)
+
+
 def test_photo_and_thumbnail_have_no_metadata():
     photo = process_photo(build_camera_upload())
 
