@@ -35,7 +35,13 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
   }
 
   return (
-    <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={t('photo.title')}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is a separate window, outside the app's own gesture root. */}
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.bar}>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,24 +38,34 @@ interface QuoteEditorProps {
   onSend: () => void;
 }
 
+function toFormValues(quote: Quote | undefined) {
+  const { lines = [], validDays = DEFAULT_VALID_DAYS, notes = '' } = quote ?? {};
+  return { lines, validDays: String(validDays), notes };
+}
+
 export function QuoteEditor({ draft, original, clientName, firstDescription, onSave, onSend }: QuoteEditorProps) {
   const { t } = useTranslation('quotes');
   const { t: tCommon } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const { confirm } = useDialogs();
-  const { lines = [], validDays = DEFAULT_VALID_DAYS, notes = '' } = draft ?? original ?? {};
-  const [savedContent, setSavedContent] = useState<QuoteContent>({ lines, validDays, notes });
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(createQuoteSchema(t)),
-    defaultValues: { lines, validDays: String(validDays), notes },
+    defaultValues: toFormValues(draft ?? original),
   });
   const { field: linesField, fieldState: linesState } = useController({ control, name: 'lines' });
-  const leave = useUnsavedChangesGuard(formState.isDirty);
+  const { isDirty } = formState;
+  const leave = useUnsavedChangesGuard(isDirty);
+
+  // Follows edits from another phone, so that the prices on screen are the ones that get sent.
+  useEffect(() => {
+    if (draft && !isDirty) reset(toFormValues(draft));
+  }, [draft, isDirty, reset]);
 
   function saveContent(content: QuoteContent): void {
+    const { defaultValues } = formState;
+    const savedContent = { ...defaultValues, validDays: Number(defaultValues?.validDays) } as QuoteContent;
     onSave(content, pickChangedFields(savedContent, content));
-    setSavedContent(content);
     reset(getValues());
   }
 

@@ -131,6 +131,26 @@ test('saving a draft patches only the edited field', async () => {
   expect(server.requests.find(({ path }) => path.startsWith('/quotes/')).body).toEqual({ notes: 'Two-year warranty' });
 });
 
+test('an open draft shows a price that another phone changed', async () => {
+  const draft = buildQuote({ clientId: client.id });
+  const { server } = await renderDraft(draft);
+
+  await act(async () => server.putRow('quotes', { ...draft, lines: [buildQuoteLine({ unitPriceCents: 10_000 })] }));
+
+  expect(await screen.findByLabelText('Total: €248.00')).toBeOnTheScreen();
+});
+
+test('an edit from another phone does not replace typed text', async () => {
+  const draft = buildQuote({ clientId: client.id });
+  const { server } = await renderDraft(draft);
+  await fireEvent.changeText(screen.getByLabelText('Notes'), 'Two-year warranty');
+  await act(async () => server.putRow('quotes', { ...draft, validDays: 7 }));
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRows('quotes')).toMatchObject([{ notes: 'Two-year warranty', validDays: 7 }]));
+});
+
 test('deleting a line updates the totals', async () => {
   const lines = [buildQuoteLine(), buildQuoteLine({ description: 'Labour' })];
   await renderDraft(buildQuote({ clientId: client.id, lines }));
