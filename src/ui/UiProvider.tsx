@@ -11,6 +11,7 @@ import type { DatePicker } from '../services/datePicker';
 import { DatePickerContext } from './DateField';
 import { DialogsProvider } from './dialogs';
 import { ScreenBannerContext } from './Screen';
+import { DarkModeContext } from './theme';
 import { ToastHost } from './toast';
 import { darkColors, lightColors } from './tokens';
 import { FormatContext } from './useFormat';
@@ -32,15 +33,17 @@ export function UiProvider({ timeZone = DEFAULT_TIME_ZONE, datePicker, banner, c
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
-          <FormatContext value={format}>
-            <DatePickerContext value={datePicker}>
-              <ScreenBannerContext value={banner}>
-                <StatusBar style="light" />
-                <DialogsProvider>{children}</DialogsProvider>
-                <ToastHost />
-              </ScreenBannerContext>
-            </DatePickerContext>
-          </FormatContext>
+          <DarkModeContext value={isDark}>
+            <FormatContext value={format}>
+              <DatePickerContext value={datePicker}>
+                <ScreenBannerContext value={banner}>
+                  <StatusBar style="light" />
+                  <DialogsProvider>{children}</DialogsProvider>
+                  <ToastHost />
+                </ScreenBannerContext>
+              </DatePickerContext>
+            </FormatContext>
+          </DarkModeContext>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

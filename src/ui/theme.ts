@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './tokens';
 
+/** UiProvider subscribes to the system's colour scheme once, so that components need no listener each. */
+export const DarkModeContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(DarkModeContext) ? darkColors : lightColors;
 }
 
 /** Builds the light and dark style sheets once, and returns a hook that selects the current one. */
@@ -13,6 +17,6 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(DarkModeContext) ? darkStyles : lightStyles;
   };
 }
