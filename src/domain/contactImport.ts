@@ -39,13 +39,13 @@ export function createImportCandidate(contact: DeviceContact): ImportCandidate {
 }
 
 /** `clientPhones` holds the numbers of named clients; an unnamed thread is merged into the imported client. */
-export function getSkipReason(candidate: ImportCandidate, clientPhones: { has(phone: string): boolean }) {
+export function getSkipReason(candidate: ImportCandidate, clientPhones: ReadonlySet<string>): SkipReason | null {
   if (!candidate.hasAnyNumber) return 'noNumber';
   if (candidate.phones.length === 0) return 'invalidNumber';
   return candidate.phones.some((phone) => clientPhones.has(phone)) ? 'alreadyClient' : null;
 }
 
-export function planImport(candidates: ImportCandidate[], clientPhones: { has(phone: string): boolean }): ImportPlan {
+export function planImport(candidates: ImportCandidate[], clientPhones: ReadonlySet<string>): ImportPlan {
   const plan: ImportPlan = { added: [], skipped: [] };
   const importedPhones = new Set<string>();
 

@@ -26,16 +26,19 @@ export const selectBlockedClients = createSelector([selectSortedClients], (clien
 );
 
 /** The numbers that no other client may take. An unnamed client's number is free, since saving it merges the thread. */
-export const selectNamedClientsByPhone = createSelector(
+export const selectNamedClientPhones = createSelector(
   [selectClients],
-  (clients) =>
-    new Map(clients.flatMap((client) => (client.name ? client.phones.map((phone) => [phone, client] as const) : []))),
+  (clients) => new Set(clients.flatMap((client) => (client.name ? client.phones : []))),
 );
 
+/** Until the server merges them, a client saved offline and an unnamed thread can hold the same number. */
+export function selectClientsByPhone(state: RootState, phone: string): Client[] {
+  return selectClients(state).filter((client) => client.phones.includes(phone));
+}
+
 export function selectClientByPhone(state: RootState, phone: string): Client | undefined {
-  return (
-    selectNamedClientsByPhone(state).get(phone) ?? selectClients(state).find((client) => client.phones.includes(phone))
-  );
+  const holders = selectClientsByPhone(state, phone);
+  return holders.find((client) => client.name !== '') ?? holders[0];
 }
 
 export function buildNewClient(fields: Partial<Client>): NewRow<'clients'> {

@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from oriste.accounts.models import Account
+from oriste.clients.activity import get_latest_instant
 from oriste.clients.merging import merge_clients
 from oriste.clients.models import MAX_PHONE_COUNT, Client, ClientPhone
 from oriste.core.errors import RuleError
@@ -75,18 +76,14 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
     with account_transaction(client.account_id):
         for field_name, value in changes.items():
             if field_name == "read_count":
-                _advance_read_count(client, value)
+                # A stale read_count from another phone never makes items unread again.
+                client.read_count = min(max(client.read_count, value), client.incoming_count)
             else:
                 setattr(client, field_name, value)
+        # Nobody calls back a blocked or a withheld number, so its missed calls are settled here.
+        if client.is_blocked or (client.is_hidden_number and client.unread_count == 0):
+            client.last_contacted_at = get_latest_instant(client.last_contacted_at, client.last_missed_call_at)
         save_client(client)
-
-
-def _advance_read_count(client: Client, read_count: int) -> None:
-    # A stale read_count from another phone never makes items unread again.
-    client.read_count = min(max(client.read_count, read_count), client.incoming_count)
-    # Nobody can call a withheld number back, so reading its thread settles its missed calls.
-    if client.is_hidden_number and client.unread_count == 0:
-        client.last_contacted_at = client.last_missed_call_at
 
 
 def _create_phone_entries(clients: list[Client]) -> None:

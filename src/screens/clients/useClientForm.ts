@@ -8,7 +8,7 @@ import { pickChangedFields } from '../../domain/changedFields';
 import { MAX_PHONE_COUNT } from '../../domain/clients';
 import { parsePhoneNumber } from '../../domain/phoneNumbers';
 import { suggestSalutation } from '../../domain/salutation';
-import { buildNewClient, selectNamedClientsByPhone, type Client } from '../../state/clients';
+import { buildNewClient, selectClientsByPhone, type Client } from '../../state/clients';
 import { useAppStore } from '../../state/hooks';
 import { useOutbox } from '../../state/useOutbox';
 import { convertToFormValues, createClientFormSchema } from './clientFormSchema';
@@ -45,8 +45,8 @@ export function useClientForm(client: Client | undefined, prefill: ClientPrefill
   const [defaultValues] = useState(() => convertToFormValues(applyPrefill(initialDetails, prefill)));
 
   function findHolderName(phone: string): string | undefined {
-    const holder = selectNamedClientsByPhone(store.getState()).get(phone);
-    return holder?.id === client?.id ? undefined : holder?.name;
+    const holders = selectClientsByPhone(store.getState(), phone);
+    return holders.find((holder) => holder.name !== '' && holder.id !== client?.id)?.name;
   }
 
   const form = useForm({

@@ -106,3 +106,9 @@ def test_reading_the_hidden_number_thread_clears_its_missed_call_flag(api, accou
     record_item(client, kind=ActivityKind.MISSED_CALL, is_unread=True)
 
     assert api.patch(f"/clients/{client.id}", {"readCount": 1}).json()["hasMissedCall"] is False
+
+
+def test_blocking_clears_the_missed_call_flag(api, client):
+    record_item(client, kind=ActivityKind.MISSED_CALL)
+
+    assert api.patch(f"/clients/{client.id}", {"isBlocked": True}).json()["hasMissedCall"] is False

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getSkipReason, planImport, type ImportPlan } from '../../../domain/contactImport';
 import { createSearchMatcher } from '../../../domain/search';
-import { selectNamedClientsByPhone } from '../../../state/clients';
+import { selectNamedClientPhones } from '../../../state/clients';
 import { useAppSelector } from '../../../state/hooks';
 import { Button, EmptyState, Row, Screen, SearchBar } from '../../../ui';
 import { ContactRow } from './ContactRow';
@@ -14,7 +14,7 @@ type ContactSelectionProps = { candidates: SearchableCandidate[]; onImport: (pla
 
 export function ContactSelection({ candidates, onImport }: ContactSelectionProps) {
   const { t } = useTranslation(['clients', 'common']);
-  const clientPhones = useAppSelector(selectNamedClientsByPhone);
+  const clientPhones = useAppSelector(selectNamedClientPhones);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 
