@@ -30,7 +30,7 @@ export default {
     client: 'Πελάτης',
     dueDate: 'Ως πότε',
     noDueDate: 'Χωρίς',
-    otherDate: 'Άλλη μέρα',
+    otherDate: 'Άλλη…',
     date: 'Ημερομηνία',
     openThread: 'Ιστορικό πελάτη',
     delete: 'Διαγραφή εργασίας',

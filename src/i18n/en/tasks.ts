@@ -32,7 +32,7 @@ export default {
     client: 'Client',
     dueDate: 'Due',
     noDueDate: 'No date',
-    otherDate: 'Another day',
+    otherDate: 'Other…',
     date: 'Date',
     openThread: 'Client history',
     delete: 'Delete task',

@@ -68,6 +68,8 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           autoComplete="off"
           autoCorrect={false}
           maxLength={CLIENT_FIELD_MAX_LENGTHS.email}
+          onChangeText={() => form.clearErrors('email')}
+          onBlur={() => void form.trigger('email')}
           onSubmitEditing={() => setFocus('notes')}
         />
         <FormTextField

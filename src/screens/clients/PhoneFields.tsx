@@ -22,6 +22,8 @@ export function PhoneFields({ form }: { form: UseFormReturn<ClientFormValues, un
           keyboardType="phone-pad"
           autoComplete="off"
           maxLength={40}
+          onChangeText={() => form.clearErrors(`phones.${index}.text`)}
+          onBlur={() => void form.trigger(`phones.${index}.text`)}
           onSubmitEditing={() => form.setFocus(index + 1 < fields.length ? `phones.${index + 1}.text` : 'address')}
           trailing={
             fields.length > 1 && (

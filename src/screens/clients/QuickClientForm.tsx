@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CLIENT_FIELD_MAX_LENGTHS } from '../../domain/clientDetails';
 import { suggestSalutation } from '../../domain/salutation';
-import { Button, FormTextField, Row, spacing } from '../../ui';
+import { Button, FormTextField, Row, spacing, Text } from '../../ui';
 import { useClientForm, type ClientPrefill } from './useClientForm';
 
 type QuickClientFormProps = { prefill: ClientPrefill; onCreate: (clientId: string) => void; onCancel: () => void };
@@ -18,6 +18,7 @@ export function QuickClientForm({ prefill, onCreate, onCancel }: QuickClientForm
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Text role="heading" variant="heading" color="accent">{t('form.newTitle')}</Text>
       <FormTextField
         control={form.control}
         name="name"

@@ -50,7 +50,6 @@ export function useClientForm(client: Client | undefined, prefill: ClientPrefill
   }
 
   const form = useForm({
-    mode: 'onTouched',
     resolver: zodResolver(createClientFormSchema(t, findHolderName)),
     defaultValues,
   });

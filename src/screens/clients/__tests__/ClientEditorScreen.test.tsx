@@ -45,6 +45,15 @@ test.each([
   expect(store.getState().outbox.entries).toEqual([]);
 });
 
+test('an invalid phone shows its error when the field loses focus', async () => {
+  await renderApp({ url: '/client/new' });
+  await fillField('Phone', '69400');
+
+  await fireEvent(screen.getByLabelText('Phone'), 'blur');
+
+  expect(await screen.findByText(/not valid/)).toBeOnTheScreen();
+});
+
 test('names the client who already holds the number', async () => {
   await renderApp({ url: '/client/new?name=Nikos&phone=6940000101', rows: { clients: [buildClient()] } });
 
