@@ -12,8 +12,7 @@ const FIELDS = [
 
 export const deviceContacts: Contacts = {
   async isAccessDenied() {
-    const { granted, canAskAgain } = await getPermissionsAsync();
-    return !granted && !canAskAgain;
+    return (await getPermissionsAsync()).status === 'denied';
   },
 
   async loadContacts() {

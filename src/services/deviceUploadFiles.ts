@@ -12,7 +12,7 @@ export const deviceUploadFiles: UploadFiles = {
     const directory = getDirectory();
     directory.create({ idempotent: true });
     const file = new File(uri);
-    await file.copy(directory);
+    await file.copy(directory, { overwrite: true });
     return file.name;
   },
 
