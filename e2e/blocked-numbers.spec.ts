@@ -1,7 +1,11 @@
 import { expect, test } from './support/fixtures';
 import { createMobileNumber } from './support/numbers';
 
-test('a blocked number causes no push, task, reply or count until it is unblocked', async ({ app, technician, devConsole }) => {
+test('a blocked number causes no push, task, reply or count until it is unblocked', async ({
+  app,
+  technician,
+  devConsole,
+}) => {
   const { api, businessNumber: to, pushToken } = technician;
   const from = createMobileNumber();
   const getJson = async (path) => (await api.get(path)).json();

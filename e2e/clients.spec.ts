@@ -16,7 +16,10 @@ async function saveClient(app, { name, phone }) {
   await expect(app.getByRole('heading', { name })).toBeVisible();
 }
 
-test('acceptance 10: a client created offline cannot be called and syncs after reconnecting', async ({ app, technician }) => {
+test('acceptance 10: a client created offline cannot be called and syncs after reconnecting', async ({
+  app,
+  technician,
+}) => {
   await app.context().setOffline(true);
   await openClientForm(app);
 
@@ -33,7 +36,11 @@ test('acceptance 10: a client created offline cannot be called and syncs after r
   await expect(app.getByRole('button', { name: 'Κλήση', exact: true })).toBeEnabled();
 });
 
-test('acceptance 11: deleting a client removes its thread and its recordings', async ({ app, technician, devConsole }) => {
+test('acceptance 11: deleting a client removes its thread and its recordings', async ({
+  app,
+  technician,
+  devConsole,
+}) => {
   const { api, businessNumber: to } = technician;
   const from = createMobileNumber();
   const client = await (await api.post('/clients', { data: { name: 'Μαρία Παπαδάκη', phones: [from] } })).json();
@@ -56,7 +63,11 @@ test('acceptance 11: deleting a client removes its thread and its recordings', a
   }
 });
 
-test('a client saved offline absorbs the thread that its number opened meanwhile', async ({ app, technician, devConsole }) => {
+test('a client saved offline absorbs the thread that its number opened meanwhile', async ({
+  app,
+  technician,
+  devConsole,
+}) => {
   const from = createMobileNumber();
   await app.context().setOffline(true);
   await devConsole.post('/dev/sms', { from, to: technician.businessNumber, body: 'Πότε μπορείτε;' });

@@ -51,7 +51,12 @@ function PickerContent({ onSelect }: Pick<ClientPickerProps, 'onSelect'>) {
   return (
     <>
       <SearchBar value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
-      <ListRow title={t('form.newTitle')} label={t('form.newTitle')} leading={<Avatar icon="add" />} onPress={() => setIsCreating(true)} />
+      <ListRow
+        title={t('form.newTitle')}
+        label={t('form.newTitle')}
+        leading={<Avatar icon="add" />}
+        onPress={() => setIsCreating(true)}
+      />
       {(matches.length > 0 || isSearching) && <ClientResultList clients={matches} onPress={onSelect} />}
     </>
   );

@@ -18,7 +18,9 @@ export function QuickClientForm({ prefill, onCreate, onCancel }: QuickClientForm
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Text role="heading" variant="heading" color="accent">{t('form.newTitle')}</Text>
+      <Text role="heading" variant="heading" color="accent">
+        {t('form.newTitle')}
+      </Text>
       <FormTextField
         control={form.control}
         name="name"
