@@ -14,6 +14,17 @@ DEMO_DETAILS = {"business_name": "Υδραυλικά Νικολάου", "trade":
 FEATURES = ["clients", "tasks", "messaging", "calls", "appointments", "quotes", "requests", "notes"]
 
 
+def set_demo_hours(account: Account) -> None:
+    split_day = {"end": "14:00", "second_start": "17:00", "second_end": "21:00"}
+    account.save_changes(
+        working_hours=[day | split_day if day["weekday"] in (1, 3) else day for day in account.working_hours],
+        closed_on_holidays=True,
+        missed_call_reply="Είμαστε σε δουλειά. Θα σας καλέσουμε μόλις τελειώσουμε.",
+        # Time off that has ended: a current one would close the demo line.
+        time_off_until=timezone.localdate() - timedelta(days=25),
+    )
+
+
 @transaction.atomic
 def load_demo_account() -> None:
     """Creates the demo plumber and a few weeks of history, unless the account exists."""
@@ -22,6 +33,7 @@ def load_demo_account() -> None:
     account = Account.objects.create_account(DEMO_EMAIL, created_at=timezone.now() - timedelta(days=60))
     onboard_account(account, **DEMO_DETAILS)
     with account_transaction(account.id):
+        set_demo_hours(account)
         for feature in FEATURES:
             if find_spec(f"dev.demo.{feature}"):
                 import_module(f"dev.demo.{feature}").load(account)
