@@ -3606,6 +3606,8 @@ components:
         sendAt:
           type: string
           format: date-time
+        isServiceReminder:
+          type: boolean
     PatchedTaskRequest:
       type: object
       properties:
@@ -3985,6 +3987,8 @@ components:
         sendAt:
           type: string
           format: date-time
+        isServiceReminder:
+          type: boolean
         messageId:
           type: string
           format: uuid
@@ -4016,6 +4020,7 @@ components:
       - createdAt
       - failureReason
       - id
+      - isServiceReminder
       - messageId
       - sendAt
       - status
@@ -4031,6 +4036,8 @@ components:
         sendAt:
           type: string
           format: date-time
+        isServiceReminder:
+          type: boolean
       required:
       - body
       - clientId
@@ -4119,6 +4126,7 @@ components:
       - undeliverable
       - outcome_unknown
       - expired
+      - overdue
       type: string
     SpeakerEnum:
       enum:

@@ -19,6 +19,7 @@ from oriste.messaging.models import (
 )
 
 IN, OUT = MessageDirection.IN, MessageDirection.OUT
+SERVICE_REMINDER = "Ήρθε ο καιρός για το σέρβις σας. Καλέστε μας ή απαντήστε εδώ για να κλείσουμε ραντεβού."
 
 # Client key, age in hours, direction and text.
 DELIVERED_SMS = [
@@ -62,7 +63,7 @@ def load(account: Account) -> None:
 
 
 def create_scheduled_messages(account: Account) -> None:
-    body = f"{account.business_name}: ήρθε η ώρα για το ετήσιο σέρβις. Απαντήστε μας για να κλείσουμε ραντεβού."
+    body = f"{account.business_name}: {SERVICE_REMINDER}"
     sent_message = create_message(account, "eleni", 74, body, kind=MessageKind.SCHEDULED)
     ScheduledMessage.objects.create(
         account=account,
@@ -71,13 +72,16 @@ def create_scheduled_messages(account: Account) -> None:
         send_at=sent_message.created_at,
         status=ScheduledMessageStatus.SENT,
         message=sent_message,
+        is_service_reminder=True,
     )
 
-    morning = timezone.localtime(timezone=account.zone).replace(hour=9, minute=0, second=0, microsecond=0)
-    for client_key, day_count in [("sotiris", 12), ("petros", 140)]:
+    morning = timezone.localtime(timezone=account.zone).replace(hour=10, minute=0, second=0, microsecond=0)
+    for client_key, day_count in [("petros", 12), ("sotiris", 162)]:
         client = get_demo_client(account, client_key)
         send_at = morning + timedelta(days=day_count)
-        ScheduledMessage.objects.create(account=account, client=client, body=body, send_at=send_at)
+        ScheduledMessage.objects.create(
+            account=account, client=client, body=body, send_at=send_at, is_service_reminder=True
+        )
 
 
 def create_message(account: Account, client_key: str, age_hours: float, body: str, **overrides: Any) -> Message:

@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from oriste.accounts.models import Account, BusinessNumber, SignInCode
 from oriste.accounts.numbers import assign_free_number
-from oriste.accounts.signals import account_onboarded
+from oriste.accounts.signals import account_onboarded, account_updated
 from oriste.core.events import publish_revocation
 from oriste.core.transactions import account_transaction
 
@@ -18,6 +18,14 @@ def onboard_account(account: Account, **values: Any) -> None:
             account.save_changes(onboarded_at=timezone.now())
             account_onboarded.send(Account, account=account)
         assign_free_number(account)
+
+
+def update_account(account: Account, **values: Any) -> None:
+    with account_transaction(account.id):
+        account.refresh_from_db()
+        previous_values = {name: getattr(account, name) for name in values if getattr(account, name) != values[name]}
+        account.save_changes(**values)
+        account_updated.send(Account, account=account, previous_values=previous_values)
 
 
 def delete_account(account: Account) -> None:

@@ -5,6 +5,7 @@ from oriste.accounts.models import Account
 from oriste.clients.activity import get_latest_instant
 from oriste.clients.merging import merge_clients
 from oriste.clients.models import MAX_PHONE_COUNT, Client, ClientPhone
+from oriste.clients.signals import client_phones_saved
 from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction
 
@@ -50,6 +51,7 @@ def save_client(client: Client) -> None:
             merge_clients(source=holder, target=client)
         client.phone_entries.all().delete()
         _create_phone_entries([client])
+        client_phones_saved.send(Client, client=client)
 
 
 def create_clients(account_id: UUID, clients: list[Client]) -> None:

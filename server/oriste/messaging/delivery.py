@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from celery import shared_task
@@ -31,6 +31,8 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(seconds=30))
 CLAIM_TIMEOUT = timedelta(minutes=2)
+# After an outage or a suspension, a text such as "I will be there at 10" would mislead the client.
+MAX_SEND_DELAY = timedelta(hours=1)
 
 # A status only moves forward in this list. Delivered follows failed, because a report can settle an unknown outcome.
 STATUS_ORDER = [MessageStatus.QUEUED, MessageStatus.SENT, MessageStatus.FAILED, MessageStatus.DELIVERED]
@@ -58,13 +60,20 @@ def get_due_messages() -> QuerySet[Message]:
     return Message.objects.filter(status=MessageStatus.QUEUED, claimed_at=None, next_attempt_at__lte=timezone.now())
 
 
+def check_deadline(*, due_at: datetime, not_after: datetime | None) -> SmsFailureReason | None:
+    """Return why it is too late to send. A message with `not_after` stays valid until then, however late it is."""
+    if not_after:
+        return SmsFailureReason.EXPIRED if not_after <= timezone.now() else None
+    return SmsFailureReason.OVERDUE if due_at + MAX_SEND_DELAY < timezone.now() else None
+
+
 def claim_message(message_id: UUID) -> OutgoingSms | None:
-    """Return the SMS to submit, or None if the message is not due, has expired or belongs to another worker."""
+    """Return the SMS to submit, or None if the message is not due, is too late or belongs to another worker."""
     with lock_message(get_due_messages().filter(id=message_id)) as message:
         if message is None:
             return None
-        if message.not_after and message.not_after <= timezone.now():
-            advance_status(message, MessageStatus.FAILED, SmsFailureReason.EXPIRED)
+        if failure_reason := check_deadline(due_at=message.created_at, not_after=message.not_after):
+            advance_status(message, MessageStatus.FAILED, failure_reason)
             return None
         sender = message.account.sms_sender
         if not sender:

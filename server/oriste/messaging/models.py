@@ -47,6 +47,7 @@ class SmsFailureReason(models.TextChoices):
     UNDELIVERABLE = "undeliverable"
     OUTCOME_UNKNOWN = "outcome_unknown"
     EXPIRED = "expired"
+    OVERDUE = "overdue"
 
 
 class AutomaticReplyOutcome(models.TextChoices):
@@ -97,6 +98,7 @@ class ScheduledMessage(SyncedModel):
     failure_reason = models.CharField(max_length=32, choices=SmsFailureReason, null=True, blank=True)
     appointment_id = models.UUIDField(null=True, blank=True, db_index=True)
     not_after = models.DateTimeField(null=True, blank=True)
+    is_service_reminder = models.BooleanField(default=False)
     # Set when sending begins; from then on the row cannot be edited.
     message = models.OneToOneField(
         Message, on_delete=models.SET_NULL, null=True, blank=True, related_name="scheduled_message"

@@ -7,6 +7,7 @@ from django.utils import timezone
 from oriste.clients.models import Client
 from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction
+from oriste.messaging.delivery import check_deadline
 from oriste.messaging.models import (
     Message,
     MessageKind,
@@ -17,6 +18,7 @@ from oriste.messaging.models import (
 )
 from oriste.messaging.notifications import notify_send_failed
 from oriste.messaging.outgoing import delete_message, queue_sms, validate_recipient, validate_sms_length
+from oriste.messaging.signals import reminder_cancelled
 
 MIN_LEAD_TIME = timedelta(minutes=5)
 # The longest calendar year, so that the same date next year is always in range.
@@ -30,6 +32,7 @@ def schedule_message(
     send_at: datetime,
     appointment_id: UUID | None = None,
     not_after: datetime | None = None,
+    is_service_reminder: bool = False,
 ) -> ScheduledMessage:
     """Store an SMS for `send_at`. It fails instead of leaving at or after `not_after`.
 
@@ -47,6 +50,7 @@ def schedule_message(
             send_at=send_at,
             appointment_id=appointment_id,
             not_after=not_after,
+            is_service_reminder=is_service_reminder,
         )
 
 
@@ -76,12 +80,19 @@ def cancel_scheduled_message(*, scheduled_message: ScheduledMessage) -> Schedule
     """Cancel a message that has not left, or dismiss one that failed. A repeat changes nothing."""
     with account_transaction(scheduled_message.account_id):
         scheduled_message.refresh_from_db()
-        if scheduled_message.status not in (ScheduledMessageStatus.FAILED, ScheduledMessageStatus.CANCELLED):
-            require_unsent(scheduled_message)
-            withdraw_queued_message(scheduled_message)
-        scheduled_message.status = ScheduledMessageStatus.CANCELLED
-        scheduled_message.save()
+        was_pending = scheduled_message.status == ScheduledMessageStatus.PENDING
+        mark_cancelled(scheduled_message)
+        if was_pending and scheduled_message.appointment_id:
+            reminder_cancelled.send(ScheduledMessage, appointment_id=scheduled_message.appointment_id)
     return scheduled_message
+
+
+def mark_cancelled(scheduled_message: ScheduledMessage) -> None:
+    if scheduled_message.status not in (ScheduledMessageStatus.FAILED, ScheduledMessageStatus.CANCELLED):
+        require_unsent(scheduled_message)
+        withdraw_queued_message(scheduled_message)
+    scheduled_message.status = ScheduledMessageStatus.CANCELLED
+    scheduled_message.save()
 
 
 def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
@@ -91,7 +102,7 @@ def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
             status__in=(ScheduledMessageStatus.PENDING, ScheduledMessageStatus.FAILED),
             message__claimed_at=None,
         ):
-            cancel_scheduled_message(scheduled_message=reminder)
+            mark_cancelled(reminder)
         # A reminder that a worker is submitting cannot be stopped, but it must not be retried or resent.
         Message.objects.filter(
             scheduled_message__appointment_id=appointment_id, status__in=(MessageStatus.QUEUED, MessageStatus.FAILED)
@@ -109,6 +120,9 @@ def queue_scheduled_message(*, account_id: UUID, scheduled_message_id: UUID) -> 
     with account_transaction(account_id):
         scheduled_message = get_due_scheduled_messages().filter(id=scheduled_message_id).first()
         if scheduled_message is None:
+            return
+        if failure_reason := check_deadline(due_at=scheduled_message.send_at, not_after=scheduled_message.not_after):
+            fail_scheduled_message(scheduled_message, failure_reason)
             return
         try:
             scheduled_message.message = queue_sms(

@@ -44,7 +44,7 @@ class ScheduledMessageSerializer(SyncedModelSerializer[ScheduledMessage]):
     class Meta:
         model = ScheduledMessage
         read_only_fields = ["status", "failure_reason", "appointment_id"]
-        fields = ["client_id", "body", "send_at", "message_id", *read_only_fields]
+        fields = ["client_id", "body", "send_at", "is_service_reminder", "message_id", *read_only_fields]
         extra_kwargs = {"id": {"read_only": True}}
 
     def validate_client_id(self, client: Client) -> Client:

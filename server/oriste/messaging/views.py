@@ -42,7 +42,12 @@ class ScheduledMessageViewSet(CreateMixin, UpdateMixin, ReadOnlySyncedViewSet[Sc
 
     def perform_create(self, serializer: BaseSerializer[ScheduledMessage]) -> None:
         values = serializer.validated_data
-        serializer.instance = schedule_message(client=values["client"], body=values["body"], send_at=values["send_at"])
+        serializer.instance = schedule_message(
+            client=values["client"],
+            body=values["body"],
+            send_at=values["send_at"],
+            is_service_reminder=values.get("is_service_reminder", False),
+        )
 
     def perform_update(self, serializer: BaseSerializer[ScheduledMessage]) -> None:
         scheduled_message, values = serializer.instance, serializer.validated_data

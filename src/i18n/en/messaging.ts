@@ -68,6 +68,7 @@ export default {
     undeliverable: 'It didn’t reach the client’s phone.',
     outcome_unknown: 'We can’t tell whether it was sent.',
     expired: 'Not sent, because the appointment started or changed.',
+    overdue: 'Not sent, because it would have arrived too late.',
     not_failed: 'The message was delivered after all.',
     not_pending: 'It can’t be changed now: the message was sent or cancelled.',
     send_at_too_soon: 'Pick a time at least 5 minutes from now.',

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from oriste.accounts.authentication import get_account
 from oriste.accounts.serializers.account import AccountSerializer
-from oriste.accounts.services import delete_account, onboard_account
+from oriste.accounts.services import delete_account, onboard_account, update_account
 from oriste.core.serializers import parse_input
 from oriste.core.views import account_write
 
@@ -20,7 +20,7 @@ class AccountView(APIView):
     @account_write
     def patch(self, request: Request) -> Response:
         account = get_account(request)
-        account.save_changes(**parse_input(AccountSerializer, request.data, partial=True))
+        update_account(account, **parse_input(AccountSerializer, request.data, partial=True))
         return Response(AccountSerializer(account).data)
 
     def delete(self, request: Request) -> Response:

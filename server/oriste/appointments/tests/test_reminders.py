@@ -8,6 +8,7 @@ from oriste.appointments.reminders import get_reminder_text, get_reminder_time
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.tests.shared_cases import load_shared_cases
 from oriste.messaging.jobs import send_due_messages
+from oriste.messaging.models import ScheduledMessage
 
 TUESDAY_10 = "2027-01-12T10:00+02:00"
 THURSDAY_12 = "2027-01-14T12:00+02:00"
@@ -118,3 +119,66 @@ def test_reminder_is_never_sent_after_its_visit_has_started(book_visit, get_sms_
     book_visit()
 
     assert get_sms_sent_by("2027-01-12T10:01+02:00") == []
+
+
+def test_adding_a_mobile_schedules_the_refused_reminder(api, book_visit):
+    visit = book_visit(phone="+302101234567")
+
+    api.patch(f"/clients/{visit['clientId']}", {"phones": ["+302101234567", "+306940000101"]})
+
+    assert api.get(f"/appointments/{visit['id']}").json()["reminderRefusal"] is None
+    assert get_pending_times(api) == ["2027-01-11T08:00:00.000Z"]
+
+
+def test_reminder_goes_to_the_clients_new_number(api, book_visit, get_sms_sent_by):
+    api.patch(f"/clients/{book_visit()['clientId']}", {"phones": ["+306940000102"]})
+
+    get_sms_sent_by("2027-01-11T10:00+02:00")
+
+    assert [sms["to"] for sms in get_sent("sms")] == ["+306940000102"]
+
+
+def test_reminder_names_the_renamed_business(api, book_visit, get_sms_sent_by):
+    book_visit()
+
+    api.patch("/account", {"businessName": "Νικολάου & Υιός"})
+
+    assert get_sms_sent_by("2027-01-11T10:00+02:00") == [
+        "Νικολάου & Υιός: Υπενθύμιση για το ραντεβού μας την Τρίτη 12/1 στις 10:00."
+    ]
+
+
+def test_reminder_names_the_time_in_the_new_zone(api, book_visit, get_sms_sent_by):
+    book_visit()
+
+    api.patch("/account", {"timezone": "Europe/Berlin"})
+
+    assert get_sms_sent_by("2027-01-11T10:00+02:00") == [
+        "Υδραυλικά Νικολάου: Υπενθύμιση για το ραντεβού μας την Τρίτη 12/1 στις 09:00."
+    ]
+
+
+def test_cancelled_reminder_does_not_come_back_when_the_visit_moves(api, book_visit):
+    visit = book_visit()
+    api.post(f"/scheduled-messages/{ScheduledMessage.objects.get().id}/cancel")
+
+    moved_visit = api.patch(f"/appointments/{visit['id']}", {"startAt": THURSDAY_12}).json()
+
+    assert moved_visit["reminderOffsetMin"] is None
+    assert get_pending_times(api) == []
+
+
+def test_cancelling_a_replaced_reminder_keeps_the_current_one_on(api, book_visit):
+    visit = book_visit()
+    replaced_reminder = ScheduledMessage.objects.get()
+    api.patch(f"/appointments/{visit['id']}", {"startAt": THURSDAY_12})
+
+    api.post(f"/scheduled-messages/{replaced_reminder.id}/cancel")
+
+    assert api.get(f"/appointments/{visit['id']}").json()["reminderOffsetMin"] == 1440
+
+
+def test_reminder_delayed_by_an_outage_still_leaves_before_its_visit(book_visit, get_sms_sent_by):
+    book_visit()
+
+    assert len(get_sms_sent_by("2027-01-11T18:00+02:00")) == 1

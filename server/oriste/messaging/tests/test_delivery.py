@@ -55,6 +55,14 @@ def test_workers_with_one_due_scheduled_message_send_one_sms(maria):
     assert (len(get_sent("sms")), Message.objects.count()) == (1, 1)
 
 
+def test_message_queued_before_a_long_outage_fails_instead_of_leaving_late(maria, run_sweep):
+    message = MessageFactory(client=maria, queued=True)
+
+    run_sweep(minutes=61)
+
+    assert (get_outcome(message), get_sent("sms")) == (("failed", "overdue"), [])
+
+
 def test_message_whose_job_was_lost_is_sent_by_the_sweep(maria, run_sweep):
     MessageFactory(client=maria, queued=True)
 

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from dev.outbox import get_sent
 from dev.switches import set_switch
+from oriste.accounts.models import Account
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.errors import RuleError
 from oriste.core.tests.concurrency import run_concurrently
@@ -103,6 +104,45 @@ def test_suspended_account_sends_nothing(run_sweep):
     run_sweep()
 
     assert get_sent("sms") == []
+
+
+def test_message_that_fell_due_during_a_suspension_fails_on_reactivation(api, account, maria, run_sweep):
+    ScheduledMessageFactory(client=maria, due=True)
+    Account.objects.filter(id=account.id).update(is_active=False)
+    run_sweep(days=3)
+
+    Account.objects.filter(id=account.id).update(is_active=True)
+    run_sweep()
+
+    assert (get_outcome(), get_sent("sms"), len(get_sent("pushes"))) == (("failed", "overdue"), [], 1)
+
+
+def test_service_reminder_is_marked_as_one(api, maria):
+    values = {
+        "clientId": maria.id,
+        "body": "Σέρβις.",
+        "sendAt": format_future_time(days=180),
+        "isServiceReminder": True,
+    }
+
+    assert api.post("/scheduled-messages", values).json()["isServiceReminder"] is True
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_body"),
+    [
+        ("Υδραυλικά Νικολάου: Σέρβις.", "Υδραυλικά Νικολάου & Υιός: Σέρβις."),
+        ("Ρωτήστε στα Υδραυλικά Νικολάου.", "Ρωτήστε στα Υδραυλικά Νικολάου."),
+        ("Υδραυλικά Νικολάου: ".ljust(612, "α"), "Υδραυλικά Νικολάου: ".ljust(612, "α")),
+    ],
+    ids=["prefix", "elsewhere", "at the length limit"],
+)
+def test_renaming_the_business_replaces_only_a_prefix_that_fits(api, maria, body, expected_body):
+    ScheduledMessageFactory(client=maria, body=body)
+
+    api.patch("/account", {"businessName": "Υδραυλικά Νικολάου & Υιός"})
+
+    assert ScheduledMessage.objects.get().body == expected_body
 
 
 def test_edited_message_leaves_once_at_the_new_time(api, maria, run_sweep):

@@ -1,0 +1,4 @@
+from django.dispatch import Signal
+
+# Sent after a client's phones and merges are saved, inside the account transaction, with the argument `client`.
+client_phones_saved = Signal()
