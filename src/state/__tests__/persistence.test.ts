@@ -47,6 +47,30 @@ test('one new message in a large account writes under 100 KB', async () => {
   expect(Buffer.byteLength(writtenText)).toBeLessThan(100_000);
 });
 
+test('a first sync of many pages writes each bucket once', async () => {
+  const storage = createMemoryStorage();
+  const multiSet = jest.spyOn(storage, 'multiSet');
+
+  await startPhone(createLargeAccount().server.network, storage);
+
+  const bucketKeys = multiSet.mock.calls
+    .flat(2)
+    .map(([key]) => key)
+    .filter((key) => key.includes('/rows/'));
+  expect(bucketKeys).toHaveLength(storage.values.size - 1);
+});
+
+test('the pages before an interruption are stored', async () => {
+  const { server } = createLargeAccount();
+  server.setRoute('GET /sync', ({ query }) => (query.cursor ? { status: 503 } : undefined));
+  const phone = await startPhone(server.network);
+  server.setOnline(false);
+
+  const restarted = await startPhone(server.network, phone.storage);
+
+  expect(restarted.getRows('clients')).toHaveLength(999);
+});
+
 test('screens open with the clients before the other collections are read', async () => {
   const server = createAccountServer();
   server.putRow('clients', buildClient());

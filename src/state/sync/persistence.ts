@@ -15,6 +15,11 @@ export interface Persistence {
 
 type Values = Map<string, object>;
 
+/** A full page touches nearly every bucket, so storing after each page would write the whole cache each time. */
+function isBetweenPages({ cache, session }: RootState): boolean {
+  return cache.checkpoint.version < cache.latestVersion && !session.hasPullFailed;
+}
+
 /** Loads the account's stored state, then writes each value whose identity in the store changes. */
 export function startPersistence(store: AppStore, storage: Storage, accountId: string): Persistence {
   const layout = getStorageLayout(accountId);
@@ -48,6 +53,7 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
   async function writeState(snapshot: RootState): Promise<void> {
     const entries = new Map(snapshot.outbox.entries.map((entry) => [`${layout.entryPrefix}${entry.sequence}`, entry]));
     await writeChanged(entries);
+    if (isBetweenPages(snapshot)) return;
     if (snapshot.cache.loadStatus === 'complete') {
       const buckets = listBuckets(snapshot);
       await writeChanged(buckets);
@@ -72,7 +78,8 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
   function handleStoreChange(): void {
     const previous = state;
     state = store.getState();
-    if (state.cache !== previous.cache || state.outbox.entries !== previous.outbox.entries) void save();
+    const hasChanged = state.cache !== previous.cache || state.outbox.entries !== previous.outbox.entries;
+    if (hasChanged || isBetweenPages(state) !== isBetweenPages(previous)) void save();
   }
 
   const load = loadStoredState({
