@@ -1,4 +1,6 @@
-import { addDays, addMonths, max } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
 
 import { ApiError } from '../../src/api/errors';
 import type { Billing, Subscription } from '../../src/services/billing';

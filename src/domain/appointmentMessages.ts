@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import { format, startOfMinute } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { MINUTE_MS } from './appointments';
 

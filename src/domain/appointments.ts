@@ -1,5 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, addMonths, isWeekend, set, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { isWeekend } from 'date-fns/isWeekend';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
 export const MINUTE_MS = 60_000;
 export const MIN_DURATION_MIN = 15;

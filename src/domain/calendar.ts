@@ -1,4 +1,7 @@
-import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 import { findVisitsBetween, getEndTime, type Visit } from './appointments';
 import { getInstant, getWallClock } from './wallClock';

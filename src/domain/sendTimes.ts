@@ -1,4 +1,10 @@
-import { addDays, addHours, addMonths, isSunday, nextMonday, roundToNearestMinutes, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addMonths } from 'date-fns/addMonths';
+import { isSunday } from 'date-fns/isSunday';
+import { nextMonday } from 'date-fns/nextMonday';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { set } from 'date-fns/set';
 
 const MORNING = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 

@@ -1,13 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameMonth,
-  isSameYear,
-  parseISO,
-  type Day,
-} from 'date-fns';
+import type { Day } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import { el } from 'date-fns/locale/el';
 import { enGB } from 'date-fns/locale/en-GB';
 

@@ -1,4 +1,4 @@
-import { addWeeks } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

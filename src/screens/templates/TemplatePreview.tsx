@@ -1,4 +1,5 @@
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,7 @@
-import { addDays, addWeeks, isMatch, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { isMatch } from 'date-fns/isMatch';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
