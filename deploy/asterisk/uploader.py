@@ -29,23 +29,26 @@ def find_audio_paths(record_path: Path) -> dict[str, Path]:
     return {field: path for field, path in paths.items() if path.exists()}
 
 
-def read_finished_record(record_path: Path, audio_paths: list[Path]) -> dict[str, str] | None:
-    """Return the record's fields, or None while the call is in progress."""
+def read_record(record_path: Path) -> dict[str, str]:
+    """Return the record's fields, which lack ended_at while the call is in progress."""
     fields = dict(parse_qsl(record_path.read_text(errors="replace"), keep_blank_values=True))
-    if "ended_at" in fields:
+    modified_at = max(path.stat().st_mtime for path in [record_path, *find_audio_paths(record_path).values()])
+    if "ended_at" in fields or time.time() - modified_at < ABANDONED_AFTER_SEC:
         return fields
-    modified_at = max(path.stat().st_mtime for path in [record_path, *audio_paths])
-    if time.time() - modified_at < ABANDONED_AFTER_SEC:
-        return None
     # Asterisk stopped before its hangup handler ran, so the last write marks the end of the call.
     return {**fields, "ended_at": str(int(modified_at)), "dial_status": "INTERRUPTED"}
 
 
-def upload_call(client: httpx.Client, record_path: Path) -> None:
-    """Upload one call if it has ended. Raise httpx.HTTPError if the upload must be retried."""
-    fields = read_finished_record(record_path, list(find_audio_paths(record_path).values()))
-    if fields is None:
-        return
+def report_talk_start(client: httpx.Client, record_path: Path, fields: dict[str, str]) -> None:
+    """Repeat the dialplan's callback once. If that one was lost, the server would end the live call as stuck."""
+    marker_path = record_path.with_suffix(".reported")
+    if not marker_path.exists():
+        client.post("/callbacks/calls/answered", data=fields).raise_for_status()
+        marker_path.touch()
+
+
+def upload_ended_call(client: httpx.Client, record_path: Path, fields: dict[str, str]) -> None:
+    record_path.with_suffix(".reported").unlink(missing_ok=True)
     audio_paths = find_audio_paths(record_path)
     with ExitStack() as stack:
         files = {field: stack.enter_context(path.open("rb")) for field, path in audio_paths.items()}
@@ -65,11 +68,15 @@ def upload_call(client: httpx.Client, record_path: Path) -> None:
 
 
 def upload_calls(client: httpx.Client, spool_directory: Path) -> bool:
-    """Upload every ended call, oldest first. Return whether no upload failed."""
+    """Report every call, oldest first. Return whether no request failed."""
     is_successful = True
     for record_path in sorted(spool_directory.glob("*.record")):
+        fields = read_record(record_path)
         try:
-            upload_call(client, record_path)
+            if "ended_at" in fields:
+                upload_ended_call(client, record_path, fields)
+            elif "answered_at" in fields:
+                report_talk_start(client, record_path, fields)
         except httpx.HTTPError as error:
             logger.warning("Upload of %s failed and will be retried: %s", record_path.name, error)
             is_successful = False

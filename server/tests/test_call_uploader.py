@@ -48,6 +48,17 @@ def test_call_in_progress_is_not_uploaded(upload_calls, httpserver, tmp_path):
     assert httpserver.log == []
 
 
+def test_start_of_talk_is_reported_until_the_server_accepts_it(upload_calls, httpserver, tmp_path):
+    write_call(tmp_path, f"{LIVE_RECORD}&answered_at=1800000010")
+    httpserver.expect_oneshot_request("/callbacks/calls/answered").respond_with_data(status=502)
+    httpserver.expect_request("/callbacks/calls/answered").respond_with_data(status=204)
+
+    for _ in range(3):
+        upload_calls()
+
+    assert [response.status_code for _, response in httpserver.log] == [502, 204]
+
+
 @pytest.mark.parametrize("status", [301, 401, 404, 500, 503])
 def test_call_is_kept_for_a_retry_after_a_failure(upload_calls, httpserver, tmp_path, status):
     write_call(tmp_path, ENDED_RECORD)
