@@ -16,8 +16,14 @@ export default {
     hiddenNumber: 'You can’t message a hidden number.',
     offline: 'Sending needs a connection. Your text is kept.',
     replaced: 'Your text was replaced.',
-    shareFailed: 'Sharing didn’t open. Try again.',
-    shareNotRecorded: 'Shared, but not recorded in the thread.',
+  },
+  share: {
+    confirmTitle: 'Did you send it in Viber?',
+    confirmMessage: 'If so, it will be recorded in the client’s thread.',
+    sent: 'Yes, I sent it',
+    notSent: 'No',
+    failed: 'Sharing didn’t open. Try again.',
+    notRecorded: 'Shared, but not recorded in the thread.',
   },
   channels: { sms: 'SMS', viber_share: 'Viber' },
   counter: {

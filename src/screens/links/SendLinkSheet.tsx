@@ -24,7 +24,7 @@ import {
   Text,
   TextField,
 } from '../../ui';
-import { useShareLink } from './useShareLink';
+import { useViberShare } from '../messaging/useViberShare';
 
 const MASKED_TOKEN = '•'.repeat(22);
 
@@ -53,7 +53,7 @@ export function SendLinkSheet({ kind, title, explanation, client, url, error, ..
   const { businessName } = useAccount();
   const { apiUrl } = useServices().network;
   const isOnline = useIsOnline();
-  const shareLink = useShareLink(client.id);
+  const shareLink = useViberShare(client.id);
   const smsPhone = getSmsPhone(client);
   const [channel, setChannel] = useState<LinkMessage['channel']>(smsPhone ? 'sms' : 'viber_share');
   const [text, setText] = useState(() => buildDefaultLinkMessage(kind, businessName));

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
 import { translateErrorCode } from '../../i18n';
-import { useServices } from '../../services/context';
 import { useCommand } from '../../state/useCommand';
+import { useViberShare } from './useViberShare';
 
 export type Channel = Row<'messages'>['channel'];
 
@@ -17,30 +16,17 @@ export interface MessageSender {
 }
 
 export function useSendMessage(clientId: string): MessageSender {
-  const { t } = useTranslation('messaging');
-  const { shareSheet } = useServices();
+  const shareToViber = useViberShare(clientId);
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const createMessage = useCommand((api, channel: Channel, body: string) =>
-    api.POST('/messages', { body: { clientId, channel, body } }),
+  const createMessage = useCommand((api, body: string) =>
+    api.POST('/messages', { body: { clientId, channel: 'sms', body } }),
   );
 
   async function sendSms(body: string): Promise<boolean> {
-    const result = await createMessage.run('sms', body);
+    const result = await createMessage.run(body);
     if (!result.ok) setErrorMessage(translateErrorCode(result.error.code, 'messaging'));
     return result.ok;
-  }
-
-  async function shareToViber(body: string): Promise<boolean> {
-    try {
-      if ((await shareSheet.shareText(body)) === 'dismissed') return false;
-    } catch {
-      setErrorMessage(t('composer.shareFailed'));
-      return false;
-    }
-    const result = await createMessage.run('viber_share', body);
-    if (!result.ok) setErrorMessage(t('composer.shareNotRecorded'));
-    return true;
   }
 
   async function send(channel: Channel, body: string): Promise<boolean> {

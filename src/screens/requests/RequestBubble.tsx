@@ -4,7 +4,7 @@ import type { Row } from '../../api/types';
 import { appendLink } from '../../domain/linkMessages';
 import { useIsOnline } from '../../state/hooks';
 import { Button, CardBubble, StatusChip, useFormat, type Tone } from '../../ui';
-import { useShareLink } from '../links/useShareLink';
+import { useViberShare } from '../messaging/useViberShare';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { AnsweredDetails } from './AnsweredDetails';
 
@@ -20,7 +20,7 @@ export function RequestBubble({ request }: { request: ClientRequest }) {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const isOnline = useIsOnline();
-  const shareLink = useShareLink(request.clientId);
+  const shareLink = useViberShare(request.clientId);
   const { kind, status, answeredAt } = request;
   const subtitle = answeredAt
     ? format.relativeDayTime(answeredAt)

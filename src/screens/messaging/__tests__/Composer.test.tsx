@@ -124,6 +124,38 @@ describe('Viber', () => {
     expect(getInput()).toHaveDisplayValue('Έρχομαι.');
     expect(server.getRows('messages')).toEqual([]);
   });
+
+  it('records a share of unknown result once the technician confirms it', async () => {
+    const { server } = await renderComposer({ services: { shareSheet: createFakeShareSheet('unknown') } });
+    await shareText('Έρχομαι.');
+
+    await pressButton('Yes, I sent it');
+
+    await expectDraft('');
+    expect(server.getRows('messages')).toMatchObject([{ channel: 'viber_share', body: 'Έρχομαι.' }]);
+  });
+
+  it('keeps the text of a share of unknown result that the technician denies', async () => {
+    const { server } = await renderComposer({ services: { shareSheet: createFakeShareSheet('unknown') } });
+    await shareText('Έρχομαι.');
+
+    await pressButton('No');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Share to Viber' })).toBeEnabled());
+    expect(getInput()).toHaveDisplayValue('Έρχομαι.');
+    expect(server.getRows('messages')).toEqual([]);
+  });
+
+  it('offers to record a share again after a failure', async () => {
+    const routes = { 'POST /messages': () => buildErrorReply(503, 'server_error') };
+    const { server } = await renderComposer({ routes });
+    await shareText('Έρχομαι.');
+    await screen.findByText('Shared, but not recorded in the thread.');
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(server.requests.filter(({ path }) => path === '/messages')).toHaveLength(2));
+  });
 });
 
 describe('attach menu', () => {
