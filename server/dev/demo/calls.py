@@ -21,6 +21,8 @@ NEW_CALLER_NUMBER = "+306970000143"
 
 # Client key, days ago, local hour, direction, and the conversation (None if nobody answered). Oldest first.
 HISTORY = [
+    ("petros", 27, 11, INCOMING, None),
+    ("petros", 24, 9, OUTGOING, conversations.FOLLOW_UP),
     ("building", 20, 9, INCOMING, conversations.BOILER),
     ("dimitra", 18, 11, INCOMING, None),
     ("dimitra", 18, 12, OUTGOING, conversations.FOLLOW_UP),
