@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.contrib.admin.models import LogEntry
 from django.utils import timezone
 
 from oriste.accounts.models import Account, BusinessNumber, SignInCode
@@ -33,5 +34,7 @@ def delete_account(account: Account) -> None:
     with account_transaction(account.id):
         BusinessNumber.objects.filter(account=account).update(account=None, is_retired=True)
         SignInCode.objects.filter(email=account.email).delete()
+        # The admin site's history names the account by its e-mail address.
+        LogEntry.objects.filter(object_id=str(account.id)).delete()
         publish_revocation(account.id)
         account.delete()

@@ -52,6 +52,29 @@ def test_added_number_goes_to_a_waiting_account(operator, commit):
     assert find_account_by_number("+302100000777") == account
 
 
+def test_sms_sender_of_another_line_is_refused_as_a_number(operator):
+    BusinessNumber.objects.create(number="+302100000777", sms_sender="+306900000777")
+
+    response = operator.post("/admin/accounts/businessnumber/add/", {"number": "690 000 0777"})
+
+    assert "already the SMS sender" in response.text
+
+
+def test_invalid_number_is_refused(operator):
+    response = operator.post("/admin/accounts/businessnumber/add/", {"number": "210", "sms_sender": "690"})
+
+    assert "Enter a valid phone number" in response.text
+
+
+def test_deleted_account_leaves_no_admin_history(operator, api, account):
+    form = {"is_active": "on", "subscription_expires_at_0": "2030-01-01", "subscription_expires_at_1": "00:00"}
+    operator.post(f"/admin/accounts/account/{account.id}/change/", form, follow=True)
+
+    api.delete("/account")
+
+    assert account.email not in operator.get("/admin/").text
+
+
 def test_confirmed_order_activates_the_subscription(operator, api):
     api.post("/subscription/orders", {"planId": "yearly"})
 
