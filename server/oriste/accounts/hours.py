@@ -4,6 +4,7 @@ from functools import cache
 from typing import Any
 
 import holidays
+from dateutil.easter import EASTER_ORTHODOX, easter
 
 from oriste.accounts.models import Account
 
@@ -12,7 +13,8 @@ MINUTES_PER_DAY = 24 * 60
 
 @cache
 def get_public_holidays(year: int) -> frozenset[date]:
-    return frozenset(holidays.country_holidays("GR", years=year))
+    # The library omits Easter Sunday, which matters to a business that opens on Sundays.
+    return frozenset({*holidays.country_holidays("GR", years=year), easter(year, EASTER_ORTHODOX)})
 
 
 def parse_minute_of_day(text: str) -> int:

@@ -6,10 +6,12 @@ from zoneinfo import ZoneInfo
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
+from django.core.exceptions import ValidationError
 from django.db import models, transaction
 from django.utils import timezone as django_timezone
 
 from oriste.core.models import SyncCounter
+from oriste.core.phone_numbers import is_mobile_number
 from oriste.core.write_context import claim_version
 
 
@@ -151,6 +153,16 @@ class BusinessNumber(models.Model):
 
     def __str__(self) -> str:
         return self.number
+
+    def clean(self) -> None:
+        if self.sms_sender and not is_mobile_number(self.sms_sender):
+            raise ValidationError(f"The SMS sender {self.sms_sender} is not a mobile number.")
+        # Calls and SMS are routed by either column, so a number in both would reach the wrong account.
+        other_lines = BusinessNumber.objects.exclude(pk=self.pk)
+        if other_lines.filter(sms_sender=self.number).exists():
+            raise ValidationError(f"{self.number} is already the SMS sender of another business number.")
+        if other_lines.filter(number=self.sms_sender).exists():
+            raise ValidationError(f"The SMS sender {self.sms_sender} is already a business number.")
 
 
 class SignInCode(models.Model):

@@ -53,6 +53,13 @@ def test_orthodox_easter_monday_follows_the_holiday_setting(closed_on_holidays):
     assert is_open(account, "2027-05-03T10:00+03:00") is not closed_on_holidays
 
 
+@pytest.mark.parametrize(("day", "expected"), [("02", False), ("09", True)])
+def test_business_that_opens_on_sundays_is_closed_on_orthodox_easter(day, expected):
+    account = build_account(day_hours={"open": True}, closed_on_holidays=True)
+
+    assert is_open(account, f"2027-05-{day}T10:00+03:00") is expected
+
+
 @pytest.mark.parametrize(("day", "expected"), [("12", False), ("13", True)])
 def test_time_off_includes_its_last_day(day, expected):
     assert is_open(build_account(time_off_until=date(2027, 1, 12)), f"2027-01-{day}T10:00+02:00") is expected

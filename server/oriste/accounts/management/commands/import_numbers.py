@@ -1,26 +1,50 @@
 import re
 from argparse import ArgumentParser
+from itertools import dropwhile
 from pathlib import Path
 from typing import Any
 
+from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError
+from django.db import transaction
 
 from oriste.accounts.models import BusinessNumber
 from oriste.accounts.numbers import assign_pending_numbers
 from oriste.core.phone_numbers import parse_phone_number
 
 
-def parse_line(line_number: int, line: str) -> BusinessNumber | None:
-    cells = [cell for cell in (text.strip(' "') for text in re.split(r"[,;\t]", line)) if cell]
-    is_header = line_number == 1 and not re.search(r"\d", line)
-    if not cells or is_header:
-        return None
+def split_cells(line: str) -> list[str]:
+    return [cell for cell in (text.strip(' "') for text in re.split(r"[,;\t]", line)) if cell]
+
+
+def is_heading(cells: list[str]) -> bool:
+    return not any(re.match(r"\W*\d", cell) or parse_phone_number(cell) for cell in cells)
+
+
+def read_rows(path: Path) -> list[tuple[int, list[str]]]:
+    """Returns the line number and cells of each row that follows the title and header lines."""
+    try:
+        lines = path.read_text(encoding="utf-8-sig").splitlines()
+    except (OSError, UnicodeDecodeError) as error:
+        raise CommandError(f"Cannot read {path} as UTF-8 text: {error}") from None
+    rows = [(line_number, cells) for line_number, line in enumerate(lines, start=1) if (cells := split_cells(line))]
+    return list(dropwhile(lambda row: is_heading(row[1]), rows))
+
+
+def add_number(cells: list[str]) -> bool:
+    """Returns False if the pool already holds this number with this sender."""
     if len(cells) > 2:
-        raise CommandError(f"Line {line_number}: expected a number and an optional SMS sender, found {line!r}.")
+        raise ValidationError(f"Expected a number and an optional SMS sender, found {cells}.")
     numbers = [parse_phone_number(cell) for cell in cells]
     if None in numbers:
-        raise CommandError(f"Line {line_number}: {cells[numbers.index(None)]!r} is not a valid phone number.")
-    return BusinessNumber(number=str(numbers[0]), sms_sender=numbers[1] if len(numbers) == 2 else None)
+        raise ValidationError(f"{cells[numbers.index(None)]!r} is not a valid phone number.")
+    values = {"number": numbers[0], "sms_sender": numbers[1] if len(numbers) == 2 else None}
+    if BusinessNumber.objects.filter(**values).exists():
+        return False
+    business_number = BusinessNumber(**values)
+    business_number.full_clean()
+    business_number.save()
+    return True
 
 
 class Command(BaseCommand):
@@ -30,16 +54,17 @@ class Command(BaseCommand):
         parser.add_argument("file", type=Path, help="UTF-8 text or CSV: per line, a number and an optional SMS sender.")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        try:
-            lines = options["file"].read_text(encoding="utf-8-sig").splitlines()
-        except (OSError, UnicodeDecodeError) as error:
-            raise CommandError(f"Cannot read {options['file']} as UTF-8 text: {error}") from None
-        numbers = [number for index, line in enumerate(lines, start=1) if (number := parse_line(index, line))]
-
-        previous_count = BusinessNumber.objects.count()
-        BusinessNumber.objects.bulk_create(numbers, ignore_conflicts=True)
-        added_count = BusinessNumber.objects.count() - previous_count
+        rows = read_rows(options["file"])
+        if not rows:
+            raise CommandError(f"{options['file']} holds no phone number.")
+        added_count = 0
+        with transaction.atomic():
+            for line_number, cells in rows:
+                try:
+                    added_count += add_number(cells)
+                except ValidationError as error:
+                    raise CommandError(f"Line {line_number}: {' '.join(error.messages)}") from None
         self.stdout.write(
-            f"Added: {added_count}. Skipped, number or sender already in the pool: {len(numbers) - added_count}. "
+            f"Added: {added_count}. Already in the pool: {len(rows) - added_count}. "
             f"Assigned to waiting accounts: {assign_pending_numbers()}."
         )
