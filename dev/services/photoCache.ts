@@ -1,7 +1,7 @@
 import type { PhotoCache, RemotePhoto } from '../../src/services/photoCache';
 
 export interface FakePhotoCache extends PhotoCache {
-  cachedPhotos: Map<string, { clientId: string; localUri: string }>;
+  cachedPhotos: Map<string, { path: string; localUri: string }>;
   sharedUris: string[];
 }
 
@@ -16,15 +16,15 @@ export function createFakePhotoCache(
     sharedUris,
     async loadPhoto(photo) {
       const localUri = cachedPhotos.get(photo.uri)?.localUri ?? (await download(photo));
-      cachedPhotos.set(photo.uri, { clientId: photo.clientId, localUri });
+      cachedPhotos.set(photo.uri, { path: photo.path, localUri });
       return localUri;
     },
     async sharePhoto(localUri) {
       sharedUris.push(localUri);
     },
-    async prunePhotos(retainedClientIds) {
-      for (const [uri, { clientId }] of cachedPhotos) {
-        if (!retainedClientIds.has(clientId)) cachedPhotos.delete(uri);
+    async prunePhotos(retainedPaths) {
+      for (const [uri, { path }] of cachedPhotos) {
+        if (!retainedPaths.includes(path)) cachedPhotos.delete(uri);
       }
     },
   };

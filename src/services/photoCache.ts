@@ -2,7 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export interface RemotePhoto {
-  clientId: string;
+  /** The API path of the photo, which its thumbnail shares. */
+  path: string;
   uri: string;
   headers: Record<string, string>;
 }
@@ -11,8 +12,12 @@ export interface PhotoCache {
   /** Returns the URI of a local copy of `photo`, which is downloaded on first use. */
   loadPhoto(photo: RemotePhoto): Promise<string>;
   sharePhoto(localUri: string): Promise<void>;
-  /** Deletes the copies of every client that is not in `retainedClientIds`. */
-  prunePhotos(retainedClientIds: ReadonlySet<string>): Promise<void>;
+  /** Deletes the copies of every photo whose path is not in `retainedPaths`. */
+  prunePhotos(retainedPaths: readonly string[]): Promise<void>;
+}
+
+function toFileName(path: string): string {
+  return path.slice(1).replaceAll('/', '-');
 }
 
 export function createDevicePhotoCache(): PhotoCache {
@@ -30,8 +35,7 @@ export function createDevicePhotoCache(): PhotoCache {
 
   return {
     async loadPhoto(photo) {
-      const fileName = `${new URL(photo.uri).pathname.slice(1).replaceAll('/', '-')}.jpg`;
-      const file = new File(rootDirectory, photo.clientId, fileName);
+      const file = new File(rootDirectory, toFileName(photo.path), `${toFileName(new URL(photo.uri).pathname)}.jpg`);
       if (file.exists) return file.uri;
       const download =
         downloadsByUri.get(photo.uri) ?? downloadPhoto(photo, file).finally(() => downloadsByUri.delete(photo.uri));
@@ -39,10 +43,11 @@ export function createDevicePhotoCache(): PhotoCache {
       return download;
     },
     sharePhoto: (localUri) => shareAsync(localUri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' }),
-    async prunePhotos(retainedClientIds) {
+    async prunePhotos(retainedPaths) {
       if (!rootDirectory.exists) return;
-      for (const clientDirectory of rootDirectory.list()) {
-        if (!retainedClientIds.has(clientDirectory.name)) clientDirectory.delete();
+      const retainedNames = new Set(retainedPaths.map(toFileName));
+      for (const photoDirectory of rootDirectory.list()) {
+        if (!retainedNames.has(photoDirectory.name)) photoDirectory.delete();
       }
     },
   };

@@ -27,7 +27,7 @@ export function NoteBubble({ note }: { note: Note }) {
       onPress={() => router.push(`/note/${note.id}`)}
     >
       {note.text !== '' && <Text selectable>{note.text}</Text>}
-      {photos.length > 0 && <PhotoGrid clientId={note.clientId} photos={photos.map((photo) => photo.source)} />}
+      {photos.length > 0 && <PhotoGrid photos={photos.map((photo) => photo.source)} />}
       {failedCount > 0 && (
         <Banner
           rounded

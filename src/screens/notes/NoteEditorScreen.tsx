@@ -76,11 +76,7 @@ function NoteEditor({ client, note }: { client: Client; note: Note | undefined }
       </Card>
       <Card title={t('photos')}>
         {draft.photos.length > 0 && (
-          <PhotoGrid
-            clientId={client.id}
-            photos={draft.photos.map((photo) => photo.source)}
-            onRemove={draft.removePhoto}
-          />
+          <PhotoGrid photos={draft.photos.map((photo) => photo.source)} onRemove={draft.removePhoto} />
         )}
         <NotePhotoButtons photoCount={draft.photos.length} onPick={draft.addPhotos} />
       </Card>

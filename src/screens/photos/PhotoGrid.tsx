@@ -12,12 +12,11 @@ export type { PhotoSource };
 const CELL_PADDING = 3;
 
 interface PhotoGridProps {
-  clientId: string;
   photos: readonly PhotoSource[];
   onRemove?: (index: number) => void;
 }
 
-export function PhotoGrid({ clientId, photos, onRemove }: PhotoGridProps) {
+export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   // A key rather than an index, so a recycled list row never opens another item's photo.
@@ -32,7 +31,7 @@ export function PhotoGrid({ clientId, photos, onRemove }: PhotoGridProps) {
             onPress={() => setOpenedKey(getPhotoKey(photo))}
             style={styles.thumbnail}
           >
-            <Thumbnail clientId={clientId} photo={photo} />
+            <Thumbnail photo={photo} />
           </Touchable>
           {onRemove && (
             <IconButton
@@ -48,19 +47,14 @@ export function PhotoGrid({ clientId, photos, onRemove }: PhotoGridProps) {
         </View>
       ))}
       {openedIndex >= 0 && (
-        <PhotoViewer
-          clientId={clientId}
-          photos={photos}
-          initialIndex={openedIndex}
-          onClose={() => setOpenedKey(undefined)}
-        />
+        <PhotoViewer photos={photos} initialIndex={openedIndex} onClose={() => setOpenedKey(undefined)} />
       )}
     </View>
   );
 }
 
-function Thumbnail({ clientId, photo }: { clientId: string; photo: PhotoSource }) {
-  const { uri, hasFailed } = usePhotoUri(clientId, photo, 'thumbnail');
+function Thumbnail({ photo }: { photo: PhotoSource }) {
+  const { uri, hasFailed } = usePhotoUri(photo, 'thumbnail');
   if (!uri) return <Icon name={hasFailed ? 'offline' : 'photo'} size={26} color="onSurfaceVariant" />;
   // expo-image's disk cache would keep a copy that PhotoCache cannot delete.
   return <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" style={StyleSheet.absoluteFill} />;

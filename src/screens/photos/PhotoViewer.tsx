@@ -10,13 +10,12 @@ import { getPhotoKey, usePhotoUri, type PhotoSource } from './usePhotoUri';
 import { ZoomableImage } from './ZoomableImage';
 
 interface PhotoViewerProps {
-  clientId: string;
   photos: readonly PhotoSource[];
   initialIndex: number;
   onClose: () => void;
 }
 
-export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoViewerProps) {
+export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
   const { t } = useTranslation(['requests', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +48,7 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
           <Text role="heading" variant="headline" color="onPrimary" tabular>
             {t('viewer.position', { number: index + 1, total: photos.length })}
           </Text>
-          {photo && <ShareButton key={retryCount} clientId={clientId} photo={photo} />}
+          {photo && <ShareButton key={retryCount} photo={photo} />}
         </View>
         <FlatList
           ref={listRef}
@@ -70,7 +69,6 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
             <View style={[styles.page, { width, height: pageHeight }]}>
               <PhotoPage
                 key={retryCount}
-                clientId={clientId}
                 photo={item}
                 label={t('viewer.photo', { number: itemIndex + 1, total: photos.length })}
                 isZoomed={isZoomed && itemIndex === index}
@@ -103,10 +101,10 @@ export function PhotoViewer({ clientId, photos, initialIndex, onClose }: PhotoVi
   );
 }
 
-function ShareButton({ clientId, photo }: { clientId: string; photo: PhotoSource }) {
+function ShareButton({ photo }: { photo: PhotoSource }) {
   const { t } = useTranslation();
   const { photoCache } = useServices();
-  const { uri } = usePhotoUri(clientId, photo, 'full');
+  const { uri } = usePhotoUri(photo, 'full');
   return (
     <IconButton
       icon="share"
@@ -119,7 +117,6 @@ function ShareButton({ clientId, photo }: { clientId: string; photo: PhotoSource
 }
 
 interface PhotoPageProps {
-  clientId: string;
   photo: PhotoSource;
   label: string;
   isZoomed: boolean;
@@ -127,10 +124,10 @@ interface PhotoPageProps {
   onRetry: () => void;
 }
 
-function PhotoPage({ clientId, photo, onRetry, ...imageProps }: PhotoPageProps) {
+function PhotoPage({ photo, onRetry, ...imageProps }: PhotoPageProps) {
   const { t } = useTranslation(['requests', 'common']);
   const styles = useStyles();
-  const { uri, hasFailed } = usePhotoUri(clientId, photo, 'full');
+  const { uri, hasFailed } = usePhotoUri(photo, 'full');
   if (uri) return <ZoomableImage uri={uri} {...imageProps} />;
   return (
     <View style={styles.placeholder}>

@@ -16,22 +16,23 @@ interface PhotoState {
 }
 
 /** Resolves `photo` to a local URI. A failed download is repeated when the connection returns. */
-export function usePhotoUri(clientId: string, photo: PhotoSource, size: 'thumbnail' | 'full'): PhotoState {
+export function usePhotoUri(photo: PhotoSource, size: 'thumbnail' | 'full'): PhotoState {
   const { photoCache } = useServices();
   const isOnline = useIsOnline();
   const isLocal = 'uri' in photo;
-  const source = useMediaSource(getPhotoKey(photo) + (size === 'thumbnail' ? '/thumbnail' : ''));
+  const path = getPhotoKey(photo);
+  const source = useMediaSource(path + (size === 'thumbnail' ? '/thumbnail' : ''));
   const [outcome, setOutcome] = useState<{ remoteUri: string; localUri?: string }>();
 
   useEffect(() => {
     if (isLocal) return;
     let isCurrent = true;
     const saveOutcome = (localUri?: string) => isCurrent && setOutcome({ remoteUri: source.uri, localUri });
-    photoCache.loadPhoto({ clientId, ...source }).then(saveOutcome, () => saveOutcome());
+    photoCache.loadPhoto({ path, ...source }).then(saveOutcome, () => saveOutcome());
     return () => {
       isCurrent = false;
     };
-  }, [photoCache, clientId, source, isLocal, isOnline]);
+  }, [photoCache, path, source, isLocal, isOnline]);
 
   if (isLocal) return { uri: photo.uri, hasFailed: false };
   if (outcome?.remoteUri !== source.uri) return { hasFailed: false };

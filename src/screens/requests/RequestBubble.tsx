@@ -33,9 +33,7 @@ export function RequestBubble({ request }: { request: ClientRequest }) {
       subtitle={subtitle}
       trailing={<StatusChip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
     >
-      {request.photoPaths.length > 0 && (
-        <PhotoGrid clientId={request.clientId} photos={request.photoPaths.map((path) => ({ path }))} />
-      )}
+      {request.photoPaths.length > 0 && <PhotoGrid photos={request.photoPaths.map((path) => ({ path }))} />}
       <AnsweredDetails request={request} />
       {status === 'open' && (
         <Button

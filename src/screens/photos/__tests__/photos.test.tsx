@@ -1,16 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePhotoCache } from '../../../../dev/services/photoCache';
-import { buildClient } from '../../../../dev/testing/factories/clients';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { PhotoGrid } from '../PhotoGrid';
 
-const client = buildClient();
 const photos = [{ path: '/request-photos/a' }, { path: '/request-photos/b' }];
 
 async function renderGrid({ photoCache = createFakePhotoCache(), ...props } = {}) {
-  const element = <PhotoGrid clientId={client.id} photos={photos} {...props} />;
-  return { ...(await renderApp({ element, rows: { clients: [client] }, services: { photoCache } })), photoCache };
+  const element = <PhotoGrid photos={photos} {...props} />;
+  return { ...(await renderApp({ element, services: { photoCache } })), photoCache };
 }
 
 test('thumbnails are downloaded with the bearer token', async () => {
@@ -19,7 +17,7 @@ test('thumbnails are downloaded with the bearer token', async () => {
   await renderGrid({ photoCache: createFakePhotoCache(download) });
 
   expect(download).toHaveBeenCalledWith({
-    clientId: client.id,
+    path: '/request-photos/a',
     uri: expect.stringMatching(/\/request-photos\/a\/thumbnail$/),
     headers: { Authorization: 'Bearer test-token' },
   });
