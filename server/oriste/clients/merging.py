@@ -47,6 +47,9 @@ def _merge_details(source: Client, target: Client) -> None:
     target.notes = _join_texts(target.notes, source.notes)
     target.message_draft = _join_texts(target.message_draft, source.message_draft)
     target.is_blocked = target.is_blocked or source.is_blocked
+    if source.created_at < target.created_at:
+        # Naming an earlier caller must not make a new client of them.
+        target.created_at, target.is_imported = source.created_at, source.is_imported
 
 
 def _merge_inbox_state(source: Client, target: Client) -> None:

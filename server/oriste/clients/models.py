@@ -46,6 +46,8 @@ class Client(SyncedModel):
     notes = models.TextField(max_length=5000, blank=True)
     is_hidden_number = models.BooleanField(default=False)
     is_blocked = models.BooleanField(default=False)
+    # Came from the phone's contacts, so the weekly summary does not count it as a new client.
+    is_imported = models.BooleanField(default=False)
     message_draft = models.TextField(max_length=5000, blank=True)
     last_used_mobile = models.CharField(max_length=E164_MAX_LENGTH, blank=True)
 

@@ -30,10 +30,11 @@ class ClientViewSet(SyncedViewSet[Client]):
     @action(detail=False, methods=["post"], url_path="batch", serializer_class=ClientBatchSerializer)
     @account_write
     def create_batch(self, request: Request) -> Response:
-        """Creates all of the rows or none of them."""
+        """Imports contacts: all of the rows or none of them."""
         serializer = self.get_serializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        create_clients(get_account(request).id, [_build_client(row) for row in serializer.validated_data["rows"]])
+        clients = [_build_client({**row, "is_imported": True}) for row in serializer.validated_data["rows"]]
+        create_clients(get_account(request).id, clients)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
