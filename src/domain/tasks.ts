@@ -30,8 +30,11 @@ export function groupTasks<Task extends SortableTask>(tasks: readonly Task[]): T
         (first, second) =>
           getDueTime(first) - getDueTime(second) || Date.parse(second.createdAt) - Date.parse(first.createdAt),
       ),
+    // Completed tasks pile up for years, so each time is parsed once and not in every comparison.
     completed: tasks
       .filter((task) => task.done)
-      .sort((first, second) => getCompletionTime(second) - getCompletionTime(first)),
+      .map((task) => ({ task, time: getCompletionTime(task) }))
+      .sort((first, second) => second.time - first.time)
+      .map(({ task }) => task),
   };
 }

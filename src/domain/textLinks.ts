@@ -5,9 +5,12 @@ export type TextPart = { type: 'text'; text: string } | { type: 'link' | 'phone'
 
 /** A client's text must not open files or another app's scheme. */
 const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
+/** Most messages match none of this, which spares both parsers and their set-up on first use. */
+const POSSIBLE_LINK_PATTERN = /\S[.:@]\S|\d/;
 
 /** Splits `text` into plain parts, web and e-mail addresses, and phone numbers. Joining the parts gives `text`. */
 export function splitLinks(text: string): TextPart[] {
+  if (!POSSIBLE_LINK_PATTERN.test(text)) return text ? [{ type: 'text', text }] : [];
   const parts: TextPart[] = [];
   let plainText = '';
   for (const token of tokenize(text)) {

@@ -13,6 +13,7 @@ export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 
 
 /** A single letter occurs in nearly every item. */
 const MIN_ITEM_QUERY_LENGTH = 2;
+const ITEMS_PER_STEP = 1000;
 
 function compareByLastActivity(first: Client, second: Client): number {
   const [firstTime, secondTime] = [first.lastActivityAt ?? '', second.lastActivityAt ?? ''];
@@ -48,18 +49,33 @@ export function getItemText(item: SearchableItem): string {
 
 const getItemSearchKey = weakMapMemoize((item: SearchableItem) => createSearchKey(getItemText(item)));
 
-/** Newest first. Computed once per change of the data, not once per keystroke. */
-const selectSearchIndex = createSelector(
+const selectSearchableItems = createSelector(
   [
     (state: RootState) => selectRows(state, 'calls'),
     (state: RootState) => selectRows(state, 'messages'),
     (state: RootState) => selectRows(state, 'notes'),
   ],
-  (calls, messages, notes) =>
-    [...toCallItems(calls), ...toMessageItems(messages), ...toNoteItems(notes)]
-      .sort((first, second) => compareItems(second, first))
-      .map((item) => ({ item, searchKey: getItemSearchKey(item) })),
+  (calls, messages, notes) => [...toCallItems(calls), ...toMessageItems(messages), ...toNoteItems(notes)],
 );
+
+/** Newest first. Computed once per change of the data, not once per keystroke. */
+const selectSearchIndex = createSelector([selectSearchableItems], (items) =>
+  items
+    .map((item) => ({ item, searchKey: getItemSearchKey(item) }))
+    .sort((first, second) => compareItems(second.item, first.item)),
+);
+
+/** Builds the search index a part at a time, so that the first keystroke finds it ready. */
+export function* prepareSearchIndex(state: RootState): Generator<void> {
+  for (const [index, item] of selectSearchableItems(state).entries()) {
+    if (index % ITEMS_PER_STEP === 0) yield;
+    getItemSearchKey(item);
+  }
+  yield;
+  selectRows(state, 'clients').forEach(getClientSearchKey);
+  yield;
+  selectSearchIndex(state);
+}
 
 export const selectSearchResults = createSelector(
   [selectClientsByLastActivity, selectSearchIndex, (_: RootState, query: string) => query],

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
@@ -58,11 +59,13 @@ export function AlphabeticalClientList({ clients, onPress }: AlphabeticalClientL
   );
 }
 
+const getClientLetter = weakMapMemoize((client: Client) => getSectionLetter(client.name));
+
 function insertSectionHeaders(clients: readonly Client[]): { items: ListItem[]; letters: string[] } {
   const items: ListItem[] = [];
   const letters: string[] = [];
   for (const client of clients) {
-    const letter = getSectionLetter(client.name);
+    const letter = getClientLetter(client);
     if (letter !== letters.at(-1)) {
       letters.push(letter);
       items.push(letter);

@@ -1,4 +1,5 @@
 import { useServices } from '../../services/context';
+import { useSelectorWarmup } from '../../state/useSelectorWarmup';
 import { useSignOutCleanup } from '../../state/useSession';
 import { useAppointmentNotifications } from '../appointments/useAppointmentNotifications';
 import { usePhotoUploader } from '../notes/usePhotoUploader';
@@ -13,5 +14,6 @@ export function SessionEffects() {
   useAppointmentNotifications();
   usePhotoUploader();
   usePushes();
+  useSelectorWarmup();
   return null;
 }
