@@ -97,6 +97,20 @@ test('moving a visit moves and rewords its reminder', async ({ app, technician }
     ]);
 });
 
+test('adding a mobile from the visit schedules its refused reminder', async ({ app, technician }) => {
+  const client = await technician.api.post('/clients', { data: { name: 'Μαρία Παπαδάκη', phones: ['+302101234567'] } });
+  const startAt = getTenOClock(addDays(TZDate.tz('Europe/Athens'), 3));
+  const data = { clientId: (await client.json()).id, startAt, durationMin: 60, reminderOffsetMin: 1440 };
+  const { id } = await (await technician.api.post('/appointments', { data })).json();
+  await app.goto(`/appointment/${id}`);
+
+  await app.getByRole('button', { name: 'Πρόσθεσε κινητό' }).click();
+  await app.getByRole('textbox', { name: /^Τηλέφωνο/ }).fill(createMobileNumber());
+  await app.getByRole('button', { name: 'Αποθήκευση' }).click();
+
+  await expect(app.getByText(/^Η υπενθύμιση θα σταλεί/)).toBeVisible();
+});
+
 test('marking a visit done offers a service reminder in 12 months', async ({ app, technician }) => {
   await setLocalHour(technician, 12);
   const data = {

@@ -37,6 +37,9 @@ export function getArrivalTime(now: number, travelMin: number): number {
   return Math.ceil((startOfMinute(now).getTime() + travelMin * MINUTE_MS) / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS;
 }
 
+/** Matches the result of `buildOnMyWayText` at the start of a line. */
+export const ON_MY_WAY_PATTERN = /^.*: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις \d\d:\d\d\./m;
+
 export function buildOnMyWayText({ businessName, timezone }: Sender, arrivalTime: number): string {
   const time = format(new TZDate(arrivalTime, timezone), 'HH:mm');
   return `${businessName}: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις ${time}.`;

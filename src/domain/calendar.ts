@@ -64,6 +64,11 @@ export function getMinuteOfDay(time: number, day: Day): number {
   return hours * 60 + minutes;
 }
 
+/** Time off has no start date, so it would otherwise close every past day. */
+export function getScheduleForDay(schedule: Schedule, day: Day, now: number): Schedule {
+  return day.end <= now ? { ...schedule, timeOffUntil: null } : schedule;
+}
+
 export function isWorkingDay(schedule: Schedule, day: Day): boolean {
   return getOpenIntervals(schedule, parseISO(day.date)).length > 0;
 }

@@ -60,7 +60,7 @@ function SummaryCard({ appointment }: { appointment: Appointment }) {
       {(!!address || !!note || status === 'scheduled') && <Divider />}
       {!!address && <DetailRow icon="address" text={address} />}
       {!!note && <DetailRow icon="note" text={note} />}
-      {status === 'scheduled' && <ReminderStatus appointment={appointment} />}
+      <ReminderStatus appointment={appointment} />
     </Card>
   );
 }
@@ -106,7 +106,7 @@ function AppointmentDetails({ appointment, client }: AppointmentProps) {
   function markDone(): void {
     outbox.update('appointments', id, { status: 'done' });
     haptics.success();
-    if (hasMobile && !pendingReminder) void offerReminder();
+    if (hasMobile) void offerReminder();
   }
 
   async function cancelAppointment(): Promise<void> {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { HOUR_OFFSET_MIN } from '../../domain/appointments';
 import type { Appointment } from '../../state/appointments';
-import { useClientRows, useIsPending } from '../../state/hooks';
+import { useClientRows, useIsOnline, useIsPending } from '../../state/hooks';
 import { useOutbox } from '../../state/useOutbox';
-import { useFormat } from '../../ui';
+import { Banner, useFormat } from '../../ui';
 import { DetailRow } from './DetailRow';
 import { ReminderRefusalBanner } from './ReminderRefusalBanner';
 
@@ -12,12 +12,19 @@ export function ReminderStatus({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation('calendar');
   const format = useFormat();
   const outbox = useOutbox();
+  const isOnline = useIsOnline();
   const isPending = useIsPending(appointment.id);
   const reminder = useClientRows('scheduledMessages', appointment.clientId)
     .filter((message) => message.appointmentId === appointment.id)
     .sort((left, right) => left.createdAt.localeCompare(right.createdAt))
     .at(-1);
 
+  // The server sends the reminder as it stands until the change to the appointment reaches it.
+  if (isPending && !isOnline && reminder?.status === 'pending') {
+    const time = format.relativeDayTime(reminder.sendAt, { inline: true });
+    return <Banner rounded icon="warning" message={t('reminder.unsynced', { time })} />;
+  }
+  if (appointment.status !== 'scheduled') return null;
   if (appointment.reminderRefusal) {
     return (
       <ReminderRefusalBanner

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildConfirmationText, buildOnMyWayText, getArrivalTime } from '../../domain/appointmentMessages';
+import {
+  buildConfirmationText,
+  buildOnMyWayText,
+  getArrivalTime,
+  ON_MY_WAY_PATTERN,
+} from '../../domain/appointmentMessages';
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
 import { useDialogs, useFormat } from '../../ui';
@@ -34,7 +39,7 @@ export function useAppointmentDrafts(): AppointmentDrafts {
         };
       });
       const arrivalTime = await chooseAction({ title: t('onMyWay.title'), options });
-      if (arrivalTime) draftMessage(clientId, buildOnMyWayText(account, arrivalTime));
+      if (arrivalTime) draftMessage(clientId, buildOnMyWayText(account, arrivalTime), ON_MY_WAY_PATTERN);
     },
   };
 }

@@ -16,16 +16,21 @@ interface ServiceReminder {
   offerReminder(): Promise<void>;
 }
 
+/** A client has one service reminder: the offer after a later visit moves it. */
 export function useServiceReminder(clientId: string): ServiceReminder {
   const { t } = useTranslation('calendar');
   const account = useAccount();
   const format = useFormat();
   const isOnline = useIsOnline();
   const { chooseAction } = useDialogs();
-  const body = buildServiceReminderText(account);
-  const scheduledMessages = useClientRows('scheduledMessages', clientId);
+  const pendingReminder = useClientRows('scheduledMessages', clientId).find(
+    (message) => message.isServiceReminder && message.status === 'pending',
+  );
+  const body = pendingReminder?.body ?? buildServiceReminderText(account);
   const schedule = useCommand((api, sendAt: string) =>
-    api.POST('/scheduled-messages', { body: { clientId, body, sendAt } }),
+    pendingReminder
+      ? api.PATCH('/scheduled-messages/{id}', { params: { path: { id: pendingReminder.id } }, body: { sendAt } })
+      : api.POST('/scheduled-messages', { body: { clientId, body, sendAt, isServiceReminder: true } }),
   );
 
   async function offerReminder(): Promise<void> {
@@ -42,10 +47,13 @@ export function useServiceReminder(clientId: string): ServiceReminder {
         description: format.longDate(value),
       };
     });
+    const declineLabel = pendingReminder
+      ? t('service.keep', { date: format.date(pendingReminder.sendAt) })
+      : t('service.decline');
     const sendAt = await chooseAction({
       title: t('service.title'),
       message: t('service.message', { body }),
-      options: [...options, { value: null, icon: 'close', label: t('service.decline') }],
+      options: [...options, { value: null, icon: 'close', label: declineLabel }],
     });
     if (!sendAt) return;
     const result = await schedule.run(sendAt);
@@ -57,7 +65,7 @@ export function useServiceReminder(clientId: string): ServiceReminder {
   }
 
   return {
-    pendingReminder: scheduledMessages.find((message) => message.status === 'pending' && message.body === body),
+    pendingReminder,
     isScheduling: schedule.isRunning,
     offerReminder,
   };

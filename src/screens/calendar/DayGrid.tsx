@@ -11,6 +11,7 @@ import {
 
 import {
   getMinuteOfDay,
+  getScheduleForDay,
   layOutVisits,
   listClosedRanges,
   listFreeSlots,
@@ -78,7 +79,7 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
       onContentSizeChange={(_, height) => height > 0 && scrollToFirstHour()}
     >
       <View style={styles.grid}>
-        {listClosedRanges(account, day).map((range) => (
+        {listClosedRanges(getScheduleForDay(account, day, now), day).map((range) => (
           <View key={range.start} style={[getRangeStyle(range), styles.closed]} />
         ))}
         {HOURS.map((hour) => (

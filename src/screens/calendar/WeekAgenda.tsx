@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
 
-import { findVisitsOnDay, isWorkingDay, listWeekDays, type Day } from '../../domain/calendar';
+import { findVisitsOnDay, getScheduleForDay, isWorkingDay, listWeekDays, type Day } from '../../domain/calendar';
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
 import { createStyles, FAB_CLEARANCE, Icon, spacing, Text, Touchable, TOUCH_TARGET, useFormat } from '../../ui';
@@ -29,7 +29,7 @@ export function WeekAgenda({ selectedDay, today, appointments, refreshControl, o
       {listWeekDays(selectedDay).map((day) => {
         const visits = findVisitsOnDay(appointments, day);
         const isToday = day.date === today.date;
-        const emptyLabel = t(isWorkingDay(account, day) ? 'freeDay' : 'closedDay');
+        const emptyLabel = t(isWorkingDay(getScheduleForDay(account, day, today.start), day) ? 'freeDay' : 'closedDay');
         return (
           <View key={day.start} style={styles.day}>
             <Touchable label={format.longDate(day.start)} onPress={() => onOpenDay(day)} style={styles.badge}>

@@ -6,13 +6,18 @@ import type { Row } from '../../api/types';
 import { IconButton, Sheet, SheetTiles } from '../../ui';
 import { RequestSheet } from '../requests/RequestSheet';
 
-type AttachMenuProps = { clientId: string; draftText: string };
+type AttachMenuProps = { clientId: string; onOpen: () => void };
 
 /** The composer's "+" button and the sheets that it opens. */
-export function AttachMenu({ clientId, draftText }: AttachMenuProps) {
+export function AttachMenu({ clientId, onOpen }: AttachMenuProps) {
   const { t } = useTranslation('messaging');
   const [openSheet, setOpenSheet] = useState<'menu' | Row<'requests'>['kind'] | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  function openMenu() {
+    onOpen();
+    setOpenSheet('menu');
+  }
 
   function openRoute(href: Href) {
     closeSheet();
@@ -21,7 +26,7 @@ export function AttachMenu({ clientId, draftText }: AttachMenuProps) {
 
   return (
     <>
-      <IconButton variant="tonal" icon="attach" label={t('composer.attach')} onPress={() => setOpenSheet('menu')} />
+      <IconButton variant="tonal" icon="attach" label={t('composer.attach')} onPress={openMenu} />
       <Sheet
         visible={openSheet === 'menu'}
         // The menu also reports its dismissal after a request sheet has taken its place.
@@ -45,7 +50,7 @@ export function AttachMenu({ clientId, draftText }: AttachMenuProps) {
             {
               icon: 'schedule',
               label: t('attach.schedule'),
-              onPress: () => openRoute({ pathname: '/scheduled-message/new', params: { clientId, body: draftText } }),
+              onPress: () => openRoute({ pathname: '/scheduled-message/new', params: { clientId } }),
             },
             {
               icon: 'note',

@@ -82,7 +82,7 @@ function DraftEditor({ client }: { client: StoredRow<'clients'> }) {
           action={{ label: t('common:undo'), onPress: draft.undoReplacement }}
         />
       )}
-      <GapNotice text={draft.text} onChangeText={draft.typeText} />
+      <GapNotice clientId={client.id} text={draft.text} onChangeText={draft.typeText} />
       {sender.errorMessage && <Banner rounded tone="error" icon="error" message={sender.errorMessage} />}
 
       <Row>
@@ -122,7 +122,7 @@ function DraftEditor({ client }: { client: StoredRow<'clients'> }) {
       )}
 
       <Row align="flex-end">
-        <AttachMenu clientId={client.id} draftText={draft.text} />
+        <AttachMenu clientId={client.id} onOpen={draft.saveTypedText} />
         <MessageInput
           value={draft.text}
           onChangeText={(text) => {

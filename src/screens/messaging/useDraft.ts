@@ -12,6 +12,8 @@ export interface Draft {
   text: string;
   /** Stores the text after a pause in typing. */
   typeText(text: string): void;
+  /** Stores the typed text at once, for a screen that reads the draft from the client. */
+  saveTypedText(): void;
   /** Puts a template or a suggestion in the draft. If that displaces typed text, `canUndo` becomes true. */
   replaceText(text: string): void;
   canUndo: boolean;
@@ -85,6 +87,7 @@ export function useDraft(client: Row<'clients'>): Draft {
   return {
     text: unsavedText ?? client.messageDraft,
     typeText,
+    saveTypedText: () => saveText(unsavedTextRef.current),
     replaceText,
     canUndo: replacement !== null && replacement.displacedText.trim() !== '',
     undoReplacement,

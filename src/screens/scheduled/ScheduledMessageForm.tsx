@@ -71,7 +71,11 @@ export function ScheduledMessageForm({ prefill, scheduledMessage }: ScheduledMes
           />
         )}
         <FormTextField multiline control={form.control} name="body" label={t('fields.body')} />
-        <GapNotice text={text} onChangeText={(filledText) => form.setValue('body', filledText, EDIT_OPTIONS)} />
+        <GapNotice
+          clientId={client?.id ?? ''}
+          text={text}
+          onChangeText={(filledText) => form.setValue('body', filledText, EDIT_OPTIONS)}
+        />
         <Row wrap justify="space-between">
           <Chip
             icon="template"

@@ -1,12 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '../../state/hooks';
 import { MissingRowScreen } from '../clients/MissingRowScreen';
 import { ScheduledMessageForm } from './ScheduledMessageForm';
 
+/** Starts from the client's draft. The text is no route parameter, because the router would decode `%20` in its links. */
 export function NewScheduledMessageScreen() {
-  const prefill = useLocalSearchParams<{ clientId?: string; body?: string; sendAt?: string }>();
+  const { clientId } = useLocalSearchParams<{ clientId?: string }>();
+  const client = useRow('clients', clientId);
+  const [prefill] = useState({ clientId, body: client?.messageDraft });
   return <ScheduledMessageForm prefill={prefill} />;
 }
 

@@ -9,8 +9,8 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 const client = buildClient();
 const appointment = buildAppointment({ clientId: client.id, startAt: '2027-01-12T12:30+02:00' });
 
-function openAppointment(fields = {}, { scheduledMessages = [], ...options } = {}) {
-  const rows = { clients: [client], appointments: [{ ...appointment, ...fields }], scheduledMessages };
+function openAppointment(fields = {}, { clients = [client], scheduledMessages = [], ...options } = {}) {
+  const rows = { clients, appointments: [{ ...appointment, ...fields }], scheduledMessages };
   return renderApp({ url: `/appointment/${appointment.id}`, now: '2027-01-12T09:00+02:00', rows, ...options });
 }
 
@@ -44,6 +44,16 @@ test('On my way drafts an SMS with the chosen arrival time', async () => {
   expect(app.getPathname()).toBe(`/thread/${client.id}`);
 });
 
+test('On my way replaces an unsent arrival time and keeps typed text', async () => {
+  const buildDraft = (time) => `Υδραυλικά Νικολάου: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις ${time}. Ανοίξτε μου.`;
+  const { server } = await openAppointment({}, { clients: [{ ...client, messageDraft: buildDraft('09:10') }] });
+
+  await pressButton('On my way');
+  await pressButton(/In 30 minutes/);
+
+  expect(server.getRows('clients')[0].messageDraft).toBe(buildDraft('09:30'));
+});
+
 test('marking it done offers a service reminder, which becomes a scheduled message', async () => {
   const { server } = await openAppointment();
 
@@ -52,8 +62,30 @@ test('marking it done offers a service reminder, which becomes a scheduled messa
 
   expect(server.getRows('appointments')).toMatchObject([{ status: 'done' }]);
   expect(server.getRows('scheduledMessages')).toMatchObject([
-    { clientId: client.id, sendAt: '2027-07-12T07:00:00.000Z' },
+    { clientId: client.id, sendAt: '2027-07-12T07:00:00.000Z', isServiceReminder: true },
   ]);
+});
+
+test('a later visit moves the service reminder and keeps its edited text', async () => {
+  const reminder = buildScheduledMessage({ clientId: client.id, body: 'Σέρβις λέβητα.', isServiceReminder: true });
+  const { server } = await openAppointment({}, { scheduledMessages: [reminder] });
+
+  await pressButton('Mark as done');
+  await pressButton(/In 6 months/);
+
+  expect(server.getRows('scheduledMessages')).toMatchObject([
+    { body: 'Σέρβις λέβητα.', sendAt: '2027-07-12T07:00:00.000Z' },
+  ]);
+});
+
+test('cancelling offline warns that the reminder stands until the phone syncs', async () => {
+  const scheduledMessages = [buildScheduledMessage({ clientId: client.id, appointmentId: appointment.id })];
+  await openAppointment({ reminderOffsetMin: 60 }, { scheduledMessages, isOnline: false });
+
+  await pressButton('Cancel appointment');
+  await pressButton('Cancel appointment');
+
+  expect(screen.getByText(/the reminder goes out unchanged today 10:00/)).toBeOnTheScreen();
 });
 
 test('a refused service reminder is reported', async () => {

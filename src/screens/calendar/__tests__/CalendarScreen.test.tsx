@@ -79,6 +79,15 @@ test('the week view lists every visit and marks free and closed days', async () 
   expect(screen.getAllByText('Closed')).toHaveLength(2);
 });
 
+test('time off closes today and later days, but no past day', async () => {
+  await renderCalendar({ now: '2027-01-13T11:15+02:00', account: { timeOffUntil: '2027-01-20' } });
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Week' }));
+
+  expect(screen.getByRole('button', { name: /^Free day.*12 January/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Closed.*13 January/ })).toBeOnTheScreen();
+});
+
 test('a free slot opens the editor at its time', async () => {
   const app = await renderCalendar();
 

@@ -61,6 +61,16 @@ describe('templates', () => {
     expect(getSendButton()).toBeEnabled();
   });
 
+  it('proposes an appointment that was booked after the gap was drafted', async () => {
+    const appointments = [buildAppointment({ clientId: client.id, startAt: '2027-01-14T12:00:00+02:00' })];
+    await renderComposer({ clientFields: { messageDraft: visitTemplate.body }, rows: { appointments } });
+
+    await pressButton('Fill in');
+    await pressButton('Done');
+
+    await expectDraft('Ραντεβού Πέμπτη 14/1 στις 12:00.');
+  });
+
   it('restores typed text after two replacements', async () => {
     await renderComposer({ rows: { templates: [buildTemplate()] } });
     await fillField('Message', 'Το δικό μου');

@@ -80,8 +80,19 @@ describe('scheduling a message', () => {
     await waitFor(() => expect(getRequestBody(server, 'POST')?.sendAt).toBe('2027-07-01T15:30:00.000Z'));
   });
 
+  it('takes the text that was just typed in the thread, with its link intact', async () => {
+    const text = 'https://example.com/a%20b?q=1%26c';
+    await renderScreen(`/thread/${client.id}`);
+    await fillField('Message', text);
+
+    await pressButton('More actions');
+    await pressButton('Schedule message');
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue(text);
+  });
+
   it('empties the draft that it was made from', async () => {
-    const { server } = await renderScreen(`${newUrl}&body=Draft`, { clients: [{ ...client, messageDraft: 'Draft' }] });
+    const { server } = await renderScreen(newUrl, { clients: [{ ...client, messageDraft: 'Draft' }] });
 
     await pressButton('Schedule');
 
@@ -110,7 +121,8 @@ describe('scheduling a message', () => {
   });
 
   it('asks for a client when none was given', async () => {
-    await renderScreen('/scheduled-message/new?body=Hello');
+    await renderScreen('/scheduled-message/new');
+    await fillField('Text', 'Hello');
 
     await pressButton('Schedule');
 
