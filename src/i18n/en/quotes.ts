@@ -37,6 +37,7 @@ export default {
     validDaysInvalid: 'Enter 1 to 365 days.',
     notesPlaceholder: 'e.g. warranty, payment terms',
     revision: 'A new version of {{number}}, with its own number.',
+    draftGone: 'Another phone sent or deleted this quote. Your changes will go into a new one.',
     offline: 'Save it now and send it once you are online.',
     saved: 'Quote saved.',
     delete: 'Delete draft',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,8 +32,11 @@ interface QuoteEditorProps {
   draft?: Quote;
   /** The sent quote that this one revises. */
   original?: Quote;
+  /** Another phone sent or deleted the draft that is being edited. */
+  isDraftGone: boolean;
   clientName: string;
   firstDescription?: string;
+  onDirtyChange: (isDirty: boolean) => void;
   onSave: (content: QuoteContent, changedContent: Partial<QuoteContent>) => void;
   onSend: () => void;
 }
@@ -43,7 +46,7 @@ function toFormValues(quote: Quote | undefined) {
   return { lines, validDays: String(validDays), notes };
 }
 
-export function QuoteEditor({ draft, original, clientName, firstDescription, onSave, onSend }: QuoteEditorProps) {
+export function QuoteEditor({ draft, original, isDraftGone, clientName, firstDescription, onDirtyChange, onSave, onSend }: QuoteEditorProps) {
   const { t } = useTranslation('quotes');
   const { t: tCommon } = useTranslation();
   const outbox = useOutbox();
@@ -56,6 +59,9 @@ export function QuoteEditor({ draft, original, clientName, firstDescription, onS
   const { field: linesField, fieldState: linesState } = useController({ control, name: 'lines' });
   const { isDirty } = formState;
   const leave = useUnsavedChangesGuard(isDirty);
+
+  const reportDirtyChange = useEffectEvent(onDirtyChange);
+  useEffect(() => reportDirtyChange(isDirty), [isDirty]);
 
   // Follows edits from another phone, so that the prices on screen are the ones that get sent.
   useEffect(() => {
@@ -109,6 +115,7 @@ export function QuoteEditor({ draft, original, clientName, firstDescription, onS
       actions={draft && [{ icon: 'delete', label: t('editor.delete'), onPress: () => deleteDraft(draft.id) }]}
       footer={footer}
     >
+      {isDraftGone && <Banner rounded icon="info" message={t('editor.draftGone')} />}
       {original && (
         <Banner rounded tone="accent" icon="info" message={t('editor.revision', { number: original.number })} />
       )}

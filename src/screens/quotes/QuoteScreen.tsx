@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeQuoteTotals } from '../../domain/quoteTotals';
-import { useIsCacheLoaded, useRow } from '../../state/hooks';
+import { useAppDispatch, useAppSelector, useIsCacheLoaded, useRow } from '../../state/hooks';
+import type { Quote } from '../../state/quotes';
+import { selectRejectedEntries } from '../../state/selectors';
+import { entryDiscarded } from '../../state/sync/outboxSlice';
 import { useOutbox } from '../../state/useOutbox';
 import { goBack } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
@@ -26,7 +29,17 @@ const UNSYNCED_FIELDS = {
   expiresAt: null,
 } as const;
 
-/** Shows the editor for a new quote or a draft, and the details of a sent quote. */
+/** Returns the refused writes of `quoteId` while "Not saved" lays them over the row for editing. */
+function useRejectedEdits(quoteId: string | undefined) {
+  const entries = useAppSelector(selectRejectedEntries);
+  const isEditingRejected = useAppSelector((state) => state.outbox.isEditingRejected);
+  return isEditingRejected ? entries.filter((entry) => entry.rowId === quoteId) : [];
+}
+
+/**
+ * Shows the editor for a new quote or a draft, and the details of a sent quote.
+ * Edits of a draft that another phone has sent or deleted stay in the editor, and are saved as a new quote.
+ */
 export function QuoteScreen() {
   const { t } = useTranslation('quotes');
   const params = useLocalSearchParams<{
@@ -36,12 +49,20 @@ export function QuoteScreen() {
     revisionOfId?: string;
   }>();
   const outbox = useOutbox();
+  const dispatch = useAppDispatch();
   const isCacheLoaded = useIsCacheLoaded();
   const [createdQuoteId, setCreatedQuoteId] = useState<string>();
   const [isSending, setIsSending] = useState(false);
-  const quote = useRow('quotes', params.quoteId ?? createdQuoteId);
-  const original = useRow('quotes', quote ? quote.revisionOfId : params.revisionOfId);
-  const client = useRow('clients', (quote ?? original)?.clientId ?? params.clientId);
+  // The draft as it was when the unsaved edits began.
+  const [editedDraft, setEditedDraft] = useState<Quote>();
+  const quote = useRow('quotes', createdQuoteId ?? params.quoteId);
+  const rejectedEdits = useRejectedEdits(quote?.id);
+  const draft = quote?.status === 'draft' ? quote : undefined;
+  const sentQuote = draft ? undefined : quote;
+  const knownQuote = quote ?? editedDraft;
+  const original = useRow('quotes', sentQuote?.id ?? knownQuote?.revisionOfId ?? params.revisionOfId);
+  const client = useRow('clients', (knownQuote ?? original)?.clientId ?? params.clientId);
+  const hasUnsavedEdits = editedDraft !== undefined || rejectedEdits.length > 0;
 
   if (!isCacheLoaded || !client) {
     return <MissingRowScreen title={t('quote')} icon="quoteOutline" message={t('notFound')} />;
@@ -49,11 +70,12 @@ export function QuoteScreen() {
 
   const saveDraft = (content: QuoteContent, changedContent: Partial<QuoteContent>): void => {
     const { vatByRate, ...totals } = computeQuoteTotals(content.lines);
-    if (quote) {
-      outbox.update('quotes', quote.id, { ...changedContent, ...(changedContent.lines && totals) });
+    if (draft) {
+      outbox.update('quotes', draft.id, { ...changedContent, ...(changedContent.lines && totals) });
     } else {
       const relations = { clientId: client.id, revisionOfId: original?.id ?? null };
       setCreatedQuoteId(outbox.create('quotes', { ...UNSYNCED_FIELDS, ...relations, ...content, ...totals }));
+      for (const entry of rejectedEdits) dispatch(entryDiscarded(entry.id));
     }
   };
 
@@ -64,14 +86,16 @@ export function QuoteScreen() {
 
   return (
     <>
-      {quote && quote.status !== 'draft' ? (
-        <QuoteDetails quote={quote} client={client} onSend={() => setIsSending(true)} />
+      {sentQuote && !hasUnsavedEdits ? (
+        <QuoteDetails quote={sentQuote} client={client} onSend={() => setIsSending(true)} />
       ) : (
         <QuoteEditor
-          draft={quote}
+          draft={draft}
           original={original}
+          isDraftGone={hasUnsavedEdits && !draft}
           clientName={getClientDisplayName(client)}
           firstDescription={params.description}
+          onDirtyChange={(isDirty) => setEditedDraft(isDirty ? quote : undefined)}
           onSave={saveDraft}
           onSend={() => setIsSending(true)}
         />
