@@ -46,7 +46,16 @@ function toFormValues(quote: Quote | undefined) {
   return { lines, validDays: String(validDays), notes };
 }
 
-export function QuoteEditor({ draft, original, isDraftGone, clientName, firstDescription, onDirtyChange, onSave, onSend }: QuoteEditorProps) {
+export function QuoteEditor({
+  draft,
+  original,
+  isDraftGone,
+  clientName,
+  firstDescription,
+  onDirtyChange,
+  onSave,
+  onSend,
+}: QuoteEditorProps) {
   const { t } = useTranslation('quotes');
   const { t: tCommon } = useTranslation();
   const outbox = useOutbox();
