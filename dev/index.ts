@@ -38,19 +38,21 @@ const isBrowser = Platform.OS === 'web';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const network = isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl);
 const billing = createFakeBilling();
-// The browser console and the acceptance tests choose the outcome of a purchase through this global.
-Object.assign(globalThis, { billing });
+const contacts = createFakeContacts();
+const permissions = createFakePermissions();
+// The browser console and the end-to-end tests choose the outcome of a purchase or a prompt through these globals.
+Object.assign(globalThis, { billing, contacts, permissions });
 
 registerApp({
   audioPlayer: isBrowser ? browserAudioPlayer : deviceAudioPlayer,
   clipboard: deviceClipboard,
-  contacts: createFakeContacts(),
+  contacts,
   createBilling: () => billing,
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
   localNotifications: createFakeLocalNotifications(),
   network,
-  permissions: createFakePermissions(),
+  permissions,
   photoCache: isBrowser ? createBrowserPhotoCache() : createDevicePhotoCache(),
   photoPicker: devicePhotoPicker,
   push: isBrowser ? createBrowserPushService(network.apiUrl) : createFakePushService(),
