@@ -13,7 +13,7 @@ from urllib.parse import parse_qsl
 
 import httpx
 
-POLL_INTERVAL_SEC = 1
+POLL_INTERVAL_SEC = 0.2
 RETRY_INTERVAL_SEC = 5
 REQUEST_TIMEOUT_SEC = 120
 # A live call writes nothing while it rings or is on hold; this exceeds rtp_timeout_hold in pjsip.conf.

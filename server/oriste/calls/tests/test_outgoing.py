@@ -94,7 +94,7 @@ def test_daily_minutes_renew_at_local_midnight(api, settings):
         assert create_call(api).status_code == 201
 
 
-@pytest.mark.parametrize("call_id", ["", "not-a-uuid", str(uuid4())])
+@pytest.mark.parametrize("call_id", ["", "not-a-uuid", "00000000-0000-4000-8000-000000000000"])
 def test_invite_without_an_approved_call_is_refused(api, call_id):
     assert build_outgoing_channel(api, call_id).route().instruction["cause"] == "21"
 
