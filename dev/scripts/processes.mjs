@@ -32,7 +32,9 @@ export function prepareDatabase({ env, shouldReset = false }) {
 export function getServerCommands({ env, host, port, shouldReload = false }) {
   const worker = 'celery -A config --quiet worker --pool threads --concurrency 4 --without-mingle --without-gossip';
   const reloadOptions = shouldReload ? '--reload --reload-dir oriste --reload-dir config --reload-dir dev' : '';
-  const uvicornOptions = `--host ${host} --port ${port} --log-level warning --timeout-graceful-shutdown 2`;
+  // Without the long keep-alive, a test's request can meet an idle connection just as uvicorn closes it.
+  const timeoutOptions = '--timeout-keep-alive 3600 --timeout-graceful-shutdown 2';
+  const uvicornOptions = `--host ${host} --port ${port} --log-level warning ${timeoutOptions}`;
   return Object.entries({
     server: `uvicorn config.asgi:application ${uvicornOptions} ${reloadOptions}`,
     worker: `${worker} --queues default --hostname default@%h`,

@@ -20,8 +20,6 @@ export const serverEnvironment = {
   REDIS_URL: `redis://127.0.0.1:${REDIS_PORT}/0`,
   PUBLIC_URL: apiUrl,
   MEDIA_ROOT: path.join(runDirectory, 'media'),
-  // Playwright reuses idle connections, and a request fails if uvicorn closes one at the same moment.
-  UVICORN_TIMEOUT_KEEP_ALIVE: '3600',
 };
 
 export async function startRedis(): Promise<RunningProcess> {
