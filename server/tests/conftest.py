@@ -1,4 +1,5 @@
 import pytest
+from django.db import connection
 
 from dev.demo.account import DEMO_EMAIL, load_demo_account
 from oriste.accounts.models import Account
@@ -17,7 +18,7 @@ def demo_api():
 
 @pytest.fixture
 def installation(tmp_path):
-    installation = Installation(tmp_path)
+    installation = Installation(tmp_path, connection.settings_dict["NAME"])
     yield installation
     installation.kill_processes()
 

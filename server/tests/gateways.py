@@ -7,14 +7,15 @@ from threading import Event
 from pytest_httpserver import HTTPServer
 from werkzeug import Response
 
-SUMMARY = {"summary": "Στάζει ο θερμοσίφωνας.", "next_steps": ["Στείλε προσφορά"]}
+# Valid both as a call summary and as a reply suggestion.
+COMPLETION = {"summary": "Στάζει ο θερμοσίφωνας.", "next_steps": ["Στείλε προσφορά"], "text": "Έρχομαι."}
 
 REPLIES = {
     "KANNEL_URL": "0: Accepted for delivery",
     "PUSH_GATEWAY_URL": json.dumps({"success": "ok"}),
     "TRANSCRIPTION_URL": json.dumps({"segments": [{"start": 0, "end": 1, "text": "Καλημέρα"}]}),
     "LANGUAGE_MODEL_URL": json.dumps(
-        {"choices": [{"finish_reason": "stop", "message": {"content": json.dumps(SUMMARY)}}]}
+        {"choices": [{"finish_reason": "stop", "message": {"content": json.dumps(COMPLETION)}}]}
     ),
 }
 

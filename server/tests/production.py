@@ -13,7 +13,6 @@ from urllib.parse import urlsplit
 
 import environ
 import httpx
-from django.db import connection
 
 from config.environment import env
 
@@ -49,7 +48,7 @@ def read_example_environment():
 
 
 class Installation:
-    def __init__(self, directory):
+    def __init__(self, directory, database_name):
         self.directory = directory / "server"
         self.directory.mkdir()
         shutil.copy(SERVER_DIRECTORY / "manage.py", self.directory)
@@ -63,7 +62,7 @@ class Installation:
             "PATH": os.environ["PATH"],
             **read_example_environment(),
             "PUBLIC_URL": "https://127.0.0.1",
-            "DATABASE_URL": get_database_url(connection.settings_dict["NAME"]),
+            "DATABASE_URL": get_database_url(database_name),
             "REDIS_URL": f"redis://127.0.0.1:{self.redis_port}",
             "MEDIA_ROOT": str(directory / "media"),
         }
@@ -72,8 +71,8 @@ class Installation:
         command = [sys.executable, "manage.py", *arguments]
         return subprocess.run(command, cwd=self.directory, env=self.environment, capture_output=True, text=True)
 
-    def start_process(self, *command):
-        process = subprocess.Popen(command, cwd=self.directory, env=self.environment, start_new_session=True)
+    def start_process(self, *command, **options):
+        process = subprocess.Popen(command, cwd=self.directory, env=self.environment, start_new_session=True, **options)
         self.processes.append(process)
         return process
 
@@ -92,9 +91,8 @@ class Installation:
         return self.start_process(sys.executable, "-m", "celery", "-A", "config", "--quiet", "beat")
 
     def start_redis(self):
-        process = self.start_process(
-            "redis-server", "--bind", "127.0.0.1", "--port", str(self.redis_port), "--save", "", "--loglevel", "warning"
-        )
+        options = ["--bind", "127.0.0.1", "--port", str(self.redis_port), "--save", ""]
+        process = self.start_process("redis-server", *options, stdout=subprocess.DEVNULL)
         wait_until(lambda: is_listening(self.redis_port))
         return process
 

@@ -6,6 +6,7 @@ import uuid
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import timedelta
+from pathlib import Path
 
 import httpx
 import pytest
@@ -17,8 +18,12 @@ from websockets.sync.client import connect
 from oriste.calls.models import Call
 from oriste.calls.tests.audio_samples import build_wav
 from oriste.clients.tests.factories import ClientFactory
+from oriste.core.models import PendingFileDeletion
+from oriste.core.tests.images import build_upload
 from oriste.core.transactions import account_transaction
 from oriste.messaging.models import Message
+from oriste.notes.models import NotePhoto
+from oriste.notes.tests.factories import NoteFactory
 from oriste.sync.tests.phone_cache import PhoneCache
 from tests.production import kill_process, wait_until
 
@@ -185,6 +190,24 @@ def test_upload_retried_after_the_web_process_died_stores_one_call(installation,
     post_call(installation.start_web(), call_upload)
 
     assert wait_for_row(Call, summary_state="done") == Call.objects.get()
+
+
+def test_photo_upload_retried_after_the_web_process_died_leaves_only_its_own_files(installation, api, account):
+    installation.start_worker()
+    web, media_root = installation.start_web(), Path(installation.environment["MEDIA_ROOT"])
+    path = f"/notes/{NoteFactory(client__account=account).id}/photos/{uuid.uuid4()}"
+
+    def put_photo(web):
+        return web.request("PUT", path, token=api.token, files={"photo": build_upload()})
+
+    kill_web_at_table(web, "notes_notephoto", lambda: put_photo(web))
+    put_photo(installation.start_web())
+    assert PendingFileDeletion.objects.update(due_at=timezone.now()) == 2
+    enqueue_periodic_job(installation, "oriste.core.jobs", "delete_due_files")
+    wait_until(lambda: not PendingFileDeletion.objects.exists())
+
+    photo = NotePhoto.objects.get()
+    assert set(media_root.rglob("*.jpg")) == {media_root / photo.image.name, media_root / photo.thumbnail.name}
 
 
 def test_pull_retried_after_the_web_process_died_misses_nothing(installation, api, account):

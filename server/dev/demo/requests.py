@@ -11,6 +11,7 @@ from oriste.client_requests.services import REQUEST_LIFETIME
 from oriste.client_requests.uploads import store_files
 from oriste.clients.activity import record_activity
 from oriste.clients.models import ActivityKind
+from oriste.core.staged_files import keep_files, stage_files
 
 MESSAGES = {
     RequestKind.PHOTO: "Στείλτε μας φωτογραφίες της βλάβης, για να έρθουμε προετοιμασμένοι.",
@@ -21,10 +22,12 @@ MESSAGES = {
 def load(account: Account) -> None:
     pictures = draw_fault_pictures()
     request = create_request(account, "maria", RequestKind.PHOTO, timedelta(minutes=190), status=RequestStatus.ANSWERED)
-    for index, picture in enumerate(pictures):
-        photo = store_files(request, picture)
-        photo.index = index
-        photo.save()
+    with stage_files() as files:
+        for index, picture in enumerate(pictures):
+            photo = store_files(files, request, picture)
+            photo.index = index
+            keep_files(photo.image.name, photo.thumbnail.name)
+            photo.save()
     record_request(request, ActivityKind.PHOTOS_RECEIVED, count=len(pictures), is_unread=True)
 
     request = create_request(

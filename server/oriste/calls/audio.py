@@ -17,8 +17,8 @@ SAMPLE_RATE = 16_000
 BLOCK_DURATION_SEC = 0.25
 BLOCK_SAMPLE_COUNT = int(SAMPLE_RATE * BLOCK_DURATION_SEC)
 BIT_RATE = 32_000
-# Joint stereo coding would leak each voice into the other speaker's channel.
-ENCODER_OPTIONS = {"aac_ms": "0", "aac_is": "0"}
+# Joint stereo coding would leak each voice into the other speaker's channel. The fast coder halves the time.
+ENCODER_OPTIONS = {"aac_ms": "0", "aac_is": "0", "aac_coder": "fast"}
 WAVEFORM_BAR_COUNT = 32
 SILENCE_PEAK = 200  # About -44 dBFS.
 MIN_PART_DURATION_SEC = 240

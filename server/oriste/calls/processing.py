@@ -26,6 +26,7 @@ from oriste.clients.activity import refresh_preview
 from oriste.clients.models import ActivityKind
 from oriste.core.deletion import queue_file_deletion
 from oriste.core.events import publish_event
+from oriste.core.staged_files import keep_files, stage_files
 from oriste.core.transactions import AccountDeleted, account_transaction
 from oriste.providers.model_server import ModelError
 
@@ -80,22 +81,20 @@ def finish_processing(call: Call, summary_state: SummaryState) -> None:
 
 def store_recording(call: Call) -> None:
     """Replaces the two raw files with one compressed recording, or with nothing if both are empty."""
-    with TemporaryDirectory() as directory, call.client_audio.open(), call.technician_audio.open():
-        path = Path(directory) / f"{call.processing_claim_id}.m4a"
-        waveform = encode_recording(call.client_audio.file, call.technician_audio.file, path)
+    with stage_files() as files, TemporaryDirectory() as directory:
+        path = Path(directory) / "recording.m4a"
+        with call.client_audio.open(), call.technician_audio.open():
+            waveform = encode_recording(call.client_audio.file, call.technician_audio.file, path)
         if waveform:
             with path.open("rb") as file:
-                call.recording.save(path.name, File(file), save=False)
-    try:
+                call.recording = files.save("recordings", "m4a", File(file))
         with edit_claimed_call(call) as current_call:
-            queue_file_deletion(str(call.client_audio.name))
-            queue_file_deletion(str(call.technician_audio.name))
+            if call.recording:
+                keep_files(call.recording.name)
+            queue_file_deletion(str(call.client_audio.name), str(call.technician_audio.name))
             current_call.client_audio = current_call.technician_audio = ""
             current_call.recording = call.recording.name
             current_call.waveform = waveform
-    except Exception:
-        call.recording.delete(save=False)
-        raise
 
 
 def store_transcript(call: Call) -> list[TranscriptLine]:

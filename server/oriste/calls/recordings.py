@@ -1,15 +1,14 @@
 """Starts the processing of a call's audio."""
 
 from datetime import timedelta
-from uuid import uuid4
 
 from django.core.files import File
-from django.core.files.storage import default_storage
 from django.utils import timezone
 
 from oriste.calls.models import Call, SummaryState
 from oriste.calls.summary_jobs import queue_attempt
 from oriste.core.errors import RuleError
+from oriste.core.staged_files import keep_files, stage_files
 from oriste.core.transactions import account_transaction
 
 MIN_SUMMARIZED_DURATION_SEC = 10
@@ -35,16 +34,14 @@ def expect_recording(call: Call) -> None:
     call.save()
 
 
-def attach_audio(call: Call, client_path: str, technician_path: str) -> bool:
+def attach_audio(call: Call, client_path: str, technician_path: str) -> None:
     with account_transaction(call.account_id):
-        current_call = Call.objects.filter(id=call.id, client_audio="", recording="").first()
-        if not current_call:
-            return False
-        current_call.client_audio = client_path
-        current_call.technician_audio = technician_path
-        current_call.summary_state = get_initial_summary_state(current_call)
-        start_processing(current_call)
-        return True
+        if current_call := Call.objects.filter(id=call.id, client_audio="", recording="").first():
+            keep_files(client_path, technician_path)
+            current_call.client_audio = client_path
+            current_call.technician_audio = technician_path
+            current_call.summary_state = get_initial_summary_state(current_call)
+            start_processing(current_call)
 
 
 def store_call_audio(call: Call, *, client_audio: "File[bytes]", technician_audio: "File[bytes]") -> None:
@@ -52,15 +49,10 @@ def store_call_audio(call: Call, *, client_audio: "File[bytes]", technician_audi
 
     Call it outside a transaction, because it writes to the media storage.
     """
-    client_path = default_storage.save(f"call-audio/{uuid4()}.wav", client_audio)
-    technician_path = default_storage.save(f"call-audio/{uuid4()}.wav", technician_audio)
-    is_attached = False
-    try:
-        is_attached = attach_audio(call, client_path, technician_path)
-    finally:
-        if not is_attached:
-            default_storage.delete(client_path)
-            default_storage.delete(technician_path)
+    with stage_files() as files:
+        client_path = files.save("call-audio", "wav", client_audio)
+        technician_path = files.save("call-audio", "wav", technician_audio)
+        attach_audio(call, client_path, technician_path)
 
 
 def retry_summary(call: Call) -> None:

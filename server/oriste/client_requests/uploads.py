@@ -7,9 +7,9 @@ from rest_framework.exceptions import ErrorDetail, ValidationError
 from oriste.client_requests.models import MAX_PHOTO_COUNT, ClientRequest, RequestPhoto
 from oriste.client_requests.services import record_answer
 from oriste.clients.models import ActivityKind
-from oriste.core.deletion import queue_files_of_deleted_row
 from oriste.core.errors import RuleError
 from oriste.core.photos import process_photo
+from oriste.core.staged_files import StagedFiles, keep_files, stage_files
 from oriste.core.transactions import account_transaction
 
 LIMIT_REACHED = ErrorDetail(f"The request already has {MAX_PHOTO_COUNT} photos.", code="photo_limit_reached")
@@ -21,27 +21,24 @@ def add_photos(*, request: ClientRequest, uploads: Sequence["File[Any]"]) -> Non
         raise RuleError("request_expired", "The request has expired.")
     errors_by_index: dict[int, Any] = {}
     photos_by_index: dict[int, RequestPhoto] = {}
-    try:
+    with stage_files() as files:
         # Decoding and the media store are slow, so they come before the account's lock.
         for index, upload in enumerate(uploads):
             try:
-                photos_by_index[index] = store_files(request, upload)
+                photos_by_index[index] = store_files(files, request, upload)
             except ValidationError as error:
                 errors_by_index[index] = error.detail
         errors_by_index |= {index: [LIMIT_REACHED] for index in attach_photos(request, photos_by_index)}
-    finally:
-        delete_unattached_files(list(photos_by_index.values()))
     if errors_by_index:
         raise ValidationError({"photos": {str(index): errors for index, errors in errors_by_index.items()}})
 
 
-def store_files(request: ClientRequest, upload: "File[Any]") -> RequestPhoto:
+def store_files(files: StagedFiles, request: ClientRequest, upload: "File[Any]") -> RequestPhoto:
     """Returns an unsaved row whose files are in storage."""
     processed = process_photo(upload)
-    photo = RequestPhoto(request=request, digest=processed.digest)
-    photo.image.save(f"{photo.id}.jpg", processed.image, save=False)
-    photo.thumbnail.save(f"{photo.id}-thumbnail.jpg", processed.thumbnail, save=False)
-    return photo
+    image = files.save("request-photos", "jpg", processed.image)
+    thumbnail = files.save("request-photos", "jpg", processed.thumbnail)
+    return RequestPhoto(request=request, digest=processed.digest, image=image, thumbnail=thumbnail)
 
 
 def attach_photos(request: ClientRequest, photos_by_index: dict[int, RequestPhoto]) -> list[int]:
@@ -58,6 +55,7 @@ def attach_photos(request: ClientRequest, photos_by_index: dict[int, RequestPhot
                 excess_indexes.append(index)
                 continue
             photo.index = len(digests)
+            keep_files(photo.image.name, photo.thumbnail.name)
             photo.save()
             digests.add(photo.digest)
         if new_count := len(digests) - previous_count:
@@ -67,10 +65,3 @@ def attach_photos(request: ClientRequest, photos_by_index: dict[int, RequestPhot
             )
             record_answer(request, kind=ActivityKind.PHOTOS_RECEIVED, push_body=push_body, count=new_count)
     return excess_indexes
-
-
-def delete_unattached_files(photos: list[RequestPhoto]) -> None:
-    attached_photos = RequestPhoto.objects.in_bulk([photo.id for photo in photos])
-    for photo in photos:
-        if photo.id not in attached_photos:
-            queue_files_of_deleted_row(photo)

@@ -1,35 +1,69 @@
 """What a deleted row leaves behind: a tombstone for the phones, and its files queued for removal."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from contextvars import ContextVar
+from dataclasses import dataclass, field
 from typing import Any
 
 from django.conf import settings
 from django.db import models
 
 from oriste.core.collections import get_collection_name
-from oriste.core.jobs import delete_pending_file, enqueue_job
+from oriste.core.jobs import delete_due_files, enqueue_job
 from oriste.core.models import PendingFileDeletion, SyncedModel, Tombstone
 from oriste.core.write_context import claim_version
+
+
+@dataclass
+class DeletionBatch:
+    tombstones: list[Tombstone] = field(default_factory=list)
+    file_names: list[str] = field(default_factory=list)
+
+
+current_batch: ContextVar[DeletionBatch | None] = ContextVar("current_batch", default=None)
+
+
+@contextmanager
+def batch_deletion() -> Iterator[DeletionBatch]:
+    """Wrap one `delete()` in it to insert the tombstones and file deletions of its whole cascade in two queries."""
+    if batch := current_batch.get():
+        yield batch
+        return
+
+    batch = DeletionBatch()
+    context_token = current_batch.set(batch)
+    try:
+        yield batch
+    finally:
+        current_batch.reset(context_token)
+    Tombstone.objects.bulk_create(batch.tombstones)
+    if batch.file_names:
+        queue_file_deletion(*batch.file_names)
 
 
 def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, origin: Any, **kwargs: Any) -> None:
     collection = get_collection_name(sender)
     is_account_deletion = isinstance(origin, models.Model) and origin._meta.label == settings.AUTH_USER_MODEL
     if collection and not is_account_deletion:
-        Tombstone.objects.create(
+        tombstone = Tombstone(
             account_id=instance.account_id,
             collection=collection,
             record_id=instance.id,
             merged_into=instance.merged_into,
             version=claim_version(instance.account_id),
         )
+        with batch_deletion() as batch:
+            batch.tombstones.append(tombstone)
 
 
 def queue_files_of_deleted_row(instance: models.Model, **kwargs: Any) -> None:
-    for field in instance._meta.fields:
-        if isinstance(field, models.FileField) and (file := getattr(instance, field.name)):
-            queue_file_deletion(file.name)
+    files = [getattr(instance, item.name) for item in instance._meta.fields if isinstance(item, models.FileField)]
+    with batch_deletion() as batch:
+        batch.file_names += [file.name for file in files if file]
 
 
-def queue_file_deletion(name: str) -> None:
-    """Removes `name` from storage once the current transaction commits."""
-    enqueue_job(delete_pending_file, PendingFileDeletion.objects.create(name=name).pk)
+def queue_file_deletion(*names: str) -> None:
+    """Removes `names` from storage once the current transaction commits."""
+    PendingFileDeletion.objects.bulk_create(PendingFileDeletion(name=name) for name in names)
+    enqueue_job(delete_due_files)

@@ -9,6 +9,8 @@ from django.utils import timezone
 from oriste.core.models import IdempotencyRecord, PendingFileDeletion, RateLimitWindow
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=400)
+FILE_BATCH_SIZE = 20
+FILE_RETRY_INTERVAL = timedelta(minutes=10)
 
 
 def enqueue_job(job: Any, *args: Any) -> None:
@@ -21,17 +23,25 @@ def schedule_job(job: Any, interval_seconds: float) -> None:
     current_app.add_periodic_task(interval_seconds, job.s(), name=job.name, expires=interval_seconds)
 
 
-@shared_task
-def delete_pending_file(deletion_id: int) -> None:
-    if deletion := PendingFileDeletion.objects.filter(pk=deletion_id).first():
+@transaction.atomic
+def delete_pending_file(deletion: PendingFileDeletion) -> None:
+    # The row goes first: its lock decides a race with keep_files().
+    row_count, _ = deletion.delete()
+    if row_count:
         default_storage.delete(deletion.name)
-        deletion.delete()
 
 
 @shared_task
-def enqueue_pending_file_deletions() -> None:
-    for deletion_id in PendingFileDeletion.objects.values_list("pk", flat=True):
-        enqueue_job(delete_pending_file, deletion_id)
+def delete_due_files() -> None:
+    """Deletes one batch and enqueues the next, so that a deleted account's files never delay an SMS or a push."""
+    for _ in range(FILE_BATCH_SIZE):
+        deletion = PendingFileDeletion.objects.filter(due_at__lte=timezone.now()).first()
+        if deletion is None:
+            return
+        # If storage refuses this file, the next run skips it.
+        PendingFileDeletion.objects.filter(pk=deletion.pk).update(due_at=timezone.now() + FILE_RETRY_INTERVAL)
+        delete_pending_file(deletion)
+    enqueue_job(delete_due_files)
 
 
 @shared_task
@@ -41,5 +51,5 @@ def delete_expired_records() -> None:
     IdempotencyRecord.objects.filter(created_at__lt=now - IDEMPOTENCY_KEY_LIFETIME).delete()
 
 
-schedule_job(enqueue_pending_file_deletions, 60)
+schedule_job(delete_due_files, 60)
 schedule_job(delete_expired_records, 3600)

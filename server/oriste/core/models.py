@@ -89,9 +89,10 @@ class IdempotencyRecord(models.Model):
 
 
 class PendingFileDeletion(models.Model):
-    """A stored file whose row is gone. It is committed with the delete, so a crash leaves no file behind."""
+    """A stored file that no row refers to: its row has been deleted, or has not been committed yet."""
 
-    name = models.CharField(max_length=255)
+    name = models.CharField(max_length=255, db_index=True)
+    due_at = models.DateTimeField(default=timezone.now, db_index=True)
 
 
 class RateLimitWindow(models.Model):

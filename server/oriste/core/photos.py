@@ -3,7 +3,6 @@ import struct
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
-from uuid import uuid4
 
 from django.core.files.base import ContentFile, File
 from PIL import ExifTags, Image
@@ -78,5 +77,5 @@ def encode_jpeg(image: Image.Image) -> "ContentFile[bytes]":
         output = BytesIO()
         image.save(output, "JPEG", quality=quality)
         if output.tell() <= MAX_PHOTO_BYTE_COUNT:
-            return ContentFile(output.getvalue(), name=f"{uuid4().hex}.jpg")
+            return ContentFile(output.getvalue())
     raise ValidationError(f"The photo does not compress to {MAX_PHOTO_BYTE_COUNT} bytes.", code="photo_too_large")

@@ -1,4 +1,7 @@
+from collections.abc import Callable
 from datetime import UTC, date, datetime
+from functools import cache
+from operator import attrgetter
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
@@ -37,8 +40,10 @@ class AccountRelatedField(serializers.PrimaryKeyRelatedField[Any]):
         record_id = serializers.UUIDField().run_validation(data)
         account_id = self.context["request"].user.pk
         own_rows = cast(models.QuerySet[Any], self.get_queryset()).filter(account_id=account_id)
-        merge_targets = Tombstone.objects.filter(account_id=account_id, record_id=record_id).values("merged_into")
-        row = own_rows.filter(pk=record_id).first() or own_rows.filter(pk__in=merge_targets).first()
+        row = own_rows.filter(pk=record_id).first()
+        if row is None:
+            merge_targets = Tombstone.objects.filter(account_id=account_id, record_id=record_id).values("merged_into")
+            row = own_rows.filter(pk__in=merge_targets).first()
         if row is None:
             self.fail("does_not_exist", pk_value=record_id)
         return row
@@ -69,7 +74,41 @@ class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[
     }
 
 
-class SyncedModelSerializer(CamelCaseModelSerializer[Row]):
+@cache
+def get_field_readers(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+    """Returns each output field's name, the function that gets its value from a row, and the one that formats it."""
+    readers: list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]] = []
+    for name, field in serializer_class().fields.items():
+        if field.write_only:
+            continue
+        if isinstance(field, serializers.PrimaryKeyRelatedField):
+            readers.append((name, attrgetter(f"{field.source}_id"), str))
+        elif field.source == "*":
+            readers.append((name, field.get_attribute, field.to_representation))
+        else:
+            readers.append((name, attrgetter(str(field.source)), field.to_representation))
+    return readers
+
+
+class RowSerializer(CamelCaseModelSerializer[Row]):
+    """Serializes a row that is the same for every caller: output fields are built once, and so have no `context`."""
+
+    def get_field_names(self, declared_fields: Any, info: Any) -> list[str]:
+        names = super().get_field_names(declared_fields, info)
+        # An instance with input uses its own fields only for validation.
+        skipped_names = getattr(self.Meta, "read_only_fields", []) if hasattr(self, "initial_data") else []
+        return [name for name in names if name not in skipped_names]
+
+    def to_representation(self, instance: Row) -> dict[str, Any]:
+        return {
+            name: None if (value := get_value(instance)) is None else format_value(value)
+            for name, get_value, format_value in get_field_readers(type(self))
+        }
+
+
+class SyncedModelSerializer(RowSerializer[Row]):
     """Adds `id` (chosen by the app on create) and `created_at`. List a foreign key by its column, as `client_id`."""
 
     serializer_related_field = AccountRelatedField

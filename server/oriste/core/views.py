@@ -8,6 +8,7 @@ from rest_framework import mixins, pagination, routers, status, viewsets
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from oriste.core.deletion import batch_deletion
 from oriste.core.errors import RuleError
 from oriste.core.models import IdempotencyRecord
 from oriste.core.transactions import account_transaction
@@ -81,6 +82,10 @@ class DestroyMixin(mixins.DestroyModelMixin):
     @account_write
     def destroy(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         return super().destroy(request, *args, **kwargs)
+
+    def perform_destroy(self, instance: Any) -> None:
+        with batch_deletion():
+            instance.delete()
 
 
 class SyncedViewSet(CreateMixin, UpdateMixin, DestroyMixin, ReadOnlySyncedViewSet[Row]):

@@ -6,6 +6,7 @@ from oriste.clients.activity import clear_preview, record_activity, refresh_prev
 from oriste.clients.models import ActivityKind
 from oriste.core.errors import RuleError
 from oriste.core.photos import ProcessedPhoto
+from oriste.core.staged_files import keep_files, stage_files
 from oriste.core.transactions import account_transaction
 from oriste.notes.models import MAX_PHOTO_COUNT, Note, NotePhoto
 
@@ -35,29 +36,23 @@ def delete_note(note: Note) -> None:
 
 def add_note_photo(note: Note, *, photo_id: UUID, processed_photo: ProcessedPhoto) -> None:
     """Stores a photo of `note`. A repeated or already removed `photo_id` changes nothing."""
-    photo = NotePhoto(id=photo_id, note=note)
-    is_stored = False
-    try:
-        # Storage may be remote, so the files are written before the account is locked.
-        photo.image.save(str(processed_photo.image.name), processed_photo.image, save=False)
-        photo.thumbnail.save(str(processed_photo.thumbnail.name), processed_photo.thumbnail, save=False)
-        is_stored = _insert_photo(note, photo)
-    finally:
-        if not is_stored:
-            photo.image.delete(save=False)
-            photo.thumbnail.delete(save=False)
+    # Storage may be remote, so the files are written before the account is locked.
+    with stage_files() as files:
+        image = files.save("note-photos", "jpg", processed_photo.image)
+        thumbnail = files.save("note-photos", "jpg", processed_photo.thumbnail)
+        _insert_photo(note, NotePhoto(id=photo_id, note=note, image=image, thumbnail=thumbnail))
 
 
-def _insert_photo(stale_note: Note, photo: NotePhoto) -> bool:
+def _insert_photo(stale_note: Note, photo: NotePhoto) -> None:
     with account_transaction(stale_note.account_id):
         note = get_object_or_404(Note, id=stale_note.id)
         photo_ids = note.photo_ids
         if photo.id in photo_ids or photo.id in note.removed_photo_ids:
-            return False
+            return
         if NotePhoto.objects.filter(id=photo.id).exists():
             raise RuleError("unique", f"Photo id {photo.id} is already in use.")
         if len(photo_ids) >= MAX_PHOTO_COUNT:
             raise RuleError("too_many_photos", f"A note holds at most {MAX_PHOTO_COUNT} photos.")
+        keep_files(photo.image.name, photo.thumbnail.name)
         photo.save(force_insert=True)
         note.save()
-        return True

@@ -5,6 +5,8 @@ from typing import Any
 import httpx
 from rest_framework.serializers import Serializer
 
+from oriste.providers.tls import get_ssl_context
+
 CONNECT_TIMEOUT_SEC = 5
 
 
@@ -25,7 +27,7 @@ def post_model_request(url: str, *, api_key: str, timeout_sec: float, **content:
     headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
     timeout = httpx.Timeout(timeout_sec, connect=CONNECT_TIMEOUT_SEC)
     try:
-        response = httpx.post(url, headers=headers, timeout=timeout, **content)
+        response = httpx.post(url, headers=headers, timeout=timeout, verify=get_ssl_context(), **content)
     except httpx.HTTPError as error:
         raise ModelError(f"The request to the model server failed with {error!r}") from error
     if not response.is_success:

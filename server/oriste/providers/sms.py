@@ -10,6 +10,8 @@ from django.conf import settings
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
+from oriste.providers.tls import get_ssl_context
+
 SEND_TIMEOUT_SECONDS = 10
 KANNEL_CALLBACK_USERNAME = "kannel"
 KANNEL_CODING_UCS2 = 2
@@ -65,7 +67,11 @@ class KannelBackend:
 
         try:
             response = httpx.post(
-                settings.KANNEL_URL, headers=headers, content=sms.body.encode(), timeout=SEND_TIMEOUT_SECONDS
+                settings.KANNEL_URL,
+                headers=headers,
+                content=sms.body.encode(),
+                timeout=SEND_TIMEOUT_SECONDS,
+                verify=get_ssl_context(),
             )
         except (httpx.ConnectError, httpx.ConnectTimeout) as error:
             raise SmsRefusedError(f"Cannot connect to KANNEL_URL: {error!r}") from error

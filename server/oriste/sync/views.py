@@ -8,6 +8,9 @@ from oriste.core.serializers import parse_input
 from oriste.sync.pages import read_page
 from oriste.sync.serializers import SyncPageSerializer, SyncQuerySerializer
 
+# One instance serves every request, so the fields of the collections are built once.
+page_serializer = SyncPageSerializer()
+
 
 class SyncView(APIView):
     @extend_schema(parameters=[SyncQuerySerializer], responses=SyncPageSerializer)
@@ -22,4 +25,4 @@ class SyncView(APIView):
             "reset": page.reset,
             **page.rows,
         }
-        return Response(SyncPageSerializer(values, context={"request": request}).data)
+        return Response(page_serializer.to_representation(values))

@@ -1,0 +1,14 @@
+from rest_framework.renderers import JSONRenderer
+from rest_framework.serializers import Serializer
+
+from oriste.core.collections import COLLECTIONS
+
+
+def test_rows_render_as_they_do_with_the_default_serializer(demo_api, subtests):
+    for collection in COLLECTIONS:
+        with subtests.test(collection.name):
+            serializer, rows = collection.serializer_class(), collection.queryset.all()
+            expected_json = JSONRenderer().render([Serializer.to_representation(serializer, row) for row in rows])
+
+            assert rows
+            assert JSONRenderer().render([serializer.to_representation(row) for row in rows]) == expected_json
