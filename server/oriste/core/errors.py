@@ -36,6 +36,8 @@ class ApiExceptionHandler(ExceptionHandler):
 class CamelCaseErrorFormatter(ExceptionFormatter):
     def format_error_response(self, error_response: ErrorResponse) -> Any:
         for error in error_response.errors:
+            # A detail may quote input with an unpaired surrogate, which UTF-8 cannot encode.
+            error.detail = error.detail.encode(errors="replace").decode()
             if error.attr == "non_field_errors":
                 error.attr = None
             elif error.attr:

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Callable
 from functools import wraps
 from typing import Any, TypeVar, cast
@@ -5,6 +6,7 @@ from uuid import UUID
 
 from django.db.models import Model, QuerySet
 from rest_framework import mixins, pagination, routers, status, viewsets
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -48,8 +50,15 @@ def account_write(handler: Handler) -> Handler:
 
 
 class VersionPagination(pagination.CursorPagination):
-    ordering = "-version"
+    # Rows of one transaction share a version, and DRF pages through them by offset.
+    ordering = ("-version", "id")
     page_size = 50
+
+    def decode_cursor(self, request: Request) -> pagination.Cursor | None:
+        cursor = super().decode_cursor(request)
+        if cursor and cursor.position is not None and not re.fullmatch(r"[0-9]{1,18}", str(cursor.position)):
+            raise NotFound(self.invalid_cursor_message)
+        return cursor
 
 
 class AccountViewSet(viewsets.GenericViewSet[Row]):

@@ -6,8 +6,6 @@ import httpx
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-from oriste.providers.tls import get_ssl_context
-
 RING_SECONDS = 30
 GORUSH_IOS = 1
 GORUSH_ANDROID = 2
@@ -69,8 +67,8 @@ class GorushBackend:
 
     def post_notification(self, token: PushToken, options: dict[str, Any]) -> None:
         platform = GORUSH_IOS if token.platform == "ios" else GORUSH_ANDROID
-        body = {"notifications": [{"tokens": [token.value], "platform": platform, "priority": "high", **options}]}
+        notification = {"tokens": [token.value], "platform": platform, "priority": "high", **options}
         try:
-            httpx.post(settings.PUSH_GATEWAY_URL, json=body, timeout=5, verify=get_ssl_context()).raise_for_status()
+            httpx.post(settings.PUSH_GATEWAY_URL, json={"notifications": [notification]}, timeout=5).raise_for_status()
         except httpx.HTTPError as error:
             raise PushError(f"The request to PUSH_GATEWAY_URL failed with {type(error).__name__}.") from None
