@@ -15,7 +15,7 @@ test('empty screens', async ({ phone }) => {
     await phone.tap(`common:tabs.${tab}`, 'tab');
     await phone.capture(`empty-${tab}`);
   }
-  for (const route of ['quotes', 'scheduled-messages', 'dialer', 'settings/blocked', 'quote/new', 'task/new']) {
+  for (const route of ['quotes', 'scheduled-messages', 'dialer', 'settings/blocked', 'task/new']) {
     await phone.open(`/${route}`);
     await phone.capture(`empty-${route.replace('/', '-')}`);
   }
@@ -111,6 +111,11 @@ test('long content', async ({ phone, api }) => {
   const clientId = client.id;
   await phone.open(`/thread/${clientId}`);
   await phone.capture('empty-thread');
+  for (const editor of ['quote', 'note', 'scheduled-message']) {
+    await phone.open(`/${editor}/new?clientId=${clientId}`);
+    await phone.capture(`empty-${editor}-new`);
+  }
+  await phone.open(`/thread/${clientId}`);
 
   const line = { description: LONG_TEXT, quantityMilli: 125_500, unitPriceCents: 98_765, vatRateBps: 2400 };
   const quote = await createRow('/quotes', { clientId, lines: [line, { ...line, vatRateBps: 1300 }] });

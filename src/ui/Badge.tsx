@@ -1,14 +1,14 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii } from './tokens';
 
-export function Badge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+export function Badge({ count }: { count: number }) {
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <Text variant="small" color="onPrimary" tabular maxFontSizeMultiplier={1.2} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>

@@ -20,6 +20,8 @@ const buttonColors = {
   destructive: getToneColors('error'),
 } satisfies Record<string, ControlColors>;
 
+const disabledColors = { foreground: 'onSurfaceVariant', container: 'divider' } as const;
+
 export type ButtonProps = {
   label: string;
   onPress: () => void;
@@ -47,12 +49,14 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
-  const { foreground, container }: ControlColors = buttonColors[variant];
+  const isGrey = disabled && variant !== 'text';
+  const { foreground, container }: ControlColors = isGrey ? disabledColors : buttonColors[variant];
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       aria-busy={loading}
       disabled={disabled || loading}
+      dimsWhenDisabled={!isGrey && !loading}
       hitSlop={compact ? getHitSlop(COMPACT_HEIGHT) : undefined}
       onPress={() => onPress()}
       style={[
@@ -101,12 +105,15 @@ export function IconButton({
   style,
 }: IconButtonProps) {
   const colors = useColors();
-  const { foreground, container } = variant === 'primary' ? buttonColors.primary : getToneColors(tone);
+  const isGrey = disabled && variant === 'primary';
+  const enabledColors = variant === 'primary' ? buttonColors.primary : getToneColors(tone);
+  const { foreground, container } = isGrey ? disabledColors : enabledColors;
   return (
     <Touchable
       label={label}
       aria-busy={loading}
       disabled={disabled || loading}
+      dimsWhenDisabled={!isGrey && !loading}
       hitSlop={getHitSlop(size)}
       onPress={() => onPress()}
       style={[

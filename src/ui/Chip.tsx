@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { haptics } from './haptics';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Spinner } from './Spinner';
@@ -57,42 +58,56 @@ export function Chip({
 
 type ChipGroupProps<Value> = {
   label: string;
-  showLabel?: boolean;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** Scrolls horizontally instead of wrapping. */
-  scroll?: boolean;
 };
 
-export function ChipGroup<Value>({ label, showLabel, options, value, onChange, scroll }: ChipGroupProps<Value>) {
-  const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
+function RadioChips<Value>({ label, options, value, onChange, wrap }: ChipGroupProps<Value> & { wrap?: boolean }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => {
+            haptics.select();
+            onChange(option.value);
+          }}
         />
       ))}
     </View>
   );
+}
+
+export function ChipGroup<Value>({ showLabel, ...props }: ChipGroupProps<Value> & { showLabel?: boolean }) {
   return (
     <View style={styles.field}>
       {showLabel && (
         <Text variant="caption" color="onSurfaceVariant">
-          {label}
+          {props.label}
         </Text>
       )}
-      {scroll ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      <RadioChips wrap {...props} />
+    </View>
+  );
+}
+
+/** The filters above a list, in one line that scrolls from edge to edge. */
+export function FilterBar<Value>(props: ChipGroupProps<Value>) {
+  const colors = useColors();
+  return (
+    <View style={[styles.filterBar, { borderBottomColor: colors.divider, backgroundColor: colors.surface }]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.filters}
+      >
+        <RadioChips {...props} />
+      </ScrollView>
     </View>
   );
 }
@@ -124,6 +139,8 @@ const styles = StyleSheet.create({
   label: { fontSize: 14 },
   field: { gap: 6 },
   group: { flexDirection: 'row', gap: spacing.sm },
+  filterBar: { borderBottomWidth: StyleSheet.hairlineWidth },
+  filters: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   wrap: { flexWrap: 'wrap' },
   status: {
     flexDirection: 'row',

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from './Button';
 import { Column } from './layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { radii, shadows, spacing } from './tokens';
+import { radii, shadows, spacing, TRANSITION_DURATION_MS } from './tokens';
+
+const fadeIn = FadeIn.duration(TRANSITION_DURATION_MS);
 
 export type ConfirmOptions = {
   title: string;
@@ -35,9 +38,9 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={() => onResult(false)}
     >
-      <View style={styles.scrim}>
+      <Animated.View entering={fadeIn} style={styles.scrim}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.texts}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.texts} tabIndex={0}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -52,7 +55,7 @@ export function ConfirmDialog({
             <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={() => onResult(false)} />
           </Column>
         </View>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }
@@ -69,11 +72,13 @@ const useStyles = createStyles((colors) => ({
     width: '100%',
     maxWidth: 360,
     maxHeight: '90%',
-    padding: spacing.lg,
+    padding: spacing.lg + spacing.xs,
     paddingBottom: spacing.sm,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  texts: { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.lg },
+  // Leaves room for the accent of a Greek capital, which overhangs to the left.
+  scrollView: { marginLeft: -spacing.xs },
+  texts: { gap: spacing.sm, paddingLeft: spacing.xs, paddingBottom: spacing.lg },
 }));

@@ -58,7 +58,13 @@ export function ValueBox({ value, placeholder, icon = 'expand', invalid }: Value
   const styles = useStyles();
   return (
     <InputBox invalid={invalid}>
-      <Text color={value ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={1} style={styles.value}>
+      <Text
+        color={value ? 'onSurface' : 'onSurfaceVariant'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
+        style={styles.value}
+      >
         {value || placeholder}
       </Text>
       <Icon name={icon} size={18} />
@@ -73,7 +79,7 @@ export function SelectField({ value, placeholder, icon, disabled, onPress, ...fi
   return (
     <Field {...fieldProps}>
       <Touchable
-        label={value ? `${fieldProps.label}: ${value}` : fieldProps.label}
+        label={[fieldProps.label, value || placeholder].filter(Boolean).join(': ')}
         disabled={disabled}
         onPress={() => onPress()}
       >

@@ -10,11 +10,17 @@ import { createStyles } from './theme';
 import { spacing, TOUCH_TARGET, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
+const LEADING_SIZE = 44;
+
 type ListRowProps = {
   title: string;
+  /** A short line above the title. */
+  overline?: string;
+  overlineColor?: ColorName;
   subtitle?: string;
   subtitleIcon?: IconName;
   subtitleColor?: ColorName;
+  /** An avatar or icon tile of at most 44 points. */
   leading?: ReactNode;
   meta?: string;
   metaColor?: ColorName;
@@ -24,6 +30,7 @@ type ListRowProps = {
   emphasized?: boolean;
   titleLines?: number;
   subtitleLines?: number;
+  /** Must contain `title`, `meta` and `subtitle` in that order, so that voice control finds the row. */
   label?: string;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -31,6 +38,8 @@ type ListRowProps = {
 
 export function ListRow({
   title,
+  overline,
+  overlineColor,
   subtitle,
   subtitleIcon,
   subtitleColor = 'onSurfaceVariant',
@@ -47,40 +56,44 @@ export function ListRow({
   onLongPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const contentStyle = [styles.content, !!leading && styles.indented];
   const content = (
-    <>
-      {leading}
-      <View style={styles.texts}>
-        <Row>
-          <Text variant="headline" numberOfLines={titleLines} style={[styles.fill, emphasized && styles.emphasized]}>
-            {title}
+    <View style={styles.texts}>
+      {!!overline && (
+        <Text variant="captionStrong" color={overlineColor}>
+          {overline}
+        </Text>
+      )}
+      <Row>
+        <Text variant="headline" numberOfLines={titleLines} style={[styles.fill, emphasized && styles.emphasized]}>
+          {title}
+        </Text>
+        {!!meta && (
+          <Text variant="caption" color={metaColor} tabular>
+            {meta}
           </Text>
-          {!!meta && (
-            <Text variant="caption" color={metaColor} tabular>
-              {meta}
-            </Text>
-          )}
-        </Row>
-        {(!!subtitle || badgeCount > 0) && (
-          <Row style={styles.subtitle}>
-            {subtitleIcon && <Icon name={subtitleIcon} size={15} color={subtitleColor} />}
-            <Text color={subtitleColor} numberOfLines={subtitleLines} style={styles.fill}>
-              {subtitle}
-            </Text>
-            <Badge count={badgeCount} />
-          </Row>
         )}
-      </View>
-    </>
+      </Row>
+      {(!!subtitle || badgeCount > 0) && (
+        <Row style={styles.subtitle}>
+          {subtitleIcon && <Icon name={subtitleIcon} size={15} color={subtitleColor} />}
+          <Text color={subtitleColor} numberOfLines={subtitleLines} style={styles.fill}>
+            {subtitle}
+          </Text>
+          <Badge count={badgeCount} />
+        </Row>
+      )}
+    </View>
   );
   return (
     <View style={styles.row}>
+      {!!leading && <View style={styles.leading}>{leading}</View>}
       {onPress || onLongPress ? (
-        <Touchable label={label} onPress={onPress} onLongPress={onLongPress} style={styles.content}>
+        <Touchable label={label} onPress={onPress} onLongPress={onLongPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
@@ -110,13 +123,14 @@ const useStyles = createStyles((colors) => ({
   content: {
     flex: 1,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  texts: { flex: 1, gap: 1 },
+  // Positioned under the touch target instead of inside it, so that an avatar's initials are not part of its label.
+  leading: { position: 'absolute', left: spacing.lg, width: LEADING_SIZE, alignItems: 'center' },
+  indented: { minHeight: LEADING_SIZE + 2 * spacing.md, paddingLeft: spacing.lg + LEADING_SIZE + spacing.md },
+  texts: { gap: 1 },
   subtitle: { gap: 6 },
   fill: { flex: 1 },
   emphasized: { fontWeight: '700' },

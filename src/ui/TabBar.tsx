@@ -43,7 +43,11 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
               >
                 {title}
               </Text>
-              <Badge count={Number(tabBarBadge ?? 0)} style={styles.badge} />
+              {!!tabBarBadge && (
+                <View style={styles.badgeRing}>
+                  <Badge count={Number(tabBarBadge)} />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -72,7 +76,15 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
   },
-  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
+  badgeRing: {
+    position: 'absolute',
+    top: 1,
+    left: '50%',
+    marginLeft: 5,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
   focusedLabel: { fontWeight: '600' },
 }));

@@ -2,15 +2,20 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { TOUCH_TARGET } from './tokens';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { label?: string; style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  label?: string;
+  /** Pass false when the control has colours of its own for the disabled state. */
+  dimsWhenDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function Touchable({ label, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({ label, style, role = 'button', dimsWhenDisabled = true, ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && dimsWhenDisabled && styles.disabled]}
     />
   );
 }

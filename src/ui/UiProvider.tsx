@@ -11,7 +11,7 @@ import type { DatePicker } from '../services/datePicker';
 import { DatePickerContext } from './DateField';
 import { DialogsProvider } from './dialogs';
 import { ScreenBannerContext } from './Screen';
-import { DarkModeContext } from './theme';
+import { ColorSchemeProvider } from './theme';
 import { ToastHost } from './toast';
 import { darkColors, lightColors } from './tokens';
 import { FormatContext } from './useFormat';
@@ -33,7 +33,7 @@ export function UiProvider({ timeZone = DEFAULT_TIME_ZONE, datePicker, banner, c
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
-          <DarkModeContext value={isDark}>
+          <ColorSchemeProvider>
             <FormatContext value={format}>
               <DatePickerContext value={datePicker}>
                 <ScreenBannerContext value={banner}>
@@ -43,7 +43,7 @@ export function UiProvider({ timeZone = DEFAULT_TIME_ZONE, datePicker, banner, c
                 </ScreenBannerContext>
               </DatePickerContext>
             </FormatContext>
-          </DarkModeContext>
+          </ColorSchemeProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -107,6 +107,7 @@ export const glyphs = {
   photo: 'image-outline',
   photos: 'images-outline',
   camera: 'camera',
+  cameraOutline: 'camera-outline',
   details: 'id-card-outline',
   note: 'clipboard-outline',
   task: 'checkmark-circle-outline',

@@ -6,7 +6,7 @@ export { Banner } from './Banner';
 export { Bubble, CardBubble, DaySeparator } from './Bubble';
 export { Button, Fab, IconButton } from './Button';
 export { Card } from './Card';
-export { Chip, ChipGroup, StatusChip } from './Chip';
+export { Chip, ChipGroup, FilterBar, StatusChip } from './Chip';
 export { DateField, TimeField } from './DateField';
 export { useDialogs } from './dialogs';
 export { FieldError, SelectField } from './Field';
@@ -20,15 +20,16 @@ export { ListRow, SectionHeader } from './ListRow';
 export { MenuGroup, MenuItem } from './Menu';
 export { Footer, FormScreen, Screen, ScreenBannerContext } from './Screen';
 export { SearchBar } from './SearchBar';
+export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SheetTiles } from './Sheet';
 export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, Skeleton, SkeletonList } from './states';
 export { TabBar } from './TabBar';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
-export { createStyles, useColors } from './theme';
+export { ColorSchemeProvider, createStyles, useColors } from './theme';
 export { showToast } from './toast';
-export { Checkbox, SegmentedControl, Switch, SwitchRow } from './toggles';
+export { Checkbox, Switch, SwitchRow } from './toggles';
 export {
   FAB_CLEARANCE,
   getToneColors,

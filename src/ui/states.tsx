@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -8,6 +9,9 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, spacing } from './tokens';
+
+/** Below this window height, divided by the font scale, the text and the action need the icon's space. */
+const MIN_HEIGHT_FOR_ICON = 540;
 
 type EmptyStateProps = {
   icon: IconName;
@@ -18,11 +22,14 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.emptyState}>
-      <View style={styles.circle}>
-        <Icon name={icon} size={44} color="accent" />
-      </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_ICON && (
+        <View style={styles.circle}>
+          <Icon name={icon} size={44} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -48,6 +55,14 @@ export function ErrorState({ title, message, onRetry }: { title?: string; messag
   );
 }
 
+const pulse: CSSAnimationProperties = {
+  animationName: { to: { opacity: 0.45 } },
+  animationDuration: 900,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+
 export function Skeleton({
   width,
   height,
@@ -58,7 +73,10 @@ export function Skeleton({
   radius?: number;
 }) {
   const styles = useStyles();
-  return <View style={[styles.skeleton, { width, height, borderRadius: radius }]} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View style={[styles.skeleton, { width, height, borderRadius: radius }, !isMotionReduced && pulse]} />
+  );
 }
 
 export function SkeletonList({ rowCount = 8 }: { rowCount?: number }) {
@@ -89,7 +107,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  action: { marginTop: spacing.sm },
+  action: { minWidth: 140, marginTop: spacing.sm },
   skeleton: { backgroundColor: colors.divider },
   skeletonList: { flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface },
   skeletonRow: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },

@@ -1,10 +1,14 @@
-import { createContext, use } from 'react';
-import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, createElement, use, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './tokens';
 
-/** UiProvider subscribes to the system's colour scheme once, so that components need no listener each. */
-export const DarkModeContext = createContext(false);
+const DarkModeContext = createContext(false);
+
+/** Subscribes to the system's colour scheme once, so that components need no listener each. */
+export function ColorSchemeProvider({ children }: { children: ReactNode }) {
+  return createElement(DarkModeContext, { value: useColorScheme() === 'dark' }, children);
+}
 
 export function useColors(): Colors {
   return use(DarkModeContext) ? darkColors : lightColors;

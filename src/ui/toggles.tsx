@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { createStyles, useColors } from './theme';
-import { radii, shadows, spacing, TOUCH_TARGET } from './tokens';
+import { spacing, TOUCH_TARGET } from './tokens';
 import { Touchable } from './Touchable';
 
 type CheckboxProps = { checked: boolean; onChange: (checked: boolean) => void; label: string };
@@ -73,43 +73,6 @@ export function SwitchRow({ label, description, icon, inset, ...switchProps }: S
   );
 }
 
-type SegmentedControlProps<Value> = {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
-
-export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
-  const styles = useStyles();
-  return (
-    <View role="tablist" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="tab"
-            aria-selected={isSelected}
-            hitSlop={{ top: 6, bottom: 6 }}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            <Text
-              variant={isSelected ? 'bodyStrong' : 'body'}
-              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   checkbox: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   switchRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -123,15 +86,4 @@ const useStyles = createStyles((colors) => ({
   },
   texts: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   label: { fontSize: 16 },
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.control + 3, backgroundColor: colors.divider },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.control,
-  },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
 }));

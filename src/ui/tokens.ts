@@ -18,6 +18,7 @@ export const lightColors = {
   warningContainer: '#FFF4E5',
   success: '#16713C',
   successContainer: '#E6F4EB',
+  thumb: '#FFFFFF',
   fab: '#4C4C4C',
   toast: '#2C2C2E',
   scrim: 'rgba(0, 0, 0, 0.35)',
@@ -50,6 +51,7 @@ export const darkColors: Colors = {
   warningContainer: '#2A1F08',
   success: '#30D158',
   successContainer: '#0E2716',
+  thumb: '#545458',
   toast: '#3A3A3C',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
@@ -76,6 +78,7 @@ export const shadows = {
   floating: '0 4px 12px rgba(0, 0, 0, 0.25)',
 } as const;
 
+export const TRANSITION_DURATION_MS = 180;
 export const TOUCH_TARGET = 48;
 /** The bottom padding that lets a list's last row scroll clear of the floating action button. */
 export const FAB_CLEARANCE = 88;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve('screenshots');
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
 
 /** Imitates a 130% font scale. Icons, avatars and tab labels do not scale on a phone either. */

@@ -26,16 +26,14 @@ export const test = base.extend<Fixtures>({
     await provide(await devConsole.post('/auth/verify', { email, code: await devConsole.getSignInCode(email) }));
   },
 
-  api: async ({ playwright, accountKind, session }, provide, { project }) => {
+  api: async ({ playwright, accountKind, session }, provide) => {
     const extraHTTPHeaders = { Authorization: `Bearer ${session.token}` };
     const api = await playwright.request.newContext({ baseURL: apiUrl, extraHTTPHeaders });
     if (accountKind === 'new') {
       const data = { businessName: 'Υδραυλικά Νικολάου', trade: 'plumber' };
       await expect(await api.post('/account/onboarding', { data })).toBeOK();
     }
-    await expect(await api.patch('/account', { data: { language: project.name } })).toBeOK();
     await provide(api);
-    await api.patch('/account', { data: { language: 'el' } });
     await api.post('/auth/sign-out');
     await api.dispose();
   },
@@ -53,12 +51,14 @@ export const test = base.extend<Fixtures>({
     await provide(createPhone(page, project.name));
   },
 
-  phone: async ({ signedOutPhone, session, api: _api }, provide) => {
+  phone: async ({ signedOutPhone, session, api }, provide, { project }) => {
+    await expect(await api.patch('/account', { data: { language: project.name } })).toBeOK();
     // The dev entry's token store reads this key, so the app starts signed in.
     await signedOutPhone.page.addInitScript(
       (credentials) => localStorage.setItem('oriste.credentials', credentials),
       JSON.stringify({ token: session.token, accountId: session.account.id }),
     );
     await provide(signedOutPhone);
+    await api.patch('/account', { data: { language: 'el' } });
   },
 });

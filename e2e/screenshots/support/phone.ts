@@ -36,11 +36,11 @@ export function createPhone(page: Page, language: string) {
     fill: (label: string, text: string) => findByRole('textbox', label).fill(text),
     search: (text: string) => page.getByRole('searchbox').last().fill(text),
 
-    /** Loads `route`, and waits for the first sync and the connection that follows it. */
+    /** Loads `route`, and waits for the first sync, whose screen has no button unless it fails. */
     async open(route: string): Promise<void> {
       await page.goto(route);
       await expect(page.getByRole('button').first()).toBeVisible();
-      await expect(page.getByText(buildPattern('sync:firstSync.title'))).toBeHidden();
+      await expect(page.getByText(buildPattern('sync:firstSync.failedTitle'))).toBeHidden();
     },
 
     async goOffline(): Promise<void> {

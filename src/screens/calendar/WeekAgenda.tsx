@@ -32,9 +32,16 @@ export function WeekAgenda({ selectedDay, today, appointments, refreshControl, o
         const emptyLabel = t(isWorkingDay(getScheduleForDay(account, day, today.start), day) ? 'freeDay' : 'closedDay');
         return (
           <View key={day.start} style={styles.day}>
-            <Touchable label={format.longDate(day.start)} onPress={() => onOpenDay(day)} style={styles.badge}>
-              <DayBadge day={day} isToday={isToday} isSelected={isToday} />
-            </Touchable>
+            <View style={styles.badge}>
+              <DayBadge
+                role="button"
+                label={format.longDate(day.start)}
+                day={day}
+                isToday={isToday}
+                isSelected={isToday}
+                onPress={() => onOpenDay(day)}
+              />
+            </View>
             <View style={styles.visits}>
               {visits.map((appointment) => (
                 <VisitBlock key={appointment.id} appointment={appointment} detailLineCount={1} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { findVisitsOnDay, listWeekDays, type Day } from '../../domain/calendar';
 import type { Appointment } from '../../state/appointments';
-import { createStyles, radii, spacing, Touchable, useFormat } from '../../ui';
+import { createStyles, radii, spacing, useFormat } from '../../ui';
 import { DayBadge } from './DayBadge';
 
 interface WeekStripProps {
@@ -21,19 +21,18 @@ export function WeekStrip({ selectedDay, today, appointments, onSelect }: WeekSt
     <View role="tablist" aria-label={t('week')} style={styles.strip}>
       {listWeekDays(selectedDay).map((day) => {
         const count = findVisitsOnDay(appointments, day).length;
-        const isSelected = day.date === selectedDay.date;
         return (
-          <Touchable
-            key={day.start}
-            role="tab"
-            aria-selected={isSelected}
-            label={`${format.longDate(day.start)}, ${t('appointmentCount', { count })}`}
-            onPress={() => onSelect(day)}
-            style={styles.day}
-          >
-            <DayBadge day={day} isToday={day.date === today.date} isSelected={isSelected} />
+          <View key={day.start} style={styles.day}>
+            <DayBadge
+              role="tab"
+              label={`${format.longDate(day.start)}, ${t('appointmentCount', { count })}`}
+              day={day}
+              isToday={day.date === today.date}
+              isSelected={day.date === selectedDay.date}
+              onPress={() => onSelect(day)}
+            />
             <View style={[styles.dot, count > 0 && styles.filledDot]} />
-          </Touchable>
+          </View>
         );
       })}
     </View>

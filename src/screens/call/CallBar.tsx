@@ -16,8 +16,10 @@ export function CallBar({ call, onPress }: { call: ActiveCall; onPress: () => vo
   return (
     // The negative margin puts the status bar padding of the screen below behind the bar.
     <View style={[styles.bar, call.phase === 'ended' && styles.failedBar, { paddingTop: top, marginBottom: -top }]}>
-      <Touchable label={`${t('controls.returnToCall')}: ${call.displayName}`} onPress={onPress} style={styles.content}>
-        <Icon name={call.isMuted ? 'mute' : 'call'} size={18} color="onPrimary" />
+      <Touchable onPress={onPress} style={styles.content}>
+        <View role="img" aria-label={t('controls.returnToCall')}>
+          <Icon name={call.isMuted ? 'mute' : 'call'} size={18} color="onPrimary" />
+        </View>
         <Text variant="bodyStrong" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
           {call.displayName}
         </Text>

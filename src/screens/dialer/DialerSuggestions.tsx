@@ -59,15 +59,17 @@ function RecentCallRow({ call, onCall }: { call: Row<'calls'>; onCall: CallHandl
   const directionKind = call.direction === 'in' ? 'incoming' : 'outgoing';
   const kind = call.status === 'missed' ? 'missed' : directionKind;
   const kindLabel = t(`dialer.${kind}`);
+  const subtitle = name ? `${kindLabel} · ${numberLabel}` : kindLabel;
+  const time = format.listTime(call.startedAt);
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name || numberLabel}
-      subtitle={name ? `${kindLabel} · ${numberLabel}` : kindLabel}
+      subtitle={subtitle}
       subtitleIcon={CALL_ICONS[kind]}
       subtitleColor={kind === 'missed' ? 'error' : undefined}
-      meta={format.listTime(call.startedAt)}
-      label={`${t('dialer.callClient', { name: name || numberLabel })}, ${kindLabel}`}
+      meta={time}
+      label={`${t('dialer.callClient', { name: name || numberLabel })}, ${time}, ${subtitle}`}
       onPress={() => onCall(phoneNumber)}
     />
   );

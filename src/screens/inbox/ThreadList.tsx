@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Row } from '../../api/types';
 import { useAppSelector, useRefresh } from '../../state/hooks';
 import { selectThreadsByFilter, type InboxFilter } from '../../state/inbox';
-import { ChipGroup, createStyles, EmptyState, FAB_CLEARANCE, spacing, useFormat, useNow } from '../../ui';
+import { FilterBar, EmptyState, FAB_CLEARANCE, useFormat, useNow } from '../../ui';
 import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
 import { ThreadRow } from './ThreadRow';
 
@@ -14,7 +14,6 @@ const FILTERS: InboxFilter[] = ['all', 'unread', 'missed'];
 
 export function ThreadList() {
   const { t } = useTranslation('inbox');
-  const styles = useStyles();
   const threadsByFilter = useAppSelector(selectThreadsByFilter);
   const [filter, setFilter] = useState<InboxFilter>('all');
   const { isRefreshing, refresh } = useRefresh();
@@ -45,9 +44,7 @@ export function ThreadList() {
       ListHeaderComponent={
         <>
           <NextAppointmentCard />
-          <View style={styles.filters}>
-            <ChipGroup label={t('filters.label')} options={options} value={filter} onChange={setFilter} />
-          </View>
+          <FilterBar label={t('filters.label')} options={options} value={filter} onChange={setFilter} />
         </>
       }
       ListEmptyComponent={
@@ -61,13 +58,4 @@ export function ThreadList() {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  content: { paddingBottom: FAB_CLEARANCE },
-  filters: {
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ content: { paddingBottom: FAB_CLEARANCE } });

@@ -17,10 +17,10 @@ export const ThreadRow = memo(function ThreadRow({ client }: { client: Row<'clie
   const unreadCount = getUnreadCount(client);
   const labelParts = [
     title,
-    client.hasMissedCall && client.previewKind !== 'missed_call' && t('previews.missed_call'),
-    preview.text,
     time,
+    preview.text,
     unreadCount > 0 && t('unreadCount', { count: unreadCount }),
+    client.hasMissedCall && client.previewKind !== 'missed_call' && t('previews.missed_call'),
   ];
 
   return (

@@ -30,7 +30,7 @@ const PREVIEW_STYLES: Record<PreviewKind, PreviewStyle> = {
   quote_accepted: { icon: 'accepted', color: 'success' },
   quote_declined: { icon: 'declined' },
   quote_expired: { icon: 'quoteOutline' },
-  photo_request: { icon: 'camera' },
+  photo_request: { icon: 'cameraOutline' },
   details_request: { icon: 'details' },
   photos_received: { icon: 'photos' },
   details_received: { icon: 'details' },

@@ -36,7 +36,7 @@ export function AttachMenu({ clientId, onOpen }: AttachMenuProps) {
         <SheetTiles
           tiles={[
             {
-              icon: 'appointment',
+              icon: 'calendar',
               label: t('attach.appointment'),
               onPress: () => openRoute({ pathname: '/appointment/new', params: { clientId } }),
             },
@@ -45,7 +45,7 @@ export function AttachMenu({ clientId, onOpen }: AttachMenuProps) {
               label: t('attach.quote'),
               onPress: () => openRoute({ pathname: '/quote/new', params: { clientId } }),
             },
-            { icon: 'camera', label: t('attach.photoRequest'), onPress: () => setOpenSheet('photo') },
+            { icon: 'cameraOutline', label: t('attach.photoRequest'), onPress: () => setOpenSheet('photo') },
             { icon: 'details', label: t('attach.detailsRequest'), onPress: () => setOpenSheet('details') },
             {
               icon: 'schedule',

@@ -15,7 +15,7 @@ export function MoreScreen() {
       <View>
         <RenewalNotice />
         <ListRow
-          leading={<Avatar name={businessName} size={52} />}
+          leading={<Avatar name={businessName} />}
           title={businessName}
           subtitle={businessNumber ? formatPhoneNumber(businessNumber) : t('number.pendingTitle')}
           onPress={() => router.push('/settings/number')}

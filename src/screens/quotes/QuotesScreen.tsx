@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
 import { isQuoteOpen, selectQuotesNewestFirst, type Quote } from '../../state/quotes';
-import { ChipGroup, createStyles, EmptyState, Screen, SkeletonList, spacing, useFormat } from '../../ui';
+import { FilterBar, EmptyState, Screen, SkeletonList, useFormat } from '../../ui';
 import { ClientPicker } from '../clients/ClientPicker';
 import { QuoteListRow } from './QuoteListRow';
 
@@ -22,7 +21,6 @@ function filterQuotes(quotes: Quote[], filter: Filter): Quote[] {
 
 export function QuotesScreen() {
   const { t } = useTranslation('quotes');
-  const styles = useStyles();
   const format = useFormat();
   const insets = useSafeAreaInsets();
   const quotes = useAppSelector(selectQuotesNewestFirst);
@@ -60,9 +58,7 @@ export function QuotesScreen() {
       )}
       {isCacheLoaded && quotes.length > 0 && (
         <>
-          <View style={styles.filters}>
-            <ChipGroup scroll label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
-          </View>
+          <FilterBar label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
           <FlashList
             key={filter}
             data={filterQuotes(quotes, filter)}
@@ -90,13 +86,3 @@ export function QuotesScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  filters: {
-    paddingVertical: spacing.sm + 2,
-    paddingHorizontal: spacing.lg,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -2,9 +2,18 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, ErrorState } from '../../ui';
+import { ColorSchemeProvider, createStyles, ErrorState } from '../../ui';
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+/** Replaces the root layout, and with it UiProvider. */
+export function ErrorScreen(props: ErrorBoundaryProps) {
+  return (
+    <ColorSchemeProvider>
+      <CrashNotice {...props} />
+    </ColorSchemeProvider>
+  );
+}
+
+function CrashNotice({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   return (

@@ -28,7 +28,7 @@ const LISTED_STATUSES = ['pending', 'sent', 'failed'] as const;
 
 type ListedStatus = (typeof LISTED_STATUSES)[number];
 
-const appearances: Record<ListedStatus, { icon: IconName; tone: Tone }> = {
+const appearances: Record<ListedStatus, { icon: IconName; tone: Exclude<Tone, 'neutral'> }> = {
   pending: { icon: 'schedule', tone: 'accent' },
   sent: { icon: 'sent', tone: 'success' },
   failed: { icon: 'failed', tone: 'error' },
@@ -86,8 +86,10 @@ const ScheduledMessageRow = memo(function ScheduledMessageRow({ scheduledMessage
     <ListRow
       leading={<IconTile {...appearances[status]} />}
       title={getClientDisplayName(client)}
-      subtitle={`${details.filter(Boolean).join(' · ')}\n${body}`}
-      subtitleLines={3}
+      overline={details.filter(Boolean).join(' · ')}
+      overlineColor={appearances[status].tone}
+      subtitle={body}
+      subtitleLines={2}
       onPress={() => router.push(messageId ? `/thread/${client.id}?itemId=${messageId}` : `/scheduled-message/${id}`)}
     />
   );

@@ -59,7 +59,7 @@ test('requires a client', async () => {
 test("choosing a client fills in the client's address", async () => {
   await openEditor('/appointment/new');
 
-  await pressButton('Client');
+  await pressButton(/^Client:/);
   await userEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Αιόλου 12');
@@ -69,7 +69,7 @@ test('choosing a client keeps an address that was typed', async () => {
   await openEditor('/appointment/new');
   await fireEvent.changeText(screen.getByLabelText('Address'), 'Ερμού 5');
 
-  await pressButton('Client');
+  await pressButton(/^Client:/);
   await userEvent.press(await screen.findByRole('button', { name: /Μαρία Παπαδάκη/ }));
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Ερμού 5');

@@ -191,7 +191,7 @@ describe('an active call', () => {
     await connectCall();
     await pressControl('Continue in the app');
     expect(app.getPathname()).toBe('/');
-    await pressControl('Return to call: Μαρία Παπαδάκη');
+    await pressControl(/^Return to call Μαρία Παπαδάκη/);
     expect(app.getPathname()).toBe('/call');
   });
 

@@ -92,7 +92,7 @@ describe('suggestions', () => {
     ];
     await openDialer({ rows: { calls } });
     expect(screen.getAllByRole('button', { name: /^Call Μαρία/ })).toHaveLength(1);
-    await pressButton('Call Μαρία Παπαδάκη, Missed');
+    await pressButton(/^Call Μαρία Παπαδάκη, .*Missed/);
     expect(getDialedNumbers()).toEqual(maria.phones);
   });
 

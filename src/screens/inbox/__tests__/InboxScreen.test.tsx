@@ -74,16 +74,16 @@ test('threads are ordered by last activity, each with its preview, time and unre
   await renderInbox();
 
   expect(getRowLabels()).toEqual([
-    '697 000 0142, Missed call · New client, 11:04, 1 unread',
-    'Μαρία Παπαδάκη, Sent 3 photos, 09:40, 2 unread',
-    'Κώστας Δημητρίου, €486.08 · Accepted the quote, Yesterday',
+    '697 000 0142, 11:04, Missed call · New client, 1 unread',
+    'Μαρία Παπαδάκη, 09:40, Sent 3 photos, 2 unread',
+    'Κώστας Δημητρίου, Yesterday, €486.08 · Accepted the quote',
   ]);
 });
 
 test('an unreturned call stays marked when a message follows it', async () => {
   await renderInbox({ rows: { clients: [{ ...caller, previewKind: 'incoming_message', previewText: 'Πάρτε με' }] } });
 
-  expect(getRowLabels()).toEqual(['697 000 0142, Missed call, Πάρτε με, 11:04, 1 unread']);
+  expect(getRowLabels()).toEqual(['697 000 0142, 11:04, Πάρτε με, 1 unread, Missed call']);
 });
 
 test('new activity updates the preview', async () => {

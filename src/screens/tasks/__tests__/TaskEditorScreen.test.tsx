@@ -11,7 +11,7 @@ test('saves a task with a client and a due date in the account’s zone', async 
   const client = buildClient();
   const { server } = await renderApp({ url: '/task/new', rows: { clients: [client] }, now });
   await fireEvent.changeText(screen.getByLabelText('What needs doing'), 'Order a trap');
-  await pressButton('Client');
+  await pressButton(/^Client:/);
   await fireEvent.press(screen.getByText(client.name));
   await fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' }));
 
