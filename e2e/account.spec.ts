@@ -75,7 +75,7 @@ test('a call during time off gets the time-off reply with its date', async ({ ap
   await openSetting(app, 'Άδεια');
   await app.getByRole('switch', { name: 'Λείπω' }).check();
   await app.getByLabel('Τελευταία ημέρα άδειας').fill(`${new Date().getFullYear() + 1}-01-07`);
-  await app.getByRole('textbox', { name: 'Απάντηση στην άδεια' }).fill('Λείπουμε ως τις {date}.');
+  await app.getByRole('textbox', { name: 'Απάντηση όσο λείπεις' }).fill('Λείπουμε ως τις {date}.');
   await saveSetting(app);
 
   const caller = await missCall(devConsole, technician);
@@ -98,11 +98,11 @@ test('the exported clients file keeps its byte order mark and Greek text', async
 });
 
 test('signing out another phone ends its session', async ({ app, technician }) => {
-  await openSetting(app, 'Συνδεδεμένα τηλέφωνα');
+  await openSetting(app, 'Συνδεδεμένες συσκευές');
   await app.getByRole('button', { name: /^Αποσύνδεση:/ }).click();
   await app.getByRole('alertdialog').getByRole('button', { name: 'Αποσύνδεση' }).click();
 
-  await expect(app.getByText('Το τηλέφωνο αποσυνδέθηκε.')).toBeVisible();
+  await expect(app.getByText('Η συσκευή αποσυνδέθηκε.')).toBeVisible();
   expect((await technician.api.get('/account')).status()).toBe(401);
 });
 

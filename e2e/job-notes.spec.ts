@@ -10,7 +10,7 @@ test('a job note saves offline, and its photo survives a failed upload and a res
   await app.getByRole('button', { name: /^Σωτήρης Λάμπρου/ }).click();
   await app.context().setOffline(true);
   await app.getByRole('button', { name: 'Περισσότερες ενέργειες' }).click();
-  await app.getByRole('button', { name: 'Σημείωση εργασίας' }).click();
+  await app.getByRole('button', { name: 'Κράτα σημείωση' }).click();
   await app.getByRole('textbox', { name: 'Τι έγινε στη δουλειά' }).fill('Άλλαξα την αντίσταση');
   const photo = { name: 'boiler.jpg', mimeType: 'image/jpeg', buffer: await app.screenshot({ type: 'jpeg' }) };
   const fileChooser = app.waitForEvent('filechooser');

@@ -49,7 +49,7 @@ test('acceptance 7: a photo request shows answered with 3 thumbnails after the c
   clientPage,
   openSmsLink,
 }) => {
-  await sendRequest(thread, 'Ζήτα φωτογραφία');
+  await sendRequest(thread, 'Ζήτα φωτογραφίες');
   await openSmsLink();
 
   await uploadPhotos(clientPage, await Promise.all([1, 2, 3].map(() => createPhoto(clientPage))));

@@ -26,7 +26,7 @@ export default {
   offline: 'Εκτός σύνδεσης',
   needsConnection: 'Χρειάζεται σύνδεση στο ίντερνετ.',
   pendingSync: 'Περιμένει συγχρονισμό',
-  noResults: 'Δεν βρέθηκε κάτι',
+  noResults: 'Δεν βρέθηκε τίποτα',
   noResultsHelp: 'Δοκίμασε άλλη λέξη ή ένα μέρος του αριθμού.',
   loadFailed: 'Δεν φορτώθηκε',
   today: 'Σήμερα',

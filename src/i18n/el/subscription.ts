@@ -3,7 +3,7 @@ export default {
   status: { trial: 'Δοκιμαστική περίοδος', active: 'Ενεργή', expired: 'Έληξε' },
   validUntil: 'Ισχύει ως {{date}}',
   expiredOn: 'Έληξε στις {{date}}. Τα δεδομένα σου είναι όλα εδώ.',
-  plansTitle: 'Διάλεξε πρόγραμμα',
+  plansTitle: 'Διάλεξε συνδρομή',
   plans: { monthly: 'Μηνιαία', yearly: 'Ετήσια' },
   perMonth: '{{amount}} τον μήνα',
   saving: 'Κερδίζεις {{percent}}',
