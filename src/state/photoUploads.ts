@@ -8,15 +8,14 @@ export interface PhotoUpload {
   hasFailed: boolean;
 }
 
-const initialState: { uploads: PhotoUpload[]; isLoaded: boolean } = { uploads: [], isLoaded: false };
+const initialState: { uploads: PhotoUpload[] } = { uploads: [] };
 
 export const photoUploadsSlice = createSlice({
   name: 'photoUploads',
   initialState,
   reducers: {
     uploadsLoaded(state, { payload: storedUploads }: PayloadAction<PhotoUpload[]>) {
-      if (!state.isLoaded) state.uploads.unshift(...storedUploads.map((upload) => ({ ...upload, hasFailed: false })));
-      state.isLoaded = true;
+      state.uploads = storedUploads.map((upload) => ({ ...upload, hasFailed: false }));
     },
     uploadsAdded(state, { payload: uploads }: PayloadAction<PhotoUpload[]>) {
       state.uploads.push(...uploads);
@@ -33,11 +32,10 @@ export const photoUploadsSlice = createSlice({
   },
   selectors: {
     selectPhotoUploads: (state) => state.uploads,
-    selectAreUploadsLoaded: (state) => state.isLoaded,
   },
 });
 
 export const { uploadsLoaded, uploadsAdded, uploadFailed, failedUploadsRetried, uploadRemoved } =
   photoUploadsSlice.actions;
 
-export const { selectPhotoUploads, selectAreUploadsLoaded } = photoUploadsSlice.selectors;
+export const { selectPhotoUploads } = photoUploadsSlice.selectors;

@@ -8,6 +8,7 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
 import { createStore, type AppStore } from './store';
 import { eraseCache, removeKeys } from './sync/storageLayout';
 import { startSyncEngine, type SyncEngine } from './sync/syncEngine';
+import { selectUnsyncedCount } from './unsyncedWork';
 
 type Cleanup = () => Promise<void> | void;
 type Unsubscribe = () => void;
@@ -27,7 +28,7 @@ export interface Runtime {
   /** Revokes the token and erases everything that the app stored. */
   signOut(): Promise<void>;
   onServerEvent(listener: (event: ServerEvent) => void): Unsubscribe;
-  /** Registers the removal of data that lives outside the key-value storage. */
+  /** Registers the removal of cached data outside the key-value storage. It also runs when the token is revoked. */
   onSignOut(cleanup: Cleanup): Unsubscribe;
 }
 
@@ -45,7 +46,7 @@ async function runCleanup(cleanup: Cleanup): Promise<void> {
 }
 
 export function createRuntime(services: Services): Runtime {
-  const { network, permissions, softphone, storage, systemCallUi, tokenStore } = services;
+  const { network, permissions, softphone, storage, systemCallUi, tokenStore, uploadFiles } = services;
   const store = createStore();
   const eventListeners = new Set<(event: ServerEvent) => void>();
   const cleanups = new Set<Cleanup>();
@@ -70,16 +71,24 @@ export function createRuntime(services: Services): Runtime {
     const stoppingEngine = engine;
     engine = null;
     await stoppingEngine?.stop();
-    await eraseData();
-    await tokenStore.clear();
+    await runCleanup(eraseData);
+    await runCleanup(() => tokenStore.clear());
     store.dispatch(sessionEnded());
+  }
+
+  async function eraseCachedData(): Promise<void> {
+    await Promise.all([...cleanups].map(runCleanup));
+    await eraseCache(storage);
   }
 
   // The outbox stays in storage, and resumes when its account signs in again.
   function onUnauthorized(token: string, error: ApiError): void {
     if (!engine || token !== getToken()) return;
+    // Ending the session would drop writes that are only in memory. The retried request gets another 401 later.
+    const state = store.getState();
+    if (state.session.hasStorageFailed && selectUnsyncedCount(state) > 0) return;
     void endSession(async () => {
-      if (error.code !== 'token_expired') await eraseCache(storage);
+      if (error.code !== 'token_expired') await eraseCachedData();
     });
   }
 
@@ -108,8 +117,8 @@ export function createRuntime(services: Services): Runtime {
     signOut: () =>
       endSession(async () => {
         void revokeToken();
-        await Promise.all([...cleanups].map(runCleanup));
-        await eraseCache(storage);
+        await runCleanup(() => uploadFiles.deleteAllFiles());
+        await eraseCachedData();
         await removeKeys(storage, await storage.getAllKeys());
       }),
     onServerEvent: (listener) => addListener(eventListeners, listener),

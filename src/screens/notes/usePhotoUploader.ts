@@ -2,19 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../services/context';
-import { useAppDispatch, useAppSelector, useAppStore, useIsOnline, useMediaSource } from '../../state/hooks';
+import { useAppSelector, useAppStore, useIsOnline, useMediaSource } from '../../state/hooks';
 import {
   failedUploadsRetried,
-  selectAreUploadsLoaded,
   selectPhotoUploads,
   uploadFailed,
-  uploadsLoaded,
   type PhotoUpload,
 } from '../../state/photoUploads';
 import type { RootState } from '../../state/rootReducer';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { selectIsOnline, selectRow } from '../../state/selectors';
-import { useSignOutCleanup } from '../../state/useSession';
 import { getNotePhotoPath, useRemoveUpload } from './useNotePhotos';
 
 /** The upload to send now. It waits for every write of its note, because the server may not have the note yet. */
@@ -26,26 +23,6 @@ const selectNextUpload = createSelector(
       : undefined,
 );
 
-function useUploadPersistence(): void {
-  const { storage } = useServices();
-  const dispatch = useAppDispatch();
-  const accountId = useAppSelector((state) => state.session.credentials?.accountId);
-  const uploads = useAppSelector(selectPhotoUploads);
-  const isLoaded = useAppSelector(selectAreUploadsLoaded);
-  const storageKey = accountId && `photoUploads/v1/${accountId}`;
-
-  useEffect(() => {
-    if (!storageKey) return;
-    void storage.multiGet([storageKey]).then(([pair]) => dispatch(uploadsLoaded(JSON.parse(pair?.[1] ?? '[]'))));
-  }, [dispatch, storage, storageKey]);
-
-  useEffect(() => {
-    if (!storageKey || !isLoaded) return;
-    if (uploads.length > 0) void storage.multiSet([[storageKey, JSON.stringify(uploads)]]);
-    else void storage.multiRemove([storageKey]);
-  }, [isLoaded, storage, storageKey, uploads]);
-}
-
 /** Sends the photos of job notes one at a time. Mount it once for the whole session. */
 export function usePhotoUploader(): void {
   const { uploadFiles } = useServices();
@@ -55,9 +32,6 @@ export function usePhotoUploader(): void {
   const removeUpload = useRemoveUpload();
   const nextUpload = useAppSelector(selectNextUpload);
   const target = useMediaSource(nextUpload ? getNotePhotoPath(nextUpload.noteId, nextUpload.id) : '');
-
-  useUploadPersistence();
-  useSignOutCleanup(() => uploadFiles.deleteAllFiles());
 
   const sendUpload = useEffectEvent(async (upload: PhotoUpload) => {
     const status = await uploadFiles.uploadFile(upload.fileKey, target).catch(() => null);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CollectionName } from '../../api/types';
+import { listTypedTexts } from '../../domain/typedTexts';
 import { translateErrorCode, type Namespace } from '../../i18n';
 import { useServices } from '../../services/context';
 import { useAppDispatch, useRow } from '../../state/hooks';
@@ -30,7 +31,6 @@ import {
 } from '../../ui';
 import { joinDetails } from '../appointments/appointmentText';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
-import { listTypedTexts } from './entryText';
 
 const COLLECTIONS = {
   appointments: { icon: 'appointment', editorPath: '/appointment/:id/edit', namespace: 'calendar' },

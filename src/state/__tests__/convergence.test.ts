@@ -1,134 +1,156 @@
 import * as fc from 'fast-check';
 
-import { createMemoryStorage } from '../../../dev/services/memoryStorage';
 import { buildClient } from '../../../dev/testing/factories/clients';
 import { buildTask } from '../../../dev/testing/factories/tasks';
-import { advanceTime, createAccountServer, startPhone } from '../../../dev/testing/testPhone';
+import { NO_FAULTS, startFaultyPhone } from '../../../dev/testing/faultyPhone';
+import { buildErrorReply } from '../../../dev/testing/inMemoryServer';
+import { advanceTime, createAccountServer, TEST_CREDENTIALS } from '../../../dev/testing/testPhone';
+import { listTypedTexts } from '../../domain/typedTexts';
+
+const MAX_BACKOFF_MS = 30_000;
+const INVALID_EMAIL = 'invalid';
 
 const sortById = (rows) => [...rows].sort((left, right) => left.id.localeCompare(right.id));
 
-/** A phone whose requests, replies and storage writes fail on demand. */
-async function createFaultyPhone(server) {
-  const values = new Map();
-  const device = { isOnline: true, lostReplyCount: 0, shouldTearWrite: false, app: null, restart };
+/** An edit that follows a merge is appended to the surviving client's text, so the typed text is the last line. */
+const listLastLines = (fields) => listTypedTexts(fields).map((text) => text.split('\n').at(-1));
 
-  async function fetch(request) {
-    if (!device.isOnline) throw new TypeError('Network request failed');
-    const response = await server.network.fetch(request);
-    if (device.lostReplyCount === 0 || request.method === 'GET') return response;
-    device.lostReplyCount -= 1;
-    throw new TypeError('Network request failed');
-  }
-
-  /** After a torn write the process is dead, so none of its later writes reaches storage. */
-  function openStorage() {
-    const storage = createMemoryStorage(values);
-    let isDead = false;
-    return {
-      ...storage,
-      multiRemove: async (keys) => storage.multiRemove(isDead ? [] : keys),
-      async multiSet(pairs) {
-        if (isDead) return;
-        isDead = device.shouldTearWrite && pairs[0][0].startsWith('cache/');
-        await storage.multiSet(isDead ? pairs.slice(0, Math.floor(pairs.length / 2)) : pairs);
-      },
-    };
-  }
-
-  async function restart() {
-    await device.app?.getSyncEngine().stop();
-    device.shouldTearWrite = false;
-    device.app = await startPhone({ ...server.network, fetch }, openStorage());
-  }
-
-  await restart();
-  return device;
+function updateClient({ phone, client, text }, field) {
+  phone.app.outbox.update('clients', client.id, { [field]: text });
+  return client.id;
 }
 
-/** Each action gets a unique `text`, and returns the field into which it typed that text, if any. */
-const ACTIONS = {
-  createClient: ({ phone, text }) => `${phone.app.outbox.create('clients', buildClient({ name: text }))}.name`,
+/** Each action types the unique `text` and returns the ID of the row that holds it. */
+const TYPING_ACTIONS = {
+  createClient: ({ phone, text }) => phone.app.outbox.create('clients', buildClient({ name: text })),
+  createInvalidClient: ({ phone, text }) =>
+    phone.app.outbox.create('clients', buildClient({ name: text, email: INVALID_EMAIL })),
   createTask: ({ phone, client, text }) =>
-    client && `${phone.app.outbox.create('tasks', buildTask({ clientId: client.id, title: text }))}.title`,
-  editNotes: ({ phone, client, text }) =>
-    client && (phone.app.outbox.update('clients', client.id, { notes: text }) ?? `${client.id}.notes`),
-  editDraft: ({ phone, client, text }) =>
-    client && (phone.app.outbox.update('clients', client.id, { messageDraft: text }) ?? `${client.id}.messageDraft`),
-  deleteClient: ({ phone, client }) => client && phone.app.outbox.remove('clients', client.id),
-  mergeClients({ server, rowIndex }) {
-    const [source, target] = server.getRows('clients').slice(rowIndex % 2);
+    phone.app.outbox.create('tasks', buildTask({ clientId: client.id, title: text })),
+  editNotes: (step) => updateClient(step, 'notes'),
+  editDraft: (step) => updateClient(step, 'messageDraft'),
+};
+
+/** The banner asks the user to free space before closing the app. */
+async function freeStorage(phone) {
+  const wasFull = phone.faults.isStorageFull;
+  phone.faults.isStorageFull = false;
+  await advanceTime(wasFull ? MAX_BACKOFF_MS : 0);
+}
+
+async function refuseToken(phone, tokenErrorCode) {
+  await advanceTime();
+  Object.assign(phone.faults, { tokenErrorCode, isOffline: false });
+  await phone.app.getSyncEngine().synchronize();
+  await advanceTime();
+  phone.faults.tokenErrorCode = null;
+  if (!phone.app.getSyncEngine()) await phone.app.signIn(TEST_CREDENTIALS);
+  await advanceTime();
+}
+
+const OTHER_ACTIONS = {
+  deleteClient: ({ phone, client }) => phone.app.outbox.remove('clients', client.id),
+  mergeClients({ server, choice }) {
+    const [source, target] = server.getRows('clients').slice(choice % 2);
     if (target) server.deleteRow('clients', source.id, target.id);
   },
   toggleNetwork({ phone }) {
-    phone.isOnline = !phone.isOnline;
+    phone.faults.isOffline = !phone.faults.isOffline;
   },
   loseReply({ phone }) {
-    phone.lostReplyCount += 1;
+    phone.faults.lostReplyCount += 1;
   },
-  restart: ({ phone }) => phone.restart(),
-  async crashDuringPull({ phone }) {
-    await advanceTime();
-    Object.assign(phone, { shouldTearWrite: true, isOnline: true });
+  fillStorage({ phone }) {
+    phone.faults.isStorageFull = true;
+  },
+  expireToken: ({ phone }) => refuseToken(phone, 'token_expired'),
+  revokeToken: ({ phone }) => refuseToken(phone, 'token_revoked'),
+  async restart({ phone }) {
+    await freeStorage(phone);
+    await phone.restart();
+  },
+  async crashDuringSync({ phone, choice }) {
+    await freeStorage(phone);
+    Object.assign(phone.faults, { writeCountBeforeCrash: choice, isOffline: false });
     await phone.app.getSyncEngine().synchronize();
     await phone.restart();
   },
 };
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom(...Object.keys(ACTIONS)),
+  action: fc.oneof(fc.constantFrom(...Object.keys(TYPING_ACTIONS)), fc.constantFrom(...Object.keys(OTHER_ACTIONS))),
   phoneIndex: fc.nat(1),
-  rowIndex: fc.nat(5),
+  choice: fc.nat(5),
   delayMs: fc.constantFrom(null, 0, 2000),
 });
 
-/** Returns the list that collects the text of every write that the server applies. */
-function recordAppliedTexts(server) {
-  const texts = [];
-  const putRow = server.putRow;
-  let requestBody;
-  for (const pattern of ['POST /:collection', 'PATCH /:collection/:id']) {
-    server.setRoute(pattern, ({ body }) => void (requestBody = body));
+/** Returns a server with three clients, and the list that collects the text of every write that it applies. */
+function createRecordingServer() {
+  const server = createAccountServer();
+  for (const name of ['A', 'B', 'C']) server.putRow('clients', buildClient({ name }));
+  const appliedTexts = [];
+  server.setRoute('POST /:collection', ({ body }) => {
+    if (body.email === INVALID_EMAIL) return buildErrorReply(400, 'invalid', 'email');
+    const hasClient = !body.clientId || server.findRecord(body.clientId)?.row;
+    if (hasClient && !server.findRecord(body.id)) appliedTexts.push(...listLastLines(body));
+  });
+  server.setRoute('PATCH /:collection/:id', ({ body, params }) => {
+    if (server.findRecord(params.id)?.row) appliedTexts.push(...listLastLines(body));
+  });
+  return { server, appliedTexts };
+}
+
+/** Runs `steps`, removes every fault, and returns the texts in the order in which they were typed. */
+async function runSteps(server, phones, steps) {
+  const typings = [];
+  for (const [index, { action, phoneIndex, choice, delayMs }] of steps.entries()) {
+    const phone = phones[phoneIndex];
+    const clients = [...phone.app.getRows('clients')].sort((left, right) => left.name.localeCompare(right.name));
+    const client = clients[choice % clients.length] ?? buildClient();
+    const step = { server, phone, choice, client, text: `typed ${index}` };
+    if (action in OTHER_ACTIONS) await OTHER_ACTIONS[action](step);
+    else typings.push({ field: `${phoneIndex}/${action}/${TYPING_ACTIONS[action](step)}`, text: step.text });
+    if (delayMs !== null) await advanceTime(delayMs);
   }
-  server.putRow = (collection, row) => {
-    texts.push(...Object.values(requestBody));
-    putRow(collection, row);
-  };
-  return texts;
+  for (const phone of phones) Object.assign(phone.faults, NO_FAULTS);
+  await advanceTime(2 * MAX_BACKOFF_MS);
+  return typings;
 }
 
 async function checkScenario(steps) {
-  const server = createAccountServer();
-  for (const name of ['A', 'B', 'C']) server.putRow('clients', buildClient({ name }));
-  const appliedTexts = recordAppliedTexts(server);
-  const phones = [await createFaultyPhone(server), await createFaultyPhone(server)];
-  // A phone's later text in a field replaces its earlier one, so only the last must be accounted for.
-  const lastTextsByField = new Map();
+  const { server, appliedTexts } = createRecordingServer();
+  const phones = [await startFaultyPhone(server), await startFaultyPhone(server)];
 
-  for (const [index, { action, phoneIndex, rowIndex, delayMs }] of steps.entries()) {
-    const phone = phones[phoneIndex];
-    const clients = [...phone.app.getRows('clients')].sort((left, right) => left.name.localeCompare(right.name));
-    const text = `typed ${index}`;
-    const field = await ACTIONS[action]({ server, phone, rowIndex, text, client: clients[rowIndex % clients.length] });
-    if (field) lastTextsByField.set(`${phoneIndex}.${field}`, text);
-    if (delayMs !== null) await advanceTime(delayMs);
+  const typings = await runSteps(server, phones, steps);
+
+  // What the phones stored must be enough, so the checks read them after a restart with no network.
+  for (const phone of phones) {
+    phone.faults.isOffline = true;
+    await phone.restart();
+    await phone.app.getSyncEngine().stop();
   }
-  for (const phone of phones) Object.assign(phone, { isOnline: true, lostReplyCount: 0 });
-  await advanceTime(60_000);
-
   const rejectedEntries = phones.flatMap(({ app }) => app.getRejectedEntries());
-  const reportedTexts = rejectedEntries.flatMap((entry) => Object.values(entry.fields));
-  for (const text of lastTextsByField.values()) {
-    expect([...appliedTexts, ...reportedTexts].filter((candidate) => candidate === text)).toEqual([text]);
+  const accountedTexts = [...appliedTexts, ...rejectedEntries.flatMap((entry) => listLastLines(entry.fields))];
+  for (const field of new Set(typings.map((typing) => typing.field))) {
+    const texts = typings.filter((typing) => typing.field === field).map((typing) => typing.text);
+    // A phone's later text in a field may replace an earlier one before that leaves.
+    expect(accountedTexts).toContain(texts.at(-1));
+    expect(accountedTexts.filter((text) => texts.includes(text))).toEqual(
+      texts.filter((text) => accountedTexts.includes(text)),
+    );
   }
   for (const { app } of phones) {
     expect(sortById(app.getRows('clients'))).toEqual(sortById(server.getRows('clients')));
     expect(sortById(app.getRows('tasks'))).toEqual(sortById(server.getRows('tasks')));
     expect(app.getState().outbox.entries).toEqual(app.getRejectedEntries());
-    await app.getSyncEngine().stop();
   }
 }
 
-test('two phones converge, and each typed text is applied once or reported', async () => {
+test('two phones converge, and each typed text is applied once and in order, or is reported', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const scenarioArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' });
+
   await fc.assert(fc.asyncProperty(scenarioArbitrary, checkScenario), { seed: 20270111, numRuns: 200 });
+
+  warn.mockRestore();
 });

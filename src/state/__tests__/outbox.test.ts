@@ -3,6 +3,7 @@ import { buildTask } from '../../../dev/testing/factories/tasks';
 import { buildErrorReply } from '../../../dev/testing/inMemoryServer';
 import { advanceTime, createAccountServer, restartPhone, startPhone } from '../../../dev/testing/testPhone';
 import { selectIsPending } from '../selectors';
+import { entryDiscarded } from '../sync/outboxSlice';
 
 async function startOfflinePhone(...clients) {
   const server = createAccountServer();
@@ -146,6 +147,55 @@ test('a write with no text to a deleted row is dropped', async () => {
   await reconnect(server);
 
   expect(phone.getState().outbox.entries).toEqual([]);
+});
+
+test('checking off a task that another phone deleted is not reported', async () => {
+  const { server, phone } = await startOfflinePhone();
+  const task = buildTask();
+  phone.outbox.update('tasks', task.id, { done: true, completedAt: '2027-01-11T09:00:00.000Z' });
+
+  await reconnect(server);
+
+  expect(phone.getState().outbox.entries).toEqual([]);
+});
+
+test('a 404 from a proxy does not drop a delete', async () => {
+  const client = buildClient();
+  const { server, phone } = await startOfflinePhone(client);
+  server.setRoute('DELETE /clients/:id', () => ({ status: 404 }));
+  phone.outbox.remove('clients', client.id);
+
+  await reconnect(server);
+
+  expect(phone.getRejectedEntries()).toMatchObject([{ operation: 'delete' }]);
+});
+
+test('discarding a refused client gives its task a reason of its own', async () => {
+  const { server, phone } = await startOfflinePhone();
+  server.setRoute('POST /clients', () => buildErrorReply(400, 'invalid'));
+  const clientId = phone.outbox.create('clients', buildClient());
+  phone.outbox.create('tasks', buildTask({ clientId }));
+  await reconnect(server);
+
+  phone.store.dispatch(entryDiscarded(phone.getRejectedEntries()[0].id));
+  await advanceTime();
+
+  expect(phone.getRejectedEntries()).toMatchObject([{ rejection: { code: 'does_not_exist', field: 'clientId' } }]);
+});
+
+test('an edit that follows a merge keeps the notes and phones of the surviving client', async () => {
+  const unnamed = buildClient({ name: '', phones: ['+306940000101'] });
+  const named = buildClient({ notes: 'Κουδούνι 3', phones: ['+302100000101', '+306940000101'] });
+  const { server, phone } = await startOfflinePhone(unnamed);
+  phone.outbox.update('clients', unnamed.id, { notes: 'Σκύλος', phones: ['+306940000101', '+306940000102'] });
+  server.putRow('clients', named);
+  server.deleteRow('clients', unnamed.id, named.id);
+
+  await reconnect(server);
+
+  expect(server.getRows('clients')).toMatchObject([
+    { notes: 'Κουδούνι 3\nΣκύλος', phones: ['+302100000101', '+306940000101', '+306940000102'] },
+  ]);
 });
 
 test('a queued draft and task follow a merged client', async () => {

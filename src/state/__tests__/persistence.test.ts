@@ -3,6 +3,7 @@ import { buildClient } from '../../../dev/testing/factories/clients';
 import { buildMessage } from '../../../dev/testing/factories/messaging';
 import { buildTask } from '../../../dev/testing/factories/tasks';
 import { advanceTime, createAccountServer, restartPhone, startPhone } from '../../../dev/testing/testPhone';
+import { selectPhotoUploads, uploadsAdded } from '../photoUploads';
 import { selectSessionStage } from '../sessionStage';
 
 const LONG_TEXT = 'Στάζει ο θερμοσίφωνας από χθες και πέφτει η ασφάλεια. ';
@@ -116,6 +117,37 @@ test('an unreadable cache is pulled again and the outbox stays', async () => {
 
   expect(restarted.getRows('clients')).toHaveLength(1);
   expect(server.getRows('tasks')).toMatchObject([{ title: 'Queued' }]);
+  warn.mockRestore();
+});
+
+test('an unreadable outbox entry blocks neither the start nor the other entries', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const server = createAccountServer();
+  const phone = await startPhone(server.network);
+  server.setOnline(false);
+  for (const title of ['Damaged', 'Intact']) phone.outbox.create('tasks', buildTask({ title }));
+  await phone.getSyncEngine().stop();
+  const [damagedKey] = [...phone.storage.values].find(([, value]) => value.includes('Damaged'));
+  phone.storage.values.set(damagedKey, '{"truncated');
+
+  const restarted = await startPhone(server.network, phone.storage);
+
+  expect(restarted.getRows('tasks')).toMatchObject([{ title: 'Intact' }]);
+  warn.mockRestore();
+});
+
+test('a photo that was queued while the storage was full is stored by the retry', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const server = createAccountServer();
+  const phone = await startPhone(server.network);
+  jest.spyOn(phone.storage, 'multiSet').mockRejectedValueOnce(new Error('database or disk is full'));
+  const upload = { id: 'photo', noteId: 'note', fileKey: 'boiler.jpg', hasFailed: false };
+
+  phone.store.dispatch(uploadsAdded([upload]));
+  await advanceTime(1000);
+
+  const restarted = await startPhone(server.network, phone.storage);
+  expect(selectPhotoUploads(restarted.getState())).toEqual([upload]);
   warn.mockRestore();
 });
 

@@ -108,3 +108,23 @@ test('a write that was accepted but not yet pulled is sent again after a restore
 
   expect(server.getRows('clients')).toMatchObject([{ name: 'Accepted' }]);
 });
+
+test('a write that is sent again after a restore does not overwrite a later one', async () => {
+  const server = createAccountServer();
+  const client = buildClient();
+  server.putRow('clients', client);
+  const restoreBackup = server.createBackup();
+  const phone = await startPhone(server.network);
+  const failPull = jest.fn().mockReturnValue({ status: 503 });
+  server.setRoute('GET /sync', failPull);
+  phone.outbox.update('clients', client.id, { notes: 'first' });
+  await advanceTime();
+
+  restoreBackup();
+  phone.outbox.update('clients', client.id, { notes: 'second' });
+  await advanceTime();
+  failPull.mockReset();
+  await advanceTime(60_000);
+
+  expect(server.getRows('clients')).toMatchObject([{ notes: 'second' }]);
+});

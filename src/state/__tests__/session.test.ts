@@ -91,3 +91,48 @@ test('a failing cleanup does not stop the sign-out', async () => {
   expect(selectSessionStage(phone.getState())).toBe('signedOut');
   warn.mockRestore();
 });
+
+test('a revoked token also removes the data that is cached outside the storage', async () => {
+  const server = createAccountServer();
+  const phone = await startPhone(server.network);
+  const cleanup = jest.fn();
+  phone.onSignOut(cleanup);
+  server.setRoute('GET /sync', () => buildErrorReply(401, 'token_revoked'));
+
+  await phone.getSyncEngine().pull();
+  await advanceTime();
+
+  expect(cleanup).toHaveBeenCalledTimes(1);
+});
+
+test('a 401 while the storage is full ends the session only once the outbox is stored', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const server = createAccountServer();
+  const phone = await startPhone(server.network);
+  server.setOnline(false);
+  const multiSet = jest.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('database or disk is full'));
+  phone.outbox.create('clients', buildClient({ name: 'Queued' }));
+  await advanceTime();
+  server.setRoute('POST /clients', () => buildErrorReply(401, 'token_expired'));
+  server.setOnline(true);
+  await advanceTime(5000);
+
+  multiSet.mockRestore();
+  await advanceTime(120_000);
+
+  expect(selectSessionStage(phone.getState())).toBe('signedOut');
+  expect([...phone.storage.values.values()].join()).toContain('Queued');
+  warn.mockRestore();
+});
+
+test('a failing storage does not stop the sign-out', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const phone = await startPhone(createAccountServer().network);
+  jest.spyOn(phone.storage, 'multiRemove').mockRejectedValue(new Error('disk I/O error'));
+
+  await phone.signOut();
+
+  expect(await phone.tokenStore.load()).toBeNull();
+  expect(selectSessionStage(phone.getState())).toBe('signedOut');
+  warn.mockRestore();
+});

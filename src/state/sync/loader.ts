@@ -1,4 +1,5 @@
 import type { Storage } from '../../services/storage';
+import { uploadsLoaded, type PhotoUpload } from '../photoUploads';
 import type { AppStore } from '../store';
 import { cacheLoaded, INITIAL_CHECKPOINT, type Checkpoint } from './cacheSlice';
 import { outboxLoaded, type OutboxEntry } from './outboxSlice';
@@ -31,32 +32,49 @@ export async function loadStoredState({
   const parseBucketKey = (key: string) => key.slice(layout.bucketPrefix.length).split('/') as [string, string];
   const isFirst = (key: string) => FIRST_COLLECTIONS.includes(parseBucketKey(key)[0]);
 
-  async function readValues<Value extends object>(valueKeys: string[]): Promise<[string, Value][]> {
+  async function readPairs(valueKeys: string[]): Promise<[string, string][]> {
     const pairs = valueKeys.length > 0 ? await storage.multiGet(valueKeys) : [];
-    return pairs.flatMap(([key, text]): [string, Value][] => {
-      if (text === null) return [];
-      const value: Value = JSON.parse(text);
-      onRead(key, value);
-      return [[key, value]];
-    });
+    return pairs.flatMap(([key, text]): [string, string][] => (text === null ? [] : [[key, text]]));
+  }
+
+  function parseValue<Value extends object>(key: string, text: string): Value {
+    const value: Value = JSON.parse(text);
+    onRead(key, value);
+    return value;
   }
 
   async function readTables(tableKeys: string[]): Promise<Record<string, Table>> {
     const tables: Record<string, Table> = {};
-    for (const [key, bucket] of await readValues<Bucket>(tableKeys)) {
+    for (const [key, text] of await readPairs(tableKeys)) {
       const [collection, bucketKey] = parseBucketKey(key);
-      (tables[collection] ??= {})[bucketKey] = bucket;
+      (tables[collection] ??= {})[bucketKey] = parseValue<Bucket>(key, text);
     }
     return tables;
   }
 
-  const entries = await readValues<OutboxEntry>(keys.filter((key) => key.startsWith(layout.entryPrefix)));
-  store.dispatch(outboxLoaded(entries.map(([, entry]) => entry).sort((left, right) => left.sequence - right.sequence)));
+  /** Skips a value that is not JSON, which would otherwise block the others and the app at every start. */
+  async function readOutboxValues<Value extends object>(prefix: string): Promise<Value[]> {
+    const pairs = await readPairs(keys.filter((key) => key.startsWith(prefix)));
+    return pairs.flatMap(([key, text]) => {
+      try {
+        return [parseValue<Value>(key, text)];
+      } catch (error) {
+        console.warn(`The stored value ${key} is unreadable and is skipped.`, error);
+        return [];
+      }
+    });
+  }
+
+  const entries = await readOutboxValues<OutboxEntry>(layout.entryPrefix);
+  const uploads = (await readOutboxValues<PhotoUpload[]>(layout.uploadsKey)).flat();
+  store.dispatch(outboxLoaded(entries.sort((left, right) => left.sequence - right.sequence)));
+  store.dispatch(uploadsLoaded(uploads));
   onOutboxLoaded();
 
   try {
-    const checkpoint = (await readValues<Checkpoint>([layout.checkpointKey]))[0]?.[1];
-    if (checkpoint) {
+    const [checkpointPair] = await readPairs([layout.checkpointKey]);
+    if (checkpointPair) {
+      const checkpoint = parseValue<Checkpoint>(...checkpointPair);
       store.dispatch(
         cacheLoaded({ loadStatus: 'partial', checkpoint, tables: await readTables(bucketKeys.filter(isFirst)) }),
       );

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RowWrite } from '../../api/rowWrites';
-import type { Tombstone } from '../../api/types';
+import type { SyncPage, Tombstone } from '../../api/types';
+import { rebaseClientChanges } from '../../domain/clientMerge';
 import { pageReceived } from './cacheSlice';
 
 export interface Rejection {
@@ -83,11 +84,15 @@ function addEntry(state: OutboxState, entry: NewEntry): void {
   state.entries.push({ ...entry, sequence: (last?.sequence ?? 0) + 1, status: 'queued' });
 }
 
-function followMerge(state: OutboxState, { id, mergedInto }: Tombstone): void {
+function followMerge(state: OutboxState, { id, mergedInto }: Tombstone, page: SyncPage): void {
   if (!mergedInto) return;
+  const targetClient = page.clients?.find((client) => client.id === mergedInto);
   for (const entry of state.entries) {
     // A delete does not follow, because the user never asked to delete the row that absorbed this one.
-    if (entry.rowId === id && entry.operation === 'update') entry.rowId = mergedInto;
+    if (entry.rowId === id && entry.operation === 'update') {
+      entry.rowId = mergedInto;
+      if (targetClient) entry.fields = rebaseClientChanges(entry.fields, targetClient);
+    }
     if (entry.fields.clientId === id) entry.fields.clientId = mergedInto;
   }
 }
@@ -126,6 +131,8 @@ export const outboxSlice = createSlice({
     },
     entryDiscarded(state, { payload: entryId }: PayloadAction<string>) {
       state.entries = state.entries.filter((entry) => entry.id !== entryId);
+      // Its dependants have nothing left to wait for, and get a refusal of their own.
+      requeueEntry(state, entryId);
     },
     rejectedEditingChanged(state, { payload }: PayloadAction<boolean>) {
       state.isEditingRejected = payload;
@@ -139,7 +146,7 @@ export const outboxSlice = createSlice({
       }
       const isCached = (entry: OutboxEntry) => entry.status === 'accepted' && (entry.version ?? 0) <= page.version;
       if (state.entries.some(isCached)) state.entries = state.entries.filter((entry) => !isCached(entry));
-      for (const tombstone of page.tombstones) followMerge(state, tombstone);
+      for (const tombstone of page.tombstones) followMerge(state, tombstone, page);
     });
   },
 });

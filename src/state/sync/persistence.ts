@@ -15,6 +15,8 @@ export interface Persistence {
 
 type Values = Map<string, object>;
 
+const STORED_SLICES = ['cache', 'outbox', 'photoUploads'] as const;
+
 /** A full page touches nearly every bucket, so storing after each page would write the whole cache each time. */
 function isBetweenPages({ cache, session }: RootState): boolean {
   return cache.checkpoint.version < cache.latestVersion && !session.hasPullFailed;
@@ -27,6 +29,11 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
   const storedValues: Values = new Map();
   let state = store.getState();
   let unsubscribe = () => {};
+
+  function listOutboxValues({ outbox, photoUploads: { uploads } }: RootState): Values {
+    const values: Values = new Map(outbox.entries.map((entry) => [`${layout.entryPrefix}${entry.sequence}`, entry]));
+    return uploads.length > 0 ? values.set(layout.uploadsKey, uploads) : values;
+  }
 
   function listBuckets({ cache }: RootState): Values {
     return new Map(
@@ -51,8 +58,8 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
 
   // In this order, a stop after any step leaves data from which the next pull recovers without loss.
   async function writeState(snapshot: RootState): Promise<void> {
-    const entries = new Map(snapshot.outbox.entries.map((entry) => [`${layout.entryPrefix}${entry.sequence}`, entry]));
-    await writeChanged(entries);
+    const outboxValues = listOutboxValues(snapshot);
+    await writeChanged(outboxValues);
     if (isBetweenPages(snapshot)) return;
     if (snapshot.cache.loadStatus === 'complete') {
       const buckets = listBuckets(snapshot);
@@ -60,7 +67,7 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
       await removeAbsent(layout.bucketPrefix, buckets);
       await writeChanged(new Map([[layout.checkpointKey, snapshot.cache.checkpoint]]));
     }
-    await removeAbsent(layout.entryPrefix, entries);
+    await removeAbsent(layout.outboxPrefix, outboxValues);
   }
 
   const save: () => Promise<void> = createSerialJob(async () => {
@@ -78,7 +85,7 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
   function handleStoreChange(): void {
     const previous = state;
     state = store.getState();
-    const hasChanged = state.cache !== previous.cache || state.outbox.entries !== previous.outbox.entries;
+    const hasChanged = STORED_SLICES.some((name) => state[name] !== previous[name]);
     if (hasChanged || isBetweenPages(state) !== isBetweenPages(previous)) void save();
   }
 

@@ -2,6 +2,7 @@ import { createBackoff } from '../../api/backoff';
 import { readReply, type Api } from '../../api/client';
 import { requireApiError, type ApiError } from '../../api/errors';
 import { sendRowWrites } from '../../api/rowWrites';
+import { listTypedTexts } from '../../domain/typedTexts';
 import { selectRejectedEntries, selectUnsentEntries } from '../selectors';
 import type { AppStore } from '../store';
 import {
@@ -11,6 +12,7 @@ import {
   entriesAttempted,
   entryDiscarded,
   entryRejected,
+  isUnsent,
   type OutboxEntry,
 } from './outboxSlice';
 import type { Pull } from './puller';
@@ -35,10 +37,7 @@ function dependsOn(entry: OutboxEntry, rejected: OutboxEntry): boolean {
 
 /** A delete wins, and the user hears of it only when the losing write holds text. */
 function isObsolete(entry: OutboxEntry, error: ApiError): boolean {
-  const hasText = Object.values(entry.fields)
-    .flat()
-    .some((value) => (typeof value === 'string' ? value !== '' : typeof value === 'object' && value !== null));
-  return error.status === 404 && !hasText;
+  return error.code === 'not_found' && listTypedTexts(entry.fields).length === 0;
 }
 
 export function createSender({ store, getApi, pull, signal }: SenderOptions): Flush {
@@ -46,6 +45,11 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
   let serverErrorCount = 0;
 
   const findEntry = (entryId: string) => store.getState().outbox.entries.find((entry) => entry.id === entryId);
+
+  async function pullOrThrow(): Promise<void> {
+    const error = await pull();
+    if (error) throw error;
+  }
 
   /** Throws `error` if the same entries should be sent again later. */
   async function handleFailure(entries: [OutboxEntry, ...OutboxEntry[]], error: ApiError): Promise<void> {
@@ -57,8 +61,7 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
     }
     const [sent] = entries;
     // The refusal may come from a merge that this phone has not seen. The pull then points the entry at the new ID.
-    const pullError = await pull();
-    if (pullError) throw pullError;
+    await pullOrThrow();
     const current = findEntry(sent.id);
     if (current?.rowId !== sent.rowId || current.fields !== sent.fields) return;
     if (isObsolete(current, error)) store.dispatch(entryDiscarded(current.id));
@@ -79,6 +82,10 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
   }
 
   async function sendAllEntries(): Promise<void> {
+    // A restored backup may lack an accepted write. The pull queues it again before a later write can overtake it.
+    const { entries } = store.getState().outbox;
+    if (entries.some(isUnsent) && entries.some((entry) => entry.status === 'accepted')) await pullOrThrow();
+
     while (!signal.aborted) {
       const [entry, ...laterEntries] = selectUnsentEntries(store.getState());
       if (!entry) return;

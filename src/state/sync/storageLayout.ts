@@ -1,6 +1,7 @@
 import type { Storage } from '../../services/storage';
 
 const CACHE_PREFIX = 'cache/';
+const OUTBOX_PREFIX = 'outbox/';
 /** Raise it when a release can no longer read stored rows. The app then discards them and pulls them again. */
 const CACHE_FORMAT_VERSION = 1;
 /** Unsent writes cannot be fetched again, so a release that raises it must migrate the entries. */
@@ -12,22 +13,35 @@ export interface StorageLayout {
   checkpointKey: string;
   /** Holds the last replies of routes that are not synced. */
   replyPrefix: string;
+  /** Covers the entries and the uploads. */
+  outboxPrefix: string;
   /** An entry's key is this prefix followed by its `sequence`. */
   entryPrefix: string;
+  /** Exists only while photos wait to be uploaded. */
+  uploadsKey: string;
 }
 
 export function getStorageLayout(accountId: string): StorageLayout {
   const cachePrefix = `${CACHE_PREFIX}${CACHE_FORMAT_VERSION}/${accountId}/`;
+  const outboxPrefix = `${OUTBOX_PREFIX}${OUTBOX_FORMAT_VERSION}/${accountId}/`;
   return {
     bucketPrefix: `${cachePrefix}rows/`,
     checkpointKey: `${cachePrefix}checkpoint`,
     replyPrefix: `${cachePrefix}replies/`,
-    entryPrefix: `outbox/${OUTBOX_FORMAT_VERSION}/${accountId}/`,
+    outboxPrefix,
+    entryPrefix: `${outboxPrefix}entries/`,
+    uploadsKey: `${outboxPrefix}uploads`,
   };
 }
 
 export function isCacheKey(key: string): boolean {
   return key.startsWith(CACHE_PREFIX);
+}
+
+/** Counts the writes that accounts other than `accountId` left when their sessions ended with a 401. */
+export async function countOtherAccountsWrites(storage: Storage, accountId: string): Promise<number> {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(OUTBOX_PREFIX) && !key.includes(`/${accountId}/`)).length;
 }
 
 export async function removeKeys(storage: Storage, keys: readonly string[]): Promise<void> {

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createOutbox } from '../../../state/outbox';
+import { getStorageLayout } from '../../../state/sync/storageLayout';
 import { Button } from '../../../ui';
 import { useSignOutPrompt } from '../useSignOutPrompt';
 
@@ -33,4 +34,13 @@ test('confirming erases the storage and the delivered notifications', async () =
 
   await waitFor(() => expect(services.storage.values.size).toBe(0));
   expect(services.localNotifications.dismissCount).toBe(1);
+});
+
+test('warns of the unsynced work that another account left', async () => {
+  const { services } = await renderApp({ element: <LeaveButton /> });
+  await services.storage.multiSet([[`${getStorageLayout(crypto.randomUUID()).entryPrefix}1`, '{}']]);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+
+  expect(await screen.findByText(/Another account left unsynced changes/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import { formatPhoneNumber } from './phoneNumbers';
 
 /** The fields, of any collection, that hold what the user typed. */
 const TEXT_FIELDS = [
