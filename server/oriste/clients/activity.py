@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID
 
-from oriste.clients.models import PREVIEW_MAX_LENGTH, ActivityKind, Client
+from oriste.clients.models import PREVIEW_MAX_LENGTH, ActivityKind, Client, ItemPreview
 from oriste.core.phone_numbers import is_mobile_number
 from oriste.core.transactions import account_transaction
 
@@ -24,11 +24,12 @@ def record_activity(
 ) -> None:
     """Records one event of the thread. An event older than `last_activity_at` leaves the preview as it is."""
     with _edit_client(client):
+        preview = client.item_previews.filter(item_id=item_id).first() or ItemPreview(client=client, item_id=item_id)
+        preview.occurred_at = occurred_at
+        _save_preview(preview, kind, text, amount_cents, count)
         is_latest = client.last_activity_at is None or occurred_at >= client.last_activity_at
         if is_latest:
-            client.last_activity_at = occurred_at
-            client.preview_item_id = item_id
-            _set_preview(client, kind, text, amount_cents, count)
+            _show_preview(client, preview)
         if is_latest and phone in client.phones and is_mobile_number(phone):
             client.last_used_mobile = phone
         if is_unread:
@@ -46,18 +47,21 @@ def refresh_preview(
     amount_cents: int | None = None,
     count: int | None = None,
 ) -> None:
-    """Rewrites the preview if it still shows `item_id`, without moving the thread in the Inbox."""
+    """Rewrites the preview of `item_id`, without moving the thread in the Inbox."""
     with _edit_client(client):
-        if client.preview_item_id == item_id:
-            _set_preview(client, kind, text, amount_cents, count)
+        if preview := client.item_previews.filter(item_id=item_id).first():
+            _save_preview(preview, kind, text, amount_cents, count)
+            if client.preview_item_id == item_id:
+                _show_preview(client, preview)
 
 
 def clear_preview(client: Client, *, item_id: UUID) -> None:
-    """Removes the text of the deleted item `item_id` from the preview."""
+    """Replaces the preview of the deleted item `item_id` with the previous one. An empty thread leaves the Inbox."""
     with _edit_client(client):
+        client.item_previews.filter(item_id=item_id).delete()
         if client.preview_item_id == item_id:
-            client.preview_item_id = None
-            _set_preview(client, "", "", None, None)
+            # Every field of an unsaved ItemPreview is empty.
+            _show_preview(client, client.item_previews.order_by("occurred_at", "id").last() or ItemPreview())
 
 
 def record_contact(client: Client, *, contacted_at: datetime) -> None:
@@ -87,8 +91,18 @@ def _edit_client(client: Client) -> Iterator[None]:
         client.save()
 
 
-def _set_preview(client: Client, kind: str, text: str, amount_cents: int | None, count: int | None) -> None:
-    client.preview_kind = kind
-    client.preview_text = " ".join(text.split())[:PREVIEW_MAX_LENGTH]
-    client.preview_amount_cents = amount_cents
-    client.preview_count = count
+def _save_preview(preview: ItemPreview, kind: str, text: str, amount_cents: int | None, count: int | None) -> None:
+    preview.kind = kind
+    preview.text = " ".join(text.split())[:PREVIEW_MAX_LENGTH]
+    preview.amount_cents = amount_cents
+    preview.count = count
+    preview.save()
+
+
+def _show_preview(client: Client, preview: ItemPreview) -> None:
+    client.last_activity_at = preview.occurred_at
+    client.preview_item_id = preview.item_id
+    client.preview_kind = preview.kind
+    client.preview_text = preview.text
+    client.preview_amount_cents = preview.amount_cents
+    client.preview_count = preview.count

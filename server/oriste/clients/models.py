@@ -101,6 +101,18 @@ class Client(SyncedModel):
         return format_phone_number(self.phones[0]) if self.phones else HIDDEN_NUMBER_NAMES[language]
 
 
+class ItemPreview(models.Model):
+    """The Inbox preview of one thread item. The client shows the previous one when its latest item is deleted."""
+
+    item_id = models.UUIDField(db_index=True)
+    client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="item_previews")
+    occurred_at = models.DateTimeField()
+    kind = models.CharField(max_length=20, choices=ActivityKind)
+    text = models.CharField(max_length=PREVIEW_MAX_LENGTH, blank=True)
+    amount_cents = models.BigIntegerField(null=True, blank=True)
+    count = models.PositiveSmallIntegerField(null=True, blank=True)
+
+
 class ClientPhone(models.Model):
     """One row per entry of `Client.phones`, because PostgreSQL has no unique index over array elements."""
 

@@ -56,10 +56,30 @@ def test_refresh_of_an_older_item_changes_nothing(client):
     assert client.preview_text == "Ευχαριστώ"
 
 
-def test_deleted_item_leaves_no_text_in_the_preview(client):
+def test_deleting_the_only_item_takes_the_thread_out_of_the_inbox(client):
     clear_preview(client, item_id=record_item(client, text="Κωδικός πόρτας"))
 
-    assert (client.preview_kind, client.preview_text) == ("", "")
+    assert (client.preview_kind, client.preview_text, client.last_activity_at) == ("", "", None)
+
+
+def test_deleting_the_latest_item_shows_the_previous_one_as_it_is_now(client):
+    call_id = record_item(client, kind=ActivityKind.INCOMING_CALL, occurred_at=EARLIER)
+    note_id = record_item(client, kind=ActivityKind.NOTE, text="Κωδικός πόρτας")
+    refresh_preview(client, kind=ActivityKind.CALL_SUMMARY, item_id=call_id, text="Διαρροή")
+
+    clear_preview(client, item_id=note_id)
+
+    assert (client.preview_kind, client.preview_text, client.last_activity_at) == ("call_summary", "Διαρροή", EARLIER)
+
+
+def test_deleted_older_item_never_returns_to_the_preview(client):
+    older_id = record_item(client, text="Κωδικός πόρτας", occurred_at=EARLIER)
+    latest_id = record_item(client)
+
+    clear_preview(client, item_id=older_id)
+    clear_preview(client, item_id=latest_id)
+
+    assert client.preview_text == ""
 
 
 def test_sms_goes_to_the_first_mobile_by_default(client):
