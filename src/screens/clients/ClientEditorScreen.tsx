@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Client } from '../../state/clients';
-import { useRow } from '../../state/hooks';
+import { useEditedRow } from '../../state/useEditedRow';
 import { Button, Card, FormScreen, goBack, haptics, Screen, Text, useUnsavedChangesGuard } from '../../ui';
 import { ClientActions } from './ClientActions';
 import { ClientFields } from './ClientFields';
@@ -19,7 +19,7 @@ function returnToTabs(): void {
 export function ClientEditorScreen() {
   const { t } = useTranslation('clients');
   const { clientId, ...prefill } = useLocalSearchParams<ClientPrefill & { clientId?: string }>();
-  const client = useRow('clients', clientId);
+  const client = useEditedRow('clients', clientId);
 
   if (clientId && !client) {
     return <MissingRowScreen title={t('form.editTitle')} icon="person" message={t('notFound')} />;

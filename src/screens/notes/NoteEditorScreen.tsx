@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Client } from '../../state/clients';
-import { useRow } from '../../state/hooks';
+import { useEditedRow } from '../../state/useEditedRow';
 import { Button, Card, FormScreen, FieldError, haptics, TextField, useDialogs, useUnsavedChangesGuard } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { MissingRowScreen } from '../clients/MissingRowScreen';
@@ -17,8 +17,8 @@ const NOTE_MAX_LENGTH = 5000;
 export function NoteEditorScreen() {
   const { t } = useTranslation('notes');
   const { noteId, clientId } = useLocalSearchParams<{ noteId?: string; clientId?: string }>();
-  const note = useRow('notes', noteId);
-  const client = useRow('clients', note?.clientId ?? clientId);
+  const note = useEditedRow('notes', noteId);
+  const client = useEditedRow('clients', note?.clientId ?? clientId);
 
   if (!client) return <MissingRowScreen title={t('title')} icon="note" message={t('notFound')} />;
   return <NoteEditor client={client} note={note} />;

@@ -7,8 +7,8 @@ import { z } from 'zod';
 
 import { pickChangedFields } from '../../domain/changedFields';
 import { collapseWhitespace } from '../../domain/clientDetails';
-import { useRow } from '../../state/hooks';
 import { buildNewTask, type Task } from '../../state/tasks';
+import { useEditedRow } from '../../state/useEditedRow';
 import { useOutbox } from '../../state/useOutbox';
 import {
   Button,
@@ -31,7 +31,7 @@ const DUE_TIME = '12:00';
 export function TaskEditorScreen() {
   const { t } = useTranslation('tasks');
   const { taskId } = useLocalSearchParams<{ taskId?: string }>();
-  const task = useRow('tasks', taskId);
+  const task = useEditedRow('tasks', taskId);
 
   if (taskId && !task) return <MissingRowScreen title={t('form.editTitle')} icon="tasks" message={t('notFound')} />;
   return <TaskEditor task={task} />;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { selectRejectedEntries } from '../../../state/selectors';
 
 const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -108,6 +109,19 @@ test('deletes the client after a confirmation that names what goes', async () =>
   await pressButton('Delete');
 
   await waitFor(() => expect(server.getRows('clients')).toEqual([]));
+});
+
+test('text typed while another phone deletes the client goes to Not saved', async () => {
+  const client = buildClient();
+  const { server, store } = await renderEditor(client);
+  await fireEvent.changeText(screen.getByLabelText('Notes'), 'Κουδούνι 3');
+  await act(async () => server.deleteRow('clients', client.id));
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(selectRejectedEntries(store.getState())).toMatchObject([{ fields: { notes: 'Κουδούνι 3' } }]),
+  );
 });
 
 test('a deleted client shows that it no longer exists', async () => {

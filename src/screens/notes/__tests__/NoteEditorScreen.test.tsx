@@ -80,3 +80,12 @@ test('deletes a note after confirmation', async () => {
 
   await waitFor(() => expect(server.getRows('notes')).toEqual([]));
 });
+
+test('the editor keeps its text when another phone deletes the client', async () => {
+  const { server } = await renderNewNote();
+  await fireEvent.changeText(screen.getByLabelText('What happened on the job'), 'Άλλαξα βαλβίδα');
+
+  await act(async () => server.deleteRow('clients', client.id));
+
+  expect(screen.getByDisplayValue('Άλλαξα βαλβίδα')).toBeOnTheScreen();
+});

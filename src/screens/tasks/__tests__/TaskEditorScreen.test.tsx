@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildTask } from '../../../../dev/testing/factories/tasks';
@@ -47,4 +47,14 @@ test('deletes a task after confirmation', async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(server.getRows('tasks')).toEqual([]));
+});
+
+test('the editor keeps its text when another phone deletes the task', async () => {
+  const task = buildTask();
+  const { server } = await renderApp({ url: `/task/${task.id}`, rows: { tasks: [task] } });
+  await fireEvent.changeText(screen.getByLabelText('What needs doing'), 'Order a trap');
+
+  await act(async () => server.deleteRow('tasks', task.id));
+
+  expect(screen.getByDisplayValue('Order a trap')).toBeOnTheScreen();
 });
