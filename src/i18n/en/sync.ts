@@ -38,8 +38,7 @@ export default {
     message: 'Your data is erased from this phone, which stops ringing. It stays in your account.',
     unsyncedMessage_one: '1 change has not synced. If you sign out now, it will be lost.',
     unsyncedMessage_other: '{{count}} changes have not synced. If you sign out now, they will be lost.',
-    otherAccountMessage:
-      'Another account left unsynced changes on this phone. Signing out erases them too.',
+    otherAccountMessage: 'Another account left unsynced changes on this phone. Signing out erases them too.',
     confirm: 'Sign out',
     confirmUnsynced: 'Sign out and erase',
   },

@@ -18,7 +18,13 @@ async function renderCommand(options = {}) {
   }
   const app = await renderApp({ element: <Probe />, rows: { clients: [client] }, ...options });
   const runCommand = (notes) => act(() => onRender.mock.lastCall[0].run(notes));
-  return { ...app, client, runCommand, outbox: createOutbox(app.store) };
+  const runCommandAfterEdit = (changes, notes) =>
+    act(() => {
+      createOutbox(app.store).update('clients', client.id, changes);
+      return onRender.mock.lastCall[0].run(notes);
+    });
+  const listClientRequests = () => app.server.requests.filter(({ path }) => path.startsWith('/clients'));
+  return { ...app, client, runCommand, runCommandAfterEdit, listClientRequests };
 }
 
 test('a command fails offline without a request', async () => {
@@ -29,22 +35,22 @@ test('a command fails offline without a request', async () => {
 });
 
 test('a command leaves after the queued writes and resolves with its row in the store', async () => {
-  const { server, store, client, outbox, runCommand } = await renderCommand();
-  outbox.update('clients', client.id, { address: 'Αιόλου 12' });
+  const { store, client, runCommandAfterEdit, listClientRequests } = await renderCommand();
 
-  await runCommand('text');
+  await runCommandAfterEdit({ address: 'Αιόλου 12' }, 'text');
 
-  expect(server.requests.map(({ body }) => body)).toEqual([{ address: 'Αιόλου 12' }, { notes: 'text' }]);
+  expect(listClientRequests().map(({ body }) => body)).toEqual([{ address: 'Αιόλου 12' }, { notes: 'text' }]);
   expect(selectRow(store.getState(), 'clients', client.id)).toMatchObject({ notes: 'text' });
 });
 
 test('a command is refused while an edit of its row is under Not saved', async () => {
   const routes = { 'PATCH /clients/:id': () => buildErrorReply(400, 'invalid') };
-  const { server, client, outbox, runCommand } = await renderCommand({ routes });
-  outbox.update('clients', client.id, { address: 'Αιόλου 12' });
+  const { runCommandAfterEdit, listClientRequests } = await renderCommand({ routes });
 
-  expect(await runCommand('text')).toMatchObject({ ok: false, error: { code: 'unsaved_changes' } });
-  expect(server.requests).toHaveLength(1);
+  const result = await runCommandAfterEdit({ address: 'Αιόλου 12' }, 'text');
+
+  expect(result).toMatchObject({ ok: false, error: { code: 'unsaved_changes' } });
+  expect(listClientRequests()).toHaveLength(1);
 });
 
 test('a refusal reports the code and the field', async () => {

@@ -88,15 +88,18 @@ const stepArbitrary = fc.record({
 function createRecordingServer() {
   const server = createAccountServer();
   for (const name of ['A', 'B', 'C']) server.putRow('clients', buildClient({ name }));
+  server.setRoute('POST /clients', ({ body }) =>
+    body.email === INVALID_EMAIL ? buildErrorReply(400, 'invalid', 'email') : undefined,
+  );
   const appliedTexts = [];
-  server.setRoute('POST /:collection', ({ body }) => {
-    if (body.email === INVALID_EMAIL) return buildErrorReply(400, 'invalid', 'email');
-    const hasClient = !body.clientId || server.findRecord(body.clientId)?.row;
-    if (hasClient && !server.findRecord(body.id)) appliedTexts.push(...listLastLines(body));
-  });
-  server.setRoute('PATCH /:collection/:id', ({ body, params }) => {
-    if (server.findRecord(params.id)?.row) appliedTexts.push(...listLastLines(body));
-  });
+  const { fetch } = server.network;
+  server.network.fetch = async (request, init) => {
+    const bodyText = await request.clone().text();
+    const response = await fetch(request, init);
+    // A replayed idempotency key gets a 204.
+    if (bodyText && [200, 201].includes(response.status)) appliedTexts.push(...listLastLines(JSON.parse(bodyText)));
+    return response;
+  };
   return { server, appliedTexts };
 }
 
