@@ -85,7 +85,11 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
         # Nobody calls back a blocked or a withheld number, so its missed calls are settled here.
         if client.is_blocked or (client.is_hidden_number and client.unread_count == 0):
             client.last_contacted_at = get_latest_instant(client.last_contacted_at, client.last_missed_call_at)
-        save_client(client)
+        if "phones" in changes:
+            save_client(client)
+        else:
+            _validate_identity(client)
+            client.save()
 
 
 def _create_phone_entries(clients: list[Client]) -> None:
