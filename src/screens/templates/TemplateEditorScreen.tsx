@@ -10,7 +10,7 @@ import type { Row as StoredRow } from '../../api/types';
 import { pickChangedFields } from '../../domain/changedFields';
 import { MAX_SMS_LENGTH } from '../../domain/smsSegments';
 import { findUnknownPlaceholders, insertPlaceholder, PLACEHOLDERS, type Placeholder } from '../../domain/templates';
-import { useRow } from '../../state/hooks';
+import { useEditedRow } from '../../state/useEditedRow';
 import { useOutbox } from '../../state/useOutbox';
 import {
   Button,
@@ -45,7 +45,7 @@ function createSchema(t: TFunction<['templates', 'common', 'errors']>) {
 export function TemplateEditorScreen() {
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   const { t } = useTranslation('templates');
-  const template = useRow('templates', templateId);
+  const template = useEditedRow('templates', templateId);
 
   if (templateId && !template) return <MissingRowScreen title={t('edit')} icon="template" message={t('missing')} />;
   return <TemplateForm template={template} />;
