@@ -1,13 +1,13 @@
-import pkgutil
-
 from django.urls import include, path
 
 from config import urls as production
-from dev import console
 
-console_routes = [
-    path("dev/", include(f"dev.console.{module.name}")) for module in pkgutil.iter_modules(console.__path__)
+urlpatterns = [
+    path("dev/", include("dev.console.calls")),
+    path("dev/", include("dev.console.page")),
+    path("dev/", include("dev.console.providers")),
+    path("dev/", include("dev.console.quotes")),
+    path("dev/", include("dev.console.sms")),
+    *production.urlpatterns,
 ]
-
-urlpatterns = [*console_routes, *production.urlpatterns]
 handler404 = production.handler404

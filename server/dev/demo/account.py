@@ -1,17 +1,16 @@
 from datetime import timedelta
-from importlib import import_module
-from importlib.util import find_spec
 
 from django.db import transaction
 from django.utils import timezone
 
+from dev.demo import appointments, calls, clients, messaging, notes, quotes, requests, tasks
 from oriste.accounts.models import Account, Trade
 from oriste.accounts.services import onboard_account
 from oriste.core.transactions import account_transaction
 
 DEMO_EMAIL = "demo@example.com"
 DEMO_DETAILS = {"business_name": "Υδραυλικά Νικολάου", "trade": Trade.PLUMBER, "vat_number": "123456783"}
-FEATURES = ["clients", "tasks", "messaging", "calls", "appointments", "quotes", "requests", "notes"]
+FEATURES = [clients, tasks, messaging, calls, appointments, quotes, requests, notes]
 
 
 def set_demo_hours(account: Account) -> None:
@@ -35,5 +34,4 @@ def load_demo_account() -> None:
     with account_transaction(account.id):
         set_demo_hours(account)
         for feature in FEATURES:
-            if find_spec(f"dev.demo.{feature}"):
-                import_module(f"dev.demo.{feature}").load(account)
+            feature.load(account)
