@@ -16,6 +16,10 @@ Row = list[str]
 
 # Excel evaluates a cell that starts like a formula, and converts one that looks like a number, a date or a time.
 CONVERTIBLE_TEXT = re.compile(r"\s*[=+\-@].*|[\d\s.,:/%€()-]+|\d+[eE]\d+", re.DOTALL)
+# Greek streets are named after dates, so Excel would read the address "25 Μαρτίου 12" as one.
+NAMED_MONTH_DATE = re.compile(
+    r"\s*\d+[\s/-]*(Ιαν|Φεβ|Μ[αά]ρ|Απρ|Μ[αά][ιϊΐ]|Ιο[υύ]|Α[υύ]γ|Σεπ|Οκτ|Νο[εέ]|Δεκ)\w*[\s\d/-]*", re.IGNORECASE
+)
 
 STATUS_LABELS: dict[str, dict[str, str]] = {
     AppointmentStatus.SCHEDULED: {"el": "Προγραμματισμένο", "en": "Scheduled"},
@@ -31,7 +35,7 @@ STATUS_LABELS: dict[str, dict[str, str]] = {
 
 
 def format_text(text: str) -> str:
-    return f"'{text}" if CONVERTIBLE_TEXT.fullmatch(text) else text
+    return f"'{text}" if CONVERTIBLE_TEXT.fullmatch(text) or NAMED_MONTH_DATE.fullmatch(text) else text
 
 
 def format_phone(e164: str) -> str:

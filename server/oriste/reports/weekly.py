@@ -61,7 +61,9 @@ def compute_week_totals(account: Account, week_start: date) -> WeekTotals:
 
     days = count_calls_by_day(account, week_start)
     callbacks = Task.objects.filter(in_week("completed_at"), kind=TaskKind.CALLBACK, client__is_blocked=False)
-    new_clients = Client.objects.filter(in_week("created_at"), is_blocked=False, is_hidden_number=False)
+    new_clients = Client.objects.filter(
+        in_week("created_at"), is_blocked=False, is_hidden_number=False, is_imported=False
+    )
     appointments = Appointment.objects.filter(in_week("start_at")).exclude(status=AppointmentStatus.CANCELLED)
     is_accepted = in_week("decided_at") & Q(status=QuoteStatus.ACCEPTED)
     quote_totals = Quote.objects.filter(in_week("sent_at") | is_accepted).aggregate(

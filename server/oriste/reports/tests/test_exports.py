@@ -32,7 +32,7 @@ def test_phone_numbers_stay_text(api, account):
     assert [row[f"Τηλέφωνο {index}"] for index in (1, 2, 3)] == ["694 000 0101", "0044 7400 123456", ""]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+30 210", "-ισόγειο", "@A1", "\t=1", "3/4", "0012", "1E5"])
+@pytest.mark.parametrize("text", ["=1+1", "+30 210", "-ισόγειο", "@A1", "\t=1", "3/4", "0012", "1E5", "25 Μαρτίου 12"])
 def test_text_that_excel_would_convert_is_escaped(api, account, text):
     ClientFactory(account=account, notes=text)
 

@@ -100,6 +100,25 @@ def test_only_clients_created_in_the_week_are_new(api, account, maria):
     assert get_report(api)["totals"]["newClientCount"] == 1
 
 
+def test_imported_contacts_are_not_new_clients(api, time_machine):
+    time_machine.move_to(at("06T10:00"))
+    rows = [{"name": "Μαρία", "phones": ["6940000101"]}, {"name": "Νίκος", "phones": ["6940000102"]}]
+
+    assert api.post("/clients/batch", {"rows": rows}).status_code == 204
+
+    assert get_report(api)["totals"]["newClientCount"] == 0
+
+
+def test_caller_who_is_named_later_stays_new_in_the_week_of_the_call(api, account, time_machine):
+    caller = ClientFactory(account=account, name="")
+    time_machine.move_to(at("06T10:00"))
+
+    api.post("/clients", {"name": "Μαρία", "phones": caller.phones})
+
+    report = get_report(api)
+    assert (report["previousTotals"]["newClientCount"], report["totals"]["newClientCount"]) == (1, 0)
+
+
 def test_push_goes_out_once_on_monday_at_8_and_opens_the_week_before(api, run_push_job):
     assert run_push_job("04T07:59") == []
     assert run_push_job("04T08:00") == ["/weekly-summary?week=2026-12-28"]
