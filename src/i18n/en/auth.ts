@@ -54,6 +54,8 @@ export default {
     code_incorrect: 'This code is not correct.',
     code_expired: 'This code has expired. Ask for a new one.',
     too_many_attempts: 'Too many wrong attempts. Ask for a new code.',
+    throttled: 'You have asked for many codes. Try again in an hour.',
+    account_suspended: 'Your account is suspended. Contact support.',
     mail_unavailable: 'We could not send the e-mail. Try again shortly.',
   },
 } satisfies typeof el;

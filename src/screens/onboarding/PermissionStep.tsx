@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import type { PermissionName } from '../../services/permissions';
 import { Button, EmptyState } from '../../ui';
 import { usePermission } from '../permissions/usePermission';
-import { StepScreen } from './StepScreen';
+import { StepScreen, type Step } from './StepScreen';
+
+type PermissionStepProps = { name: PermissionName; steps?: readonly Step[]; onDone: () => void };
 
 /** Explains a permission before the system asks for it. Onboarding continues whatever the answer. */
-export function PermissionStep({ name, onDone }: { name: 'microphone' | 'notifications'; onDone: () => void }) {
+export function PermissionStep({ name, steps, onDone }: PermissionStepProps) {
   const { t } = useTranslation('auth');
   const { request } = usePermission(name);
 
@@ -21,7 +24,7 @@ export function PermissionStep({ name, onDone }: { name: 'microphone' | 'notific
     </>
   );
   return (
-    <StepScreen step={name} footer={footer}>
+    <StepScreen step={name} steps={steps} footer={footer}>
       <EmptyState icon={name} title={t(`onboarding.${name}.heading`)} message={t(`onboarding.${name}.help`)} />
     </StepScreen>
   );

@@ -8,23 +8,30 @@ const STEPS = ['business', 'hours', 'reply', 'number', 'microphone', 'notificati
 
 export type Step = (typeof STEPS)[number];
 
-type StepScreenProps = { step: Step; help?: string; onBack?: () => void; footer: ReactNode; children: ReactNode };
+type StepScreenProps = {
+  step: Step;
+  steps?: readonly Step[];
+  help?: string;
+  onBack?: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+};
 
-export function StepScreen({ step, help, onBack, footer, children }: StepScreenProps) {
+export function StepScreen({ step, steps = STEPS, help, onBack, footer, children }: StepScreenProps) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
-  const stepIndex = STEPS.indexOf(step);
+  const stepIndex = steps.indexOf(step);
   useHardwareBack(onBack);
   return (
     <FormScreen
       kind={onBack ? 'stack' : 'tab'}
       title={t(`onboarding.${step}.title`)}
-      subtitle={t('onboarding.progress', { step: stepIndex + 1, total: STEPS.length })}
+      subtitle={t('onboarding.progress', { step: stepIndex + 1, total: steps.length })}
       onBack={onBack}
       footer={footer}
     >
       <Row gap="xs" style={styles.inset}>
-        {STEPS.map((name, index) => (
+        {steps.map((name, index) => (
           <View key={name} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
         ))}
       </Row>

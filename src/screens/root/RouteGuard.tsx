@@ -11,7 +11,7 @@ function getRedirectPath(stage: SessionStage, routeName: string): string | null 
   if (stage === 'signedOut') return routeName === 'sign-in' ? null : '/sign-in';
   if (stage === 'onboarding') return routeName === 'onboarding' ? null : '/onboarding';
   // Onboarding has steps that follow the account's completion, so that screen leaves by itself.
-  return stage === 'ready' && routeName === 'sign-in' ? '/' : null;
+  return stage === 'ready' && routeName === 'sign-in' ? '/permissions' : null;
 }
 
 /** Wraps every screen, so that a new route requires a synced, onboarded account without being listed anywhere. */

@@ -1,14 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakePermissions } from '../../../../dev/services/permissions';
 import { buildAccount } from '../../../../dev/testing/factories/base';
 import { buildErrorReply } from '../../../../dev/testing/inMemoryServer';
 import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
-function renderSignIn(routes = {}) {
+function renderSignIn(routes = {}, services = {}) {
   return renderApp({
     url: '/sign-in',
     isSignedIn: false,
+    services,
     routes: {
       'POST /auth/code': () => ({ status: 204 }),
       'POST /auth/verify': () => ({ status: 200, body: { token: 'new-token', account: buildAccount() } }),
@@ -57,11 +59,31 @@ test('signs in as soon as a pasted code has six digits', async () => {
   expect(await services.tokenStore.load()).toMatchObject({ token: 'new-token' });
 });
 
+test('a new phone of an onboarded account is asked for its permissions', async () => {
+  const permissions = createFakePermissions('undetermined');
+  const { getPathname } = await renderSignIn({}, { permissions });
+  await requestCode();
+  await fillField('Code', '123456');
+
+  await pressButton('Turn on the microphone');
+  await pressButton('Turn on notifications');
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+  expect(permissions.statuses).toEqual({ microphone: 'granted', notifications: 'granted' });
+});
+
 test('shows a refused code inline', async () => {
   await renderSignIn({ 'POST /auth/verify': () => buildErrorReply(400, 'code_incorrect', 'code') });
   await requestCode();
   await fillField('Code', '000000');
   expect(await screen.findByRole('alert')).toHaveTextContent('This code is not correct.');
+});
+
+test('explains that the account is suspended', async () => {
+  await renderSignIn({ 'POST /auth/verify': () => buildErrorReply(403, 'account_suspended') });
+  await requestCode();
+  await fillField('Code', '123456');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/suspended/);
 });
 
 test('offers a new code after 30 seconds', async () => {

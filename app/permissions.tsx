@@ -1,0 +1,1 @@
+export { PermissionsScreen as default } from '../src/screens/onboarding/PermissionsScreen';
