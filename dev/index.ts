@@ -16,7 +16,7 @@ import { createDevicePhotoCache } from '../src/services/photoCache';
 import { deviceShareSheet } from '../src/services/shareSheet';
 import { deviceStorage } from '../src/services/storage';
 import { deviceTokenStore } from '../src/services/tokenStore';
-import { createFakeBilling } from './services/billing';
+import { createDevBilling } from './services/billing';
 import { browserAudioPlayer } from './services/browserAudioPlayer';
 import { createBrowserNetwork } from './services/browserNetwork';
 import { createBrowserPushService } from './services/browserPush';
@@ -37,11 +37,11 @@ import { browserUploadFiles } from './services/uploadFiles';
 const isBrowser = Platform.OS === 'web';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const network = isBrowser ? createBrowserNetwork(apiUrl) : createDeviceNetwork(apiUrl);
-const billing = createFakeBilling();
+const billing = createDevBilling(network.apiUrl);
 const contacts = createFakeContacts();
 const permissions = createFakePermissions();
-// The browser console and the end-to-end tests choose the outcome of a purchase or a prompt through these globals.
-Object.assign(globalThis, { billing, contacts, permissions });
+// The browser console and the end-to-end tests choose the outcome of a prompt through these globals.
+Object.assign(globalThis, { contacts, permissions });
 
 registerApp({
   audioPlayer: isBrowser ? browserAudioPlayer : deviceAudioPlayer,

@@ -54,3 +54,23 @@ export function createFakeBilling(): FakeBilling {
     },
   };
 }
+
+/** The fake, with its outcome and expiry set by the `billing-…` switches of the dev console. */
+export function createDevBilling(apiUrl: string): Billing {
+  const billing = createFakeBilling();
+
+  async function applySwitches(): Promise<void> {
+    const response = await fetch(`${apiUrl}/dev/switches`).catch(() => undefined);
+    if (!response?.ok) return billing.setOutcome('unreachable');
+    const { switches }: { switches: { name: string }[] } = await response.json();
+    const isOn = (state: string) => switches.some(({ name }) => name === `billing-${state}`);
+    billing.setOutcome((['unreachable', 'refused', 'pending'] as const).find(isOn) ?? 'granted');
+    if (isOn('expired')) billing.expire();
+  }
+
+  return {
+    getStatus: () => applySwitches().then(billing.getStatus),
+    purchase: (planId) => applySwitches().then(() => billing.purchase(planId)),
+    restore: () => applySwitches().then(billing.restore),
+  };
+}

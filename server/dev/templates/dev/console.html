@@ -46,6 +46,13 @@
       <label><input type="checkbox" data-switch="sms-undeliverable"> The carrier reports SMS as undeliverable</label>
       <label><input type="checkbox" data-switch="sms-unreported"> The carrier sends no delivery report</label>
     </section>
+    <section>
+      <h2>Billing</h2>
+      <label><input type="checkbox" data-switch="billing-refused"> Purchases are refused</label>
+      <label><input type="checkbox" data-switch="billing-pending"> Purchases stay pending</label>
+      <label><input type="checkbox" data-switch="billing-unreachable"> Billing is unreachable</label>
+      <label><input type="checkbox" data-switch="billing-expired"> The subscription has expired</label>
+    </section>
   </form>
   <div>
     <section><h2>E-mails</h2><ul id="emails"></ul></section>
