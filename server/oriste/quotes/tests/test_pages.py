@@ -77,8 +77,8 @@ def test_markup_in_a_line_stays_text(open_page, account):
     assert "<b>" not in open_page(quote).text
 
 
-def test_page_of_fifty_lines_is_under_50_kb(open_page, account):
-    quote = create_sent_quote(account, lines=[build_line(description="Σωλήνας " * 25)] * 50, notes="Εγγύηση " * 250)
+def test_page_of_the_longest_greek_quote_is_under_50_kb(open_page, account):
+    quote = create_sent_quote(account, lines=[build_line(description="ω" * 300)] * 50, notes="ω" * 2000)
 
     assert len(open_page(quote).content) < 50_000
 

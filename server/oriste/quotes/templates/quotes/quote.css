@@ -17,11 +17,10 @@
 .lines li div {
   min-width: 0;
 }
-.description,
-.amount {
+.lines strong {
   font-weight: 500;
 }
-.amount,
+.lines li > strong,
 .totals dd {
   flex: none;
   font-variant-numeric: tabular-nums;
@@ -59,6 +58,10 @@
 @page {
   size: A4;
   margin: 20mm;
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+    font: 9pt sans-serif;
+  }
 }
 @media print {
   :root {
@@ -101,6 +104,7 @@
     padding-left: 55%;
   }
   .footnote {
+    break-before: avoid;
     text-align: left;
   }
 }

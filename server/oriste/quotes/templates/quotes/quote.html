@@ -13,15 +13,15 @@
   {% if quote.client.name %}<p class="secondary">Προς: {{ quote.client.name }}</p>{% endif %}
   <p class="secondary">{{ sent_on|date:"j/n/Y" }} · ισχύει ως {{ valid_until|date:"j/n/Y" }}</p>
   <ul class="lines">
-    {% for line in lines %}
+    {% spaceless %}{% for line in lines %}
     <li>
       <div>
-        <p class="description">{{ line.description }}</p>
+        <strong>{{ line.description }}</strong>
         <p class="caption">{{ line.quantity }} × {{ line.unit_price }} · ΦΠΑ {{ line.vat_rate }}%</p>
       </div>
-      <p class="amount">{{ line.net }}</p>
+      <strong>{{ line.net }}</strong>
     </li>
-    {% endfor %}
+    {% endfor %}{% endspaceless %}
   </ul>
   <dl class="totals">
     <div><dt>Καθαρή αξία</dt><dd>{{ net_total }}</dd></div>
