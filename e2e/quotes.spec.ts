@@ -77,7 +77,7 @@ test('a revision that is sent straight from the editor supersedes the link of th
   const original = await createSentQuote(technician, client);
   await thread.getByRole('button', { name: original.number }).click();
 
-  await thread.getByRole('button', { name: 'Αλλαγή σε νέα προσφορά' }).click();
+  await thread.getByRole('button', { name: 'Αλλαγές σε νέα έκδοση' }).click();
   await addLine(thread, { description: 'Σιφόνι', quantity: '1', price: '10', vatRate: '24%' });
   await thread.getByRole('button', { name: 'Αποστολή', exact: true }).click();
   await thread.getByRole('button', { name: 'Αποστολή με SMS', exact: true }).click();

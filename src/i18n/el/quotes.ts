@@ -3,7 +3,7 @@ export default {
   newQuote: 'Νέα προσφορά',
   lines: 'Εργασίες και υλικά',
   notes: 'Σημειώσεις',
-  revise: 'Αλλαγή σε νέα προσφορά',
+  revise: 'Αλλαγές σε νέα έκδοση',
   newVersion: 'Νέα έκδοση',
   openThread: 'Συνομιλία',
   bookAppointment: 'Κλείσε ραντεβού',
@@ -51,7 +51,7 @@ export default {
     unitPrice: 'Τιμή χωρίς ΦΠΑ',
     vat: 'ΦΠΑ',
     customVat: 'Συντελεστής ΦΠΑ (%)',
-    suggestion: '{{description}}, τελευταία τιμή {{price}}',
+    suggestion: '{{description}}, {{price}} την τελευταία φορά',
     delete: 'Διαγραφή γραμμής',
   },
   number: {
@@ -101,7 +101,7 @@ export default {
     noMatchTitle: 'Καμία προσφορά εδώ',
     showAll: 'Δες τες όλες',
   },
-  notFound: 'Η προσφορά δεν υπάρχει',
+  notFound: 'Η προσφορά δεν υπάρχει πια',
   errors: {
     quote_locked: 'Η προσφορά έχει ήδη σταλεί. Κάνε τις αλλαγές σε νέα έκδοση.',
     quote_closed: 'Η προσφορά έχει ήδη απαντηθεί ή έχει λήξει.',

@@ -53,7 +53,7 @@ export default {
     unitPrice: 'Price before VAT',
     vat: 'VAT',
     customVat: 'VAT rate (%)',
-    suggestion: '{{description}}, last price {{price}}',
+    suggestion: '{{description}}, {{price}} last time',
     delete: 'Delete line',
   },
   number: {

@@ -54,6 +54,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           ref={listRef}
           horizontal
           pagingEnabled
+          tabIndex={0}
           scrollEnabled={!isZoomed}
           showsHorizontalScrollIndicator={false}
           onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}

@@ -75,7 +75,7 @@ test('a suggestion fills in the last price and VAT rate of an earlier line', asy
   await pressButton('Add a line');
   await fireEvent.changeText(screen.getByLabelText('Description'), 'heat');
 
-  await pressButton(/^Heating element, last price/);
+  await pressButton(/^Heating element, .* last time$/);
   await submitLine();
 
   expect(await screen.findByLabelText('Total: €56.50')).toBeOnTheScreen();
