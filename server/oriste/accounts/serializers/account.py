@@ -11,7 +11,7 @@ from stdnum.gr import vat
 from oriste.accounts.hours import get_intervals, get_public_holidays
 from oriste.accounts.models import Account
 from oriste.core.errors import RuleError
-from oriste.core.serializers import CamelCaseModelSerializer, CamelCaseSerializer, validate_year
+from oriste.core.serializers import CamelCaseSerializer, RowSerializer, validate_year
 
 TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
 
@@ -41,7 +41,7 @@ class WorkingHoursSerializer(CamelCaseSerializer):
         return day_hours
 
 
-class AccountSerializer(CamelCaseModelSerializer[Account]):
+class AccountSerializer(RowSerializer[Account]):
     vat_number = serializers.CharField(max_length=20, allow_blank=True, required=False)
     working_hours = WorkingHoursSerializer(many=True, required=False)
     holidays = serializers.SerializerMethodField()
