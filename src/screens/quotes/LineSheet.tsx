@@ -15,10 +15,9 @@ import {
   PRICE_RULE,
   QUANTITY_RULE,
   toLineFormValues,
+  VAT_PRESETS,
   type PartialLine,
 } from './quoteForms';
-
-const VAT_PRESETS = ['24', '13', '6', '0'].map((value) => ({ value, label: `${value}%` }));
 
 interface LineSheetProps {
   line: PartialLine;

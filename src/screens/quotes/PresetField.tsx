@@ -11,6 +11,8 @@ interface PresetFieldProps<Values extends FieldValues, Output> {
   label: string;
   presets: { value: string; label: string }[];
   customLabel: string;
+  customHint?: string;
+  suffix?: string;
   keyboardType: KeyboardTypeOptions;
 }
 
@@ -21,6 +23,8 @@ export function PresetField<Values extends FieldValues, Output>({
   label,
   presets,
   customLabel,
+  customHint,
+  suffix,
   keyboardType,
 }: PresetFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -47,6 +51,8 @@ export function PresetField<Values extends FieldValues, Output>({
           control={control}
           name={name}
           label={customLabel}
+          hint={customHint}
+          suffix={suffix}
           keyboardType={keyboardType}
           autoFocus={isTyping}
           selectTextOnFocus

@@ -9,6 +9,7 @@ export const MAX_LINE_COUNT = 50;
 export const MAX_DESCRIPTION_LENGTH = 300;
 export const MAX_NOTES_LENGTH = 2000;
 export const DEFAULT_VALID_DAYS = 30;
+export const VAT_PRESETS = ['24', '13', '6', '0'].map((value) => ({ value, label: `${value}%` }));
 
 export interface DecimalRule {
   scale: number;
