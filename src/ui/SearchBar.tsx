@@ -21,6 +21,7 @@ export function SearchBar(props: SearchBarProps) {
         placeholderTextColor={colors.onSurfaceVariant}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.2}
         returnKeyType="search"
         style={styles.input}
         {...props}

@@ -28,7 +28,7 @@ function Notice({ message, tone = 'neutral', action }: ToastOptions) {
   return (
     <View role="status" style={[styles.notice, !action && styles.passive]}>
       {tone !== 'neutral' && <Icon name={tone === 'success' ? 'done' : 'error'} size={20} color="onPrimary" />}
-      <Text color="onPrimary" style={styles.message}>
+      <Text color="onPrimary" maxFontSizeMultiplier={1.3} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -39,7 +39,7 @@ function Notice({ message, tone = 'neutral', action }: ToastOptions) {
             action.onPress();
           }}
         >
-          <Text variant="bodyStrong" color="onPrimaryVariant">
+          <Text variant="bodyStrong" color="onPrimaryVariant" align="right" maxFontSizeMultiplier={1.15}>
             {action.label}
           </Text>
         </Touchable>
@@ -71,5 +71,5 @@ const useStyles = createStyles((colors) => ({
   },
   passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: spacing.md },
+  action: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: spacing.md },
 }));

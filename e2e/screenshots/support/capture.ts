@@ -11,12 +11,13 @@ const LARGE_TEXT_CSS = `
   [dir='auto']:not([aria-hidden], [aria-hidden] *, [role='tab'][aria-label] > *, [dir='auto'] *) { zoom: 1.3; }
 `;
 
+// The large viewport comes last, because growing the window resets the scroll position of a short page.
 const ALL_VARIANTS = [
   { name: '360-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', isAudited: true },
   { name: '360-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
+  { name: '360-large-text', viewport: SMALL_VIEWPORT, colorScheme: 'light', css: LARGE_TEXT_CSS },
   { name: '430-dark', viewport: LARGE_VIEWPORT, colorScheme: 'dark', isAudited: true },
   { name: '430-light', viewport: LARGE_VIEWPORT, colorScheme: 'light' },
-  { name: '360-large-text', viewport: SMALL_VIEWPORT, colorScheme: 'light', css: LARGE_TEXT_CSS },
 ];
 
 const variants = ALL_VARIANTS.filter(({ name }) => new RegExp(process.env.VARIANTS ?? '').test(name));
