@@ -1,4 +1,7 @@
-"""Describes a client's thread in plain text, for a prompt."""
+"""Describes a client's thread in plain text, for a prompt.
+
+Job notes, appointment notes and draft quotes are left out: a model could repeat them to the client.
+"""
 
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -39,7 +42,7 @@ def describe_message(message: Message) -> str:
 
 def describe_appointment(appointment: Appointment, zone: ZoneInfo) -> str:
     start = format_local_time(appointment.start_at, zone)
-    return f"Appointment for {start}, {appointment.status}. {appointment.address} {appointment.note}"
+    return f"Appointment for {start}, {appointment.status}. {appointment.address}"
 
 
 def describe_quote(quote: Quote) -> str:
@@ -59,12 +62,10 @@ def generate_items(client: Client, count_per_kind: int) -> Iterator[TimelineItem
         yield TimelineItem(message.created_at, describe_message(message))
     for appointment in client.appointments.order_by("-created_at")[:count_per_kind]:
         yield TimelineItem(appointment.created_at, describe_appointment(appointment, zone))
-    for quote in client.quotes.order_by("-created_at")[:count_per_kind]:
+    for quote in client.quotes.exclude(status="draft").order_by("-created_at")[:count_per_kind]:
         yield TimelineItem(quote.created_at, describe_quote(quote))
     for request in client.requests.order_by("-created_at")[:count_per_kind]:
         yield TimelineItem(request.created_at, describe_request(request))
-    for note in client.job_notes.order_by("-created_at")[:count_per_kind]:
-        yield TimelineItem(note.created_at, f"Private note: {note.text}")
     pending_messages = client.scheduled_messages.filter(status="pending", message=None)
     for scheduled in pending_messages.order_by("-created_at")[:count_per_kind]:
         send_at = format_local_time(scheduled.send_at, zone)
