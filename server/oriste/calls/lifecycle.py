@@ -52,8 +52,9 @@ def decline_call(call: Call, *, device_id: UUID) -> None:
 
 
 def end_call(call: Call, ending: CallEnding) -> None:
-    """The first ending stands, except that one with talk time replaces what the server presumed without it."""
-    is_correction = ending.answered_at is not None and ending.ended_at != call.ended_at
+    """The first ending stands, except that proof that the client was reached replaces what the server presumed."""
+    has_reached_client = ending.answered_at is not None or (ending.has_rung and not call.is_incoming)
+    is_correction = has_reached_client and ending.ended_at != call.ended_at
     if call.phase == CallPhase.ENDED and not is_correction:
         return
 
@@ -78,7 +79,7 @@ def end_call(call: Call, ending: CallEnding) -> None:
     if call.status == CallStatus.MISSED:
         open_callback_task(call.client, call_id=call.id, missed_at=call.started_at)
         notify_missed_call(call)
-    elif ending.answered_at or ending.has_rung:
+    elif has_reached_client:
         complete_callback_task(call.client, contacted_at=call.started_at)
     if call.status == CallStatus.ANSWERED:
         expect_recording(call)

@@ -167,3 +167,22 @@ def test_record_with_talk_time_corrects_a_call_presumed_missed(account):
 
     assert (channel.call.status, channel.call.duration_sec) == ("answered", 300)
     assert Task.objects.get().done
+
+
+def test_late_record_of_an_outgoing_call_that_rang_completes_the_callback_task(account, api):
+    ring_account(account).hang_up()
+    channel = dial_number(api)
+    sweep_after(minutes=3)
+
+    channel.hang_up("NOANSWER", has_rung=True)
+
+    assert Task.objects.get().done
+
+
+def test_late_record_of_a_missed_call_does_not_count_it_twice(account):
+    channel = ring_account(account)
+    sweep_after(minutes=3)
+
+    channel.hang_up("NOANSWER", has_rung=True)
+
+    assert Task.objects.get().missed_count == 1
