@@ -10,6 +10,8 @@ export function getOutcomeFromRow(call: ActiveCall, row: Row<'calls'>): CallOutc
     return row.status === 'missed' ? 'missed' : 'answeredElsewhere';
   }
   if (row.phase !== 'ended') return null;
+  // A server that missed the start of the talk presumes a failure, and corrects the row after the hang-up.
+  if (call.phase === 'connected' && row.endReason === 'failed' && !row.answeredAt) return null;
   if (row.endReason === 'failed' || row.endReason === 'unavailable') return getOutcomeOfFailure(call);
   if (call.phase === 'connected' || row.endReason === 'completed') return 'completed';
   if (call.direction === 'in') return 'callerHungUp';

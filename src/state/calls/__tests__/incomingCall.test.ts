@@ -213,6 +213,12 @@ describe('during the call', () => {
     expect(phone.getSystemStatus()).toBe('remoteEnded');
   });
 
+  test('the call goes on when the server missed its start and presumes a failure', async () => {
+    await connectCall();
+    await phone.putCallRow({ phase: 'ended', status: 'missed', endReason: 'failed', answeredAt: null });
+    expect(phone.getCall().phase).toBe('connected');
+  });
+
   test('lost media ends the call as dropped', async () => {
     await connectCall();
     phone.getSession().emitEvent({ type: 'ended', reason: 'failed' });
