@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -35,7 +36,12 @@ type SheetProps = {
 };
 
 export function Sheet({ visible, ...props }: SheetProps) {
-  return visible ? <PresentedSheet {...props} /> : null;
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+/** Sheets are drawn above the navigator, so one is hidden while another screen, such as a call, covers its own. */
+function OpenSheet(props: Omit<SheetProps, 'visible'>) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
 function PresentedSheet({

@@ -8,6 +8,8 @@ type Dialogs = {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   /** Resolves to the chosen option's value, or to undefined if the sheet is dismissed. */
   chooseAction: <const Value>(options: ActionSheetOptions<Value>) => Promise<Value | undefined>;
+  /** Closes the open dialog and the queued ones, as if the user had cancelled each. */
+  cancelDialogs: () => void;
 };
 
 const DialogsContext = createContext<Dialogs | null>(null);
@@ -25,19 +27,30 @@ export function DialogsProvider({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<{ id: number; element: ReactNode }[]>([]);
 
   const dialogs = useMemo<Dialogs>(() => {
-    function enqueueDialog<Result>(renderDialog: (onResult: (result: Result) => void) => ReactNode): Promise<Result> {
+    const cancelHandlers = new Map<number, () => void>();
+
+    function enqueueDialog<Result>(
+      cancelResult: Result,
+      renderDialog: (onResult: (result: Result) => void) => ReactNode,
+    ): Promise<Result> {
       return new Promise((resolve) => {
         const id = nextDialogId++;
-        const element = renderDialog((result) => {
+        function closeDialog(result: Result): void {
+          cancelHandlers.delete(id);
           setQueue((entries) => entries.filter((entry) => entry.id !== id));
           resolve(result);
-        });
+        }
+        cancelHandlers.set(id, () => closeDialog(cancelResult));
+        const element = renderDialog(closeDialog);
         setQueue((entries) => [...entries, { id, element }]);
       });
     }
+
     return {
-      confirm: (options) => enqueueDialog((onResult) => <ConfirmDialog {...options} onResult={onResult} />),
-      chooseAction: (options) => enqueueDialog((onResult) => <ActionSheet {...options} onResult={onResult} />),
+      confirm: (options) => enqueueDialog(false, (onResult) => <ConfirmDialog {...options} onResult={onResult} />),
+      chooseAction: <Value,>(options: ActionSheetOptions<Value>) =>
+        enqueueDialog<Value | undefined>(undefined, (onResult) => <ActionSheet {...options} onResult={onResult} />),
+      cancelDialogs: () => cancelHandlers.forEach((cancelDialog) => cancelDialog()),
     };
   }, []);
 

@@ -6,19 +6,21 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../../services/context';
 import { selectActiveCall } from '../../state/calls/activeCallSlice';
 import { useAppSelector } from '../../state/hooks';
-import { showToast } from '../../ui';
+import { showToast, useDialogs } from '../../ui';
 import { CallBar } from './CallBar';
 
 /** Brings each new call to the screen, and draws the return bar. It sits above the navigator. */
 export function CallHost() {
   const { systemCallUi } = useServices();
   const { t } = useTranslation('calls');
+  const { cancelDialogs } = useDialogs();
   const router = useRouter();
   const pathname = usePathname();
   const call = useAppSelector(selectActiveCall);
   const visibleCall = call?.isDismissed ? null : call;
 
   function openCallScreen(): void {
+    cancelDialogs();
     if (pathname === '/call') return;
     Keyboard.dismiss();
     const href = { pathname: '/call', params: { from: pathname } };

@@ -140,6 +140,36 @@ describe('an incoming call', () => {
   });
 });
 
+describe('a call that arrives', () => {
+  async function ringOverSheet() {
+    await openApp({ url: threadPath });
+    await pressControl('Templates');
+    await putCall();
+    await advanceTime(1000);
+  }
+
+  test('hides an open sheet', async () => {
+    await ringOverSheet();
+    expect(screen.queryByRole('heading', { name: 'Message templates' })).toBeNull();
+  });
+
+  test('shows the sheet again once it ends', async () => {
+    await ringOverSheet();
+    await pressControl('Decline');
+    await advanceTime(1000);
+    expect(screen.getByRole('heading', { name: 'Message templates' })).toBeOnTheScreen();
+  });
+
+  test('cancels an open dialog', async () => {
+    await openApp({ url: '/dialer?phone=6981112233' });
+    app.services.permissions.statuses.microphone = 'denied';
+    await pressControl('Call');
+    expect(screen.getByText('No microphone')).toBeOnTheScreen();
+    await putCall();
+    expect(screen.queryByText('No microphone')).toBeNull();
+  });
+});
+
 describe('an active call', () => {
   test('shows Recording only after the notice', async () => {
     await openApp();
