@@ -3,6 +3,7 @@ import './src/i18n/polyfills';
 import { registerApp } from './src/registerApp';
 import { deviceAudioPlayer } from './src/services/audioPlayer';
 import { createServerBilling } from './src/services/billing';
+import { registerCallEndTask } from './src/services/callEndTask';
 import { deviceClipboard } from './src/services/clipboard';
 import { deviceDatePicker } from './src/services/datePicker';
 import { deviceContacts } from './src/services/deviceContacts';
@@ -19,6 +20,8 @@ import { createDevicePhotoCache } from './src/services/photoCache';
 import { deviceShareSheet } from './src/services/shareSheet';
 import { deviceStorage } from './src/services/storage';
 import { deviceTokenStore } from './src/services/tokenStore';
+
+registerCallEndTask();
 
 registerApp({
   audioPlayer: deviceAudioPlayer,

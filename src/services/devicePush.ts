@@ -17,12 +17,11 @@ function parsePush(notification: Notifications.Notification): Push {
 
 export function createDevicePushService(): PushService {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification(notification) {
+      // The data-only push that stops a call's ringing has no title.
+      const isShown = parsePush(notification).title !== '';
+      return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
+    },
   });
 
   return {

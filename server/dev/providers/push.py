@@ -10,3 +10,6 @@ class RecordingPushBackend:
 
     def send_call(self, token: PushToken, event: dict[str, Any]) -> None:
         record_sent("callPushes", token=token.value, event=event)
+
+    def send_call_end(self, token: PushToken, event: dict[str, str]) -> None:
+        record_sent("callEnds", token=token.value, event=event)

@@ -41,6 +41,12 @@ def deliver_call_push(device_id: str, event: dict[str, Any], enqueued_timestamp:
 
 
 @shared_task
+def deliver_call_end_push(device_id: str, event: dict[str, str]) -> None:
+    if device := Device.objects.filter(pk=device_id).exclude(voip_token="").first():
+        get_push_backend().send_call_end(PushToken(device.platform, device.voip_token), event)
+
+
+@shared_task
 def enqueue_pending_pushes() -> None:
     now = timezone.now()
     PendingPush.objects.filter(created_at__lt=now - PUSH_LIFETIME).delete()

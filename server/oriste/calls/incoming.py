@@ -9,7 +9,7 @@ from oriste.accounts.numbers import find_account_by_number
 from oriste.accounts.push import get_signed_in_devices
 from oriste.calls.lifecycle import CallEnding, end_call, get_live_calls
 from oriste.calls.models import Call, CallDirection, CallPhase, CallReceipt, EndReason
-from oriste.calls.notifications import notify_incoming_call
+from oriste.calls.notifications import notify_incoming_call, notify_ringing_end
 from oriste.clients.services import get_or_create_client, is_phone_blocked
 from oriste.core.errors import RuleError
 from oriste.core.phone_numbers import parse_carrier_number
@@ -74,3 +74,4 @@ def answer_call(call: Call, *, device_id: UUID) -> None:
     call.phase = CallPhase.CONNECTING
     call.device_id = device_id
     call.save()
+    notify_ringing_end(call)

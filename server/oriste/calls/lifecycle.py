@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from oriste.accounts.hours import is_open_at
 from oriste.calls.models import Call, CallPhase, CallStatus, EndReason
-from oriste.calls.notifications import notify_missed_call
+from oriste.calls.notifications import notify_missed_call, notify_ringing_end
 from oriste.calls.recordings import expect_recording
 from oriste.clients.activity import record_activity
 from oriste.clients.models import ActivityKind
@@ -57,6 +57,11 @@ def end_call(call: Call, ending: CallEnding) -> None:
     is_correction = has_reached_client and ending.ended_at != call.ended_at
     if call.phase == CallPhase.ENDED and not is_correction:
         return
+
+    # A call that is refused as busy, or stored after an outage, is in the ringing phase but rang no phone.
+    has_rung_phones = ending.reason not in (EndReason.BUSY, EndReason.UNAVAILABLE)
+    if call.is_incoming and call.phase == CallPhase.RINGING and has_rung_phones:
+        notify_ringing_end(call)
 
     previous_status = call.status
     if ending.answered_at:

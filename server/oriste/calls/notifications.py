@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from oriste.accounts.push import send_call_push, send_push
+from oriste.accounts.push import send_call_end_push, send_call_push, send_push
 from oriste.calls.models import Call
 from oriste.core.events import EventType, publish_event
 
@@ -20,6 +20,13 @@ def notify_incoming_call(call: Call, *, busy_device_ids: Collection[UUID]) -> No
         "metadata": {"clientId": str(call.client_id), "phoneNumber": call.from_number},
     }
     send_call_push(call.account, incoming_call, excluded_device_ids=busy_device_ids)
+
+
+def notify_ringing_end(call: Call) -> None:
+    """Tells every phone but the one that answered, if any did."""
+    reason = "answeredElsewhere" if call.device_id else "unanswered"
+    event = {"eventId": f"{call.id}-end", "serverCallId": str(call.id), "reason": reason}
+    send_call_end_push(call.account, event, excluded_device_ids=[call.device_id] if call.device_id else [])
 
 
 def notify_missed_call(call: Call) -> None:

@@ -6,6 +6,8 @@ import httpx
 from django.conf import settings
 from django.utils.module_loading import import_string
 
+from oriste.providers.tls import get_ssl_context
+
 RING_SECONDS = 30
 GORUSH_IOS = 1
 GORUSH_ANDROID = 2
@@ -25,10 +27,20 @@ class PushBackend(Protocol):
 
     def send_call(self, token: PushToken, event: dict[str, Any]) -> None: ...
 
+    def send_call_end(self, token: PushToken, event: dict[str, str]) -> None: ...
+
 
 def get_push_backend() -> PushBackend:
     backend: PushBackend = import_string(settings.PUSH_BACKEND)()
     return backend
+
+
+def build_android_call_options(message_type: str, event: dict[str, Any]) -> dict[str, Any]:
+    """A data-only message: with a title or body, Android would show it instead of waking the app."""
+    return {
+        "android": {"priority": "high", "ttl": f"{RING_SECONDS}s"},
+        "data": {"messageType": message_type, message_type: json.dumps(event)},
+    }
 
 
 class GorushBackend:
@@ -58,17 +70,18 @@ class GorushBackend:
                 "data": {"incomingCall": event},
             }
         else:
-            # A data-only message: with a title or body, Android would show it instead of waking the app.
-            options = {
-                "android": {"priority": "high", "ttl": f"{RING_SECONDS}s"},
-                "data": {"messageType": "incomingCall", "incomingCall": json.dumps(event)},
-            }
+            options = build_android_call_options("incomingCall", event)
         self.post_notification(token, options)
+
+    def send_call_end(self, token: PushToken, event: dict[str, str]) -> None:
+        self.post_notification(token, build_android_call_options("callEnded", event))
 
     def post_notification(self, token: PushToken, options: dict[str, Any]) -> None:
         platform = GORUSH_IOS if token.platform == "ios" else GORUSH_ANDROID
         notification = {"tokens": [token.value], "platform": platform, "priority": "high", **options}
         try:
-            httpx.post(settings.PUSH_GATEWAY_URL, json={"notifications": [notification]}, timeout=5).raise_for_status()
+            httpx.post(
+                settings.PUSH_GATEWAY_URL, json={"notifications": [notification]}, timeout=5, verify=get_ssl_context()
+            ).raise_for_status()
         except httpx.HTTPError as error:
             raise PushError(f"The request to PUSH_GATEWAY_URL failed with {type(error).__name__}.") from None

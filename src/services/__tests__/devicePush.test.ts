@@ -28,6 +28,16 @@ test('register returns the device token', async () => {
   expect(await createDevicePushService().register()).toBe('device-token');
 });
 
+test.each([
+  ['T', true],
+  [null, false],
+])('a push with the title %p is shown in the foreground: %p', async (title, isShown) => {
+  createDevicePushService();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  const behavior = await handleNotification({ request: { content: { title, body: null, data: {} } } });
+  expect(behavior).toMatchObject({ shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown });
+});
+
 test('a tap reports the path of the push', () => {
   const { handleOpen, emitResponse } = listenForTaps(null);
   emitResponse(buildResponse('/tasks'));

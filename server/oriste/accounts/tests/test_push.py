@@ -7,7 +7,7 @@ from django.utils import timezone
 from dev.outbox import get_sent
 from oriste.accounts.jobs import enqueue_pending_pushes
 from oriste.accounts.models import Device, PendingPush
-from oriste.accounts.push import send_call_push, send_push
+from oriste.accounts.push import send_call_end_push, send_call_push, send_push
 from oriste.accounts.tests.factories import create_api_client
 
 EVENT = {"eventId": "1", "caller": {"displayName": "Μαρία"}}
@@ -104,6 +104,24 @@ def test_android_call_push_is_data_only(api, account, gateway, commit):
     notification = get_notification(gateway)
     assert json.loads(notification["data"]["incomingCall"]) == EVENT
     assert not {"title", "message"} & notification.keys()
+
+
+def test_call_end_push_is_data_only(api, account, gateway, commit):
+    with commit():
+        send_call_end_push(account, {"serverCallId": "1"})
+
+    notification = get_notification(gateway)
+    assert notification["data"] == {"messageType": "callEnded", "callEnded": '{"serverCallId": "1"}'}
+    assert not {"title", "message"} & notification.keys()
+
+
+def test_iphone_gets_no_call_end_push(api, account, commit):
+    Device.objects.update(platform="ios")
+
+    with commit():
+        send_call_end_push(account, {"serverCallId": "1"})
+
+    assert get_sent("callEnds") == []
 
 
 def test_call_push_is_dropped_after_the_ring_time(api, account, commit, time_machine):
