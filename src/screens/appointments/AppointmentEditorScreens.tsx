@@ -16,7 +16,7 @@ export function NewAppointmentScreen() {
   const client = useRow('clients', clientId);
   const [nextHour] = useState(() => Math.ceil(Date.now() / HOUR_MS) * HOUR_MS);
   const initial = {
-    clientId: client?.id ?? '',
+    clientId: client?.id ?? clientId ?? '',
     startAt: new Date(Date.parse(startAt) || nextHour).toISOString(),
     durationMin: DEFAULT_DURATION_MIN,
     address: address || (client?.address ?? ''),

@@ -27,6 +27,15 @@ test("books with the client's address and a 24-hour reminder, and previews its t
   await waitFor(() => expect(server.getRows('appointments')).toMatchObject([expected]));
 });
 
+test('a client that syncs after the form opened is selected', async () => {
+  const lateClient = buildClient({ name: 'Νίκος Αλεξίου' });
+  const { server } = await openEditor(`/appointment/new?clientId=${lateClient.id}`);
+
+  await act(async () => server.putRow('clients', lateClient));
+
+  expect(await screen.findByRole('button', { name: 'Client: Νίκος Αλεξίου' })).toBeOnTheScreen();
+});
+
 test('an appointment saved offline shows as pending and syncs later', async () => {
   const { server } = await openEditor(`/appointment/new?clientId=${client.id}`, { isOnline: false });
   await pressButton('Save');
