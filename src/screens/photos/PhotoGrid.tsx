@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +23,8 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
   // A key rather than an index, so a recycled list row never opens another item's photo.
   const [openedKey, setOpenedKey] = useState<string>();
   const openedIndex = photos.findIndex((photo) => getPhotoKey(photo) === openedKey);
+  // The viewer is a modal, which would cover the screen of an incoming call.
+  const isFocused = useIsFocused();
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
@@ -46,7 +49,7 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
           )}
         </View>
       ))}
-      {openedIndex >= 0 && (
+      {isFocused && openedIndex >= 0 && (
         <PhotoViewer photos={photos} initialIndex={openedIndex} onClose={() => setOpenedKey(undefined)} />
       )}
     </View>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createFakePhotoCache } from '../../../../dev/services/photoCache';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -43,6 +44,15 @@ test('a photo that failed to load can be retried and then shared', async () => {
   await fireEvent.press(retryButton);
 
   expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
+});
+
+test('the viewer does not cover a screen that opens above its own', async () => {
+  await renderGrid();
+  await fireEvent.press(screen.getByRole('button', { name: 'Photo 2 of 2' }));
+
+  await act(async () => router.push('/dialer'));
+
+  expect(screen.queryByText('2 of 2', { includeHiddenElements: true })).toBeNull();
 });
 
 test('the remove button reports the index of its photo', async () => {
