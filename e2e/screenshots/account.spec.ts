@@ -77,7 +77,8 @@ test('subscription', async ({ phone }) => {
   await phone.capture('subscription-trial', 'subscription:status.trial');
   const outcomes = { refused: 'subscription:refused', pending: 'subscription:pendingTitle' };
   for (const [outcome, label] of Object.entries(outcomes)) {
-    await phone.page.evaluate(`billing.setOutcome('${outcome}')`);
+    const json = { switches: [{ name: `billing-${outcome}` }] };
+    await phone.page.route('**/dev/switches', (route) => route.fulfill({ json }));
     await phone.tap('subscription:subscribe');
     await phone.capture(`subscription-${outcome}`, label);
   }

@@ -41,6 +41,10 @@ test('composer', async ({ phone, findRow }) => {
   await phone.tap('common:close');
   await phone.goOffline();
   await phone.capture('thread-offline');
+  await phone.fill('messaging:composer.message', 'Θα έρθω {date} στις {time}.');
+  await phone.capture('composer-gaps', 'messaging:gaps.both');
+  await phone.tap('messaging:gaps.fill');
+  await phone.capture('composer-gaps-sheet', 'messaging:gaps.title');
 });
 
 test('threads of each kind', async ({ phone, findRow }) => {

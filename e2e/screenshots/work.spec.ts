@@ -66,15 +66,18 @@ test('appointment', async ({ phone, findRow }) => {
   await phone.open(`/appointment/${id}/edit`);
   await phone.scrollTo('bottom');
   await phone.capture('appointment-editor-bottom');
-  await phone.open(`/appointment/${(await findRow('appointments', { status: 'done' })).id}`);
+  await phone.open(`/appointment/${(await findRow('appointments', { note: 'Εξαέρωση σωμάτων' })).id}`);
   await phone.capture('appointment-done');
   await phone.tap('calendar:service.action');
-  await phone.capture('appointment-service-sheet');
+  await phone.capture('appointment-service-sheet', 'calendar:service.title');
 });
 
 test('quote draft', async ({ phone, findRow }) => {
   await phone.open(`/quote/${(await findRow('quotes', { status: 'draft' })).id}`);
   await phone.capture('quote-editor');
+  await phone.tap('quotes:editor.delete');
+  await phone.capture('quote-delete-dialog', 'quotes:editor.deleteTitle');
+  await phone.tap('common:cancel');
   await phone.tap('quotes:editor.addLine');
   await phone.capture('quote-line-sheet');
   await phone.tap('common:add');

@@ -7,7 +7,7 @@ import { apiUrl } from '../../support/urls';
 import { createPhone, type Phone } from './phone';
 
 interface Fixtures {
-  /** `demo` is shared by all tests, which only read it. `new` is onboarded and has no data. */
+  /** `demo` is shared by all tests, which save nothing in it. `new` is onboarded and has no data. */
   accountKind: 'demo' | 'new';
   session: { token: string; account: { id: string } };
   api: APIRequestContext;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type RefreshControlProps,
   type ScrollViewInstance,
@@ -22,7 +23,7 @@ import {
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
 import { createStyles, FAB_CLEARANCE, radii, spacing, Text, Touchable } from '../../ui';
-import { VisitBlock } from './VisitBlock';
+import { countDetailLines, VisitBlock } from './VisitBlock';
 
 const HOUR_HEIGHT = 68;
 const LABEL_WIDTH = 60;
@@ -59,6 +60,7 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const account = useAccount();
+  const { fontScale } = useWindowDimensions();
   const scrollView = useRef<ScrollViewInstance>(null);
   const blocks = layOutVisits(appointments, day);
   const nowMinute = now >= day.start && now < day.end ? getMinuteOfDay(now, day) : null;
@@ -97,6 +99,11 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
             <View style={styles.line} />
           </View>
         ))}
+        {nowMinute !== null && (
+          <View testID="now-line" style={[styles.now, { top: toOffset(nowMinute) }]}>
+            <View style={styles.nowDot} />
+          </View>
+        )}
         <View style={styles.visits}>
           {listFreeSlots(blocks).map((slot) => (
             <Touchable
@@ -110,17 +117,12 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
             <View key={block.visit.id} style={[getBlockStyle(block), styles.blockFrame]}>
               <VisitBlock
                 appointment={block.visit}
-                detailLineCount={Math.floor((block.end - block.start - 27) / 18)}
+                detailLineCount={countDetailLines(toOffset(block.end - block.start), fontScale)}
                 style={styles.block}
               />
             </View>
           ))}
         </View>
-        {nowMinute !== null && (
-          <View testID="now-line" style={[styles.now, { top: toOffset(nowMinute) }]}>
-            <View style={styles.nowDot} />
-          </View>
-        )}
       </View>
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Appointment } from '../../state/appointments';
 import { useIsPending } from '../../state/hooks';
-import { getToneColors, Icon, radii, Row, spacing, Text, Touchable, useColors, useFormat } from '../../ui';
+import { getToneColors, Icon, radii, Row, spacing, Text, Touchable, useColors, typography, useFormat } from '../../ui';
 import { formatVisitTime, joinDetails, STATUS_TONES, useClientName } from '../appointments/appointmentText';
 
 interface VisitBlockProps {
@@ -12,6 +12,15 @@ interface VisitBlockProps {
   /** The lines of time and details that fit under the name. */
   detailLineCount: number;
   style?: StyleProp<ViewStyle>;
+}
+
+const MAX_FONT_SCALE = 1.3;
+const VERTICAL_INSET = 12;
+
+/** Returns how many detail lines fit under the name in a block of `height` points. */
+export function countDetailLines(height: number, fontScale: number): number {
+  const textHeight = (height - VERTICAL_INSET) / Math.min(fontScale, MAX_FONT_SCALE);
+  return Math.floor((textHeight - typography.bodyStrong.lineHeight) / typography.caption.lineHeight);
 }
 
 export function VisitBlock({ appointment, detailLineCount, style }: VisitBlockProps) {
@@ -33,14 +42,20 @@ export function VisitBlock({ appointment, detailLineCount, style }: VisitBlockPr
       style={[styles.block, { backgroundColor: colors[container], borderLeftColor: colors[foreground] }, style]}
     >
       <Row gap="xs">
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
           {clientName}
         </Text>
         {appointment.status === 'done' && <Icon name="done" size={16} color={foreground} />}
         {isPending && <Icon name="pending" size={16} color="warning" />}
       </Row>
       {detailLineCount > 0 && (
-        <Text variant="caption" color={foreground} numberOfLines={detailLineCount} maxFontSizeMultiplier={1.3} tabular>
+        <Text
+          variant="caption"
+          color={foreground}
+          numberOfLines={detailLineCount}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          tabular
+        >
           {details}
         </Text>
       )}

@@ -18,8 +18,8 @@ export function QuoteHistory({ quote }: { quote: Quote }) {
       instant && (
         <Row key={status}>
           <Icon name={status} size={18} color="onSurfaceVariant" />
-          <Text style={styles.label}>{t(`status.${status}`)}</Text>
-          <Text color="onSurfaceVariant" tabular>
+          <Text>{t(`status.${status}`)}</Text>
+          <Text color="onSurfaceVariant" align="right" tabular style={styles.time}>
             {format.relativeDayTime(instant)}
           </Text>
         </Row>
@@ -27,4 +27,4 @@ export function QuoteHistory({ quote }: { quote: Quote }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ time: { flex: 1 } });
