@@ -25,11 +25,6 @@ async function missCall(devConsole, technician, startedAt?: string) {
   return from;
 }
 
-async function getTextsSentTo(devConsole, number: string) {
-  const { sms } = await devConsole.getSentMessages();
-  return sms.filter(({ to }) => to === number).map(({ body }) => body);
-}
-
 test('acceptance 1: a new account opens an empty Inbox after onboarding', async ({ page, devConsole }) => {
   await submitSignInCode(page, devConsole, `${randomUUID()}@example.com`);
   await page.getByRole('textbox', { name: 'Όνομα επιχείρησης' }).fill('Ηλεκτρικά Αλεξίου');
@@ -67,7 +62,7 @@ test('split hours and holidays decide which reply a missed call gets', async ({ 
   };
   for (const [startedAt, reply] of Object.entries(expectedReplies)) {
     const caller = await missCall(devConsole, technician, startedAt);
-    await expect.poll(() => getTextsSentTo(devConsole, caller)).toEqual([`Υδραυλικά Νικολάου: ${reply}`]);
+    await expect.poll(() => devConsole.getSmsTexts(caller)).toEqual([`Υδραυλικά Νικολάου: ${reply}`]);
   }
 });
 
@@ -80,7 +75,7 @@ test('a call during time off gets the time-off reply with its date', async ({ ap
 
   const caller = await missCall(devConsole, technician);
 
-  await expect.poll(() => getTextsSentTo(devConsole, caller)).toEqual(['Υδραυλικά Νικολάου: Λείπουμε ως τις 7/1.']);
+  await expect.poll(() => devConsole.getSmsTexts(caller)).toEqual(['Υδραυλικά Νικολάου: Λείπουμε ως τις 7/1.']);
 });
 
 test('the exported clients file keeps its byte order mark and Greek text', async ({ app, technician }) => {

@@ -1,21 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { phoneOptions } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 import { createMobileNumber } from './support/numbers';
 import { signIn } from './support/signIn';
 
 const NUMBER_LABEL = /69\d \d{3} \d{4}/;
 const HOUR_MS = 3_600_000;
-
-/** Screens lower in the stack stay in the page, hidden. */
-function findText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-function findButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Returns the most recent Saturday before today, at 10:00 in Athens. */
 function getLastSaturdayMorning(): Date {
@@ -39,37 +29,37 @@ test('acceptance 2: a missed Saturday call gives a thread, a push, a task and on
 
   await devConsole.post('/dev/calls', { ...call, startedAt });
 
-  await findButton(app, NUMBER_LABEL).click();
+  await getButton(app, NUMBER_LABEL).click();
   await expect(app).toHaveURL(/\/thread\//);
-  await expect(findText(app, 'Αναπάντητη κλήση')).toHaveCount(1);
+  await expect(getVisibleText(app, 'Αναπάντητη κλήση')).toHaveCount(1);
   await expect.poll(getPushes).toHaveLength(1);
   await expect.poll(getSms).toMatchObject([{ body: expect.stringContaining('Υδραυλικά Νικολάου') }]);
 
   await devConsole.post('/dev/calls', { ...call, startedAt: new Date(startedAt.getTime() + HOUR_MS) });
 
-  await expect(findText(app, 'Αναπάντητη κλήση')).toHaveCount(2);
-  await expect(findText(app, /Δεν στάλθηκε νέα αυτόματη απάντηση/)).toBeVisible();
+  await expect(getVisibleText(app, 'Αναπάντητη κλήση')).toHaveCount(2);
+  await expect(getVisibleText(app, /Δεν στάλθηκε νέα αυτόματη απάντηση/)).toBeVisible();
   await expect.poll(getPushes).toHaveLength(2);
   expect(await getSms()).toHaveLength(1);
   await app.goto('/tasks');
-  await expect(findText(app, /^2 αναπάντητες/)).toBeVisible();
-  await expect(findText(app, '1 ανοιχτή')).toBeVisible();
+  await expect(getVisibleText(app, /^2 αναπάντητες/)).toBeVisible();
+  await expect(getVisibleText(app, '1 ανοιχτή')).toBeVisible();
 });
 
 test('acceptance 3: hanging up shows "Summarizing…", then the summary', async ({ app, devConsole, technician }) => {
   // The simulated exchange takes the talk time from the hang-up request.
   await app.route('**/dev/calls/*/hang-up', (route) => route.continue({ postData: { durationSec: 120 } }));
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'ringing' });
-  await expect(findText(app, 'Νέος πελάτης')).toBeVisible();
-  await findButton(app, 'Απάντηση').click();
-  await expect(findText(app, 'Ηχογράφηση')).toBeVisible();
+  await expect(getVisibleText(app, 'Νέος πελάτης')).toBeVisible();
+  await getButton(app, 'Απάντηση').click();
+  await expect(getVisibleText(app, 'Ηχογράφηση')).toBeVisible();
 
-  await findButton(app, 'Τερματισμός').click();
+  await getButton(app, 'Τερματισμός').click();
 
   await expect(app).toHaveURL(/\/thread\//);
-  await expect(findText(app, 'Ετοιμάζεται η σύνοψη…')).toBeVisible();
-  await expect(findText(app, /^Στάζει ο θερμοσίφωνας από χθες/)).toBeVisible({ timeout: 60_000 });
-  await expect(findText(app, 'Στείλε προσφορά για 80 λίτρα')).toBeVisible();
+  await expect(getVisibleText(app, 'Ετοιμάζεται η σύνοψη…')).toBeVisible();
+  await expect(getVisibleText(app, /^Στάζει ο θερμοσίφωνας από χθες/)).toBeVisible({ timeout: 60_000 });
+  await expect(getVisibleText(app, 'Στείλε προσφορά για 80 λίτρα')).toBeVisible();
 });
 
 test('a call from the callback task completes it', async ({ app, devConsole, technician }) => {
@@ -79,55 +69,55 @@ test('a call from the callback task completes it', async ({ app, devConsole, tec
   const callResponse = app.waitForResponse(
     (response) => response.url().endsWith('/calls') && response.status() === 201,
   );
-  await findButton(app, /^Κλήση: /).click();
-  await expect(findText(app, 'Καλεί…')).toBeVisible();
+  await getButton(app, /^Κλήση: /).click();
+  await expect(getVisibleText(app, 'Καλεί…')).toBeVisible();
   await devConsole.post(`/dev/calls/${(await (await callResponse).json()).id}/connect`);
-  await expect(findText(app, 'Ηχογράφηση')).toBeVisible();
-  await findButton(app, 'Τερματισμός').click();
+  await expect(getVisibleText(app, 'Ηχογράφηση')).toBeVisible();
+  await getButton(app, 'Τερματισμός').click();
 
-  await expect(findText(app, 'Εξερχόμενη κλήση')).toBeVisible();
-  await findButton(app, 'Πίσω').click();
-  await expect(findText(app, 'Καμία ανοιχτή')).toBeVisible();
+  await expect(getVisibleText(app, 'Εξερχόμενη κλήση')).toBeVisible();
+  await getButton(app, 'Πίσω').click();
+  await expect(getVisibleText(app, 'Καμία ανοιχτή')).toBeVisible();
 });
 
 test('the server refuses a premium number typed in the dialer', async ({ app }) => {
-  await findButton(app, 'Νέα κλήση').first().click();
-  for (const key of '9011234567') await findButton(app, key).click();
+  await getButton(app, 'Νέα κλήση').first().click();
+  for (const key of '9011234567') await getButton(app, key).click();
 
-  await findButton(app, 'Κλήση').click();
+  await getButton(app, 'Κλήση').click();
 
-  await expect(findText(app, /δεν καλεί αριθμούς ειδικής χρέωσης/)).toBeVisible();
+  await expect(getVisibleText(app, /δεν καλεί αριθμούς ειδικής χρέωσης/)).toBeVisible();
 });
 
 test('a declined call becomes a missed call', async ({ app, devConsole, technician }) => {
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'ringing' });
 
-  await findButton(app, 'Απόρριψη').click();
+  await getButton(app, 'Απόρριψη').click();
 
-  await expect(findButton(app, /Αναπάντητη κλήση/)).toBeVisible();
+  await expect(getButton(app, /Αναπάντητη κλήση/)).toBeVisible();
 });
 
 test('the bar returns from the calendar to the call', async ({ app, devConsole, technician }) => {
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'ringing' });
-  await findButton(app, 'Απάντηση').click();
-  await findButton(app, 'Συνέχισε στην εφαρμογή').click();
+  await getButton(app, 'Απάντηση').click();
+  await getButton(app, 'Συνέχισε στην εφαρμογή').click();
   await app.getByRole('tab', { name: /Ημερολόγιο/ }).click();
 
-  await findButton(app, /^Επιστροφή στην κλήση/).click();
+  await getButton(app, /^Επιστροφή στην κλήση/).click();
 
-  await expect(findText(app, 'Ηχογράφηση')).toBeVisible();
+  await expect(getVisibleText(app, 'Ηχογράφηση')).toBeVisible();
 });
 
 test('both phones ring, and one stops when the other answers', async ({ app, browser, devConsole, technician }) => {
   const secondPhone = await browser.newPage(phoneOptions);
   await signIn(secondPhone, devConsole, technician.email);
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'ringing' });
-  await expect(findButton(app, 'Απάντηση')).toBeVisible();
+  await expect(getButton(app, 'Απάντηση')).toBeVisible();
 
-  await findButton(secondPhone, 'Απάντηση').click();
+  await getButton(secondPhone, 'Απάντηση').click();
 
-  await expect(findButton(app, 'Απάντηση')).toBeHidden();
-  await expect(findText(secondPhone, 'Ηχογράφηση')).toBeVisible();
+  await expect(getButton(app, 'Απάντηση')).toBeHidden();
+  await expect(getVisibleText(secondPhone, 'Ηχογράφηση')).toBeVisible();
   await secondPhone.close();
 });
 
@@ -147,5 +137,5 @@ test('a tap on the push of a missed call opens its thread', async ({ page, devCo
   await devConsole.post('/dev/calls', { from: createMobileNumber(), to: technician.businessNumber, status: 'missed' });
 
   await expect(page).toHaveURL(/\/thread\//);
-  await expect(findText(page, 'Αναπάντητη κλήση')).toBeVisible();
+  await expect(getVisibleText(page, 'Αναπάντητη κλήση')).toBeVisible();
 });

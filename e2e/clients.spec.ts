@@ -1,7 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createMobileNumber } from './support/numbers';
-
-const listRows = async (api, path) => (await (await api.get(path)).json()).results;
+import { fetchRows } from './support/rows';
 
 async function openClientForm(app) {
   await app.getByRole('tab', { name: 'Πελάτες' }).click();
@@ -26,12 +25,12 @@ test('acceptance 10: a client created offline cannot be called and syncs after r
   await saveClient(app, { name: 'Γιώργος Νίκου', phone: '694 000 0101' });
 
   await expect(app.getByRole('button', { name: 'Κλήση', exact: true })).toBeDisabled();
-  expect(await listRows(technician.api, '/clients')).toEqual([]);
+  expect(await fetchRows(technician, 'clients')).toEqual([]);
 
   await app.context().setOffline(false);
 
   await expect
-    .poll(() => listRows(technician.api, '/clients'))
+    .poll(() => fetchRows(technician, 'clients'))
     .toMatchObject([{ name: 'Γιώργος Νίκου', salutation: 'Γιώργο', phones: ['+306940000101'] }]);
   await expect(app.getByRole('button', { name: 'Κλήση', exact: true })).toBeEnabled();
 });
@@ -58,8 +57,8 @@ test('acceptance 11: deleting a client removes its thread and its recordings', a
 
   await expect(app.getByText('Κάνε την πρώτη σου κλήση', { exact: false })).toBeVisible();
   await expect.poll(getRecordingStatus).toBe(404);
-  for (const path of ['/clients', '/calls', '/messages', '/notes', '/tasks']) {
-    expect(await listRows(api, path), path).toEqual([]);
+  for (const collection of ['clients', 'calls', 'messages', 'notes', 'tasks']) {
+    expect(await fetchRows(technician, collection), collection).toEqual([]);
   }
 });
 
@@ -77,7 +76,7 @@ test('a client saved offline absorbs the thread that its number opened meanwhile
   await app.context().setOffline(false);
 
   await expect(app.getByText('Πότε μπορείτε;').filter({ visible: true })).toBeVisible();
-  await expect.poll(() => listRows(technician.api, '/clients')).toMatchObject([{ name: 'Νίκος Αλεξίου' }]);
+  await expect.poll(() => fetchRows(technician, 'clients')).toMatchObject([{ name: 'Νίκος Αλεξίου' }]);
 });
 
 test('importing all contacts reports the result and syncs the clients', async ({ app, technician }) => {
@@ -90,7 +89,7 @@ test('importing all contacts reports the result and syncs the clients', async ({
 
   await expect(app.getByText('Προστέθηκαν 8 πελάτες')).toBeVisible();
   await expect(app.getByText('Παραλείφθηκε · Χωρίς τηλέφωνο')).toBeVisible();
-  await expect.poll(() => listRows(technician.api, '/clients')).toHaveLength(8);
+  await expect.poll(() => fetchRows(technician, 'clients')).toHaveLength(8);
 });
 
 test('the alphabetical index jumps to a section', async ({ app, technician }) => {

@@ -1,10 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { fetchRows } from './support/rows';
 
 const UPLOAD_URL = /\/notes\/[^/]+\/photos\/[^/]+$/;
 
 test('a job note saves offline, and its photo survives a failed upload and a restart', async ({ app, technician }) => {
   const { api } = technician;
-  const listNotes = async () => (await (await api.get('/notes')).json()).results;
+  const listNotes = () => fetchRows(technician, 'notes');
   await api.post('/clients', { data: { name: 'Σωτήρης Λάμπρου', phones: ['6940000106'] } });
   await app.getByRole('tab', { name: 'Πελάτες' }).click();
   await app.getByRole('button', { name: /^Σωτήρης Λάμπρου/ }).click();

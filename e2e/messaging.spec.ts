@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { DevConsole } from './support/devConsole';
 import { expect, test as base } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 import { createMobileNumber } from './support/numbers';
+import { fetchRows } from './support/rows';
 
 const test = base.extend<{ client: { id: string; phone: string }; thread: Page }>({
   client: async ({ technician }, provide) => {
@@ -18,14 +19,7 @@ const test = base.extend<{ client: { id: string; phone: string }; thread: Page }
   },
 });
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getInput = (page: Page) => page.getByRole('textbox', { name: 'Μήνυμα', exact: true });
-const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-
-async function getSmsTexts(devConsole: DevConsole, phone: string): Promise<string[]> {
-  const { sms } = await devConsole.getSentMessages();
-  return sms.filter(({ to }) => to === phone).map(({ body }) => body);
-}
 
 async function scheduleForTomorrow(thread: Page, text: string): Promise<void> {
   await getInput(thread).fill(text);
@@ -47,7 +41,7 @@ test('acceptance 9: a template fills the draft with the client’s name and send
   await expect(getInput(thread)).toHaveValue(expectedText);
   await getButton(thread, 'Αποστολή').click();
 
-  await expect.poll(() => getSmsTexts(devConsole, client.phone)).toEqual([expectedText]);
+  await expect.poll(() => devConsole.getSmsTexts(client.phone)).toEqual([expectedText]);
   await expect(getVisibleText(thread, /Παραδόθηκε/)).toBeVisible();
   await expect(getInput(thread)).toHaveValue('');
 });
@@ -59,8 +53,8 @@ test('a new template is offered in the thread', async ({ app, client }) => {
   await app.getByLabel('Κείμενο').fill('Η απόδειξη είναι έτοιμη,');
   await getButton(app, 'Όνομα').click();
   await getButton(app, 'Αποθήκευση').click();
-  await expect(getVisibleText(app, '7 πρότυπα')).toBeVisible();
-  await expect(getVisibleText(app, 'Περιμένει συγχρονισμό')).toBeHidden();
+  await expect(getVisibleText(app, /7 πρότυπα/)).toBeVisible();
+  await expect(getVisibleText(app, /Περιμένει συγχρονισμό/)).toBeHidden();
 
   await app.goto(`/thread/${client.id}`);
   await getButton(app, 'Πρότυπα').click();
@@ -77,7 +71,7 @@ test('an SMS from an unknown number opens a thread that can be answered', async 
   await getInput(app).fill('Σας καλώ αμέσως.');
   await getButton(app, 'Αποστολή').click();
 
-  await expect.poll(() => getSmsTexts(devConsole, phone)).toEqual(['Σας καλώ αμέσως.']);
+  await expect.poll(() => devConsole.getSmsTexts(phone)).toEqual(['Σας καλώ αμέσως.']);
 });
 
 test('an undelivered SMS shows the reason and can be resent', async ({ thread, client, devConsole }) => {
@@ -85,13 +79,13 @@ test('an undelivered SMS shows the reason and can be resent', async ({ thread, c
   await devConsole.post('/dev/switches', { ...undeliverableSwitch, on: true });
   await getInput(thread).fill('Έρχομαι.');
   await getButton(thread, 'Αποστολή').click();
-  await expect(getVisibleText(thread, 'Δεν έφτασε στο κινητό του πελάτη.')).toBeVisible();
+  await expect(getVisibleText(thread, /Δεν έφτασε στο κινητό του πελάτη\./)).toBeVisible();
   await devConsole.post('/dev/switches', { ...undeliverableSwitch, on: false });
 
   await getButton(thread, 'Στείλε ξανά').click();
 
   await expect(getVisibleText(thread, /Παραδόθηκε/)).toBeVisible();
-  await expect(getVisibleText(thread, 'Έρχομαι.')).toHaveCount(1);
+  await expect(getVisibleText(thread, /Έρχομαι\./)).toHaveCount(1);
 });
 
 test('a draft survives a restart', async ({ thread, client, technician }) => {
@@ -114,7 +108,7 @@ test('a Viber share is recorded in the thread and sends no SMS', async ({ thread
   await getButton(thread, 'Κοινοποίηση στο Viber').click();
 
   await expect(getVisibleText(thread, /Κοινοποιήθηκε στο Viber/)).toBeVisible();
-  expect(await getSmsTexts(devConsole, client.phone)).toEqual([]);
+  expect(await devConsole.getSmsTexts(client.phone)).toEqual([]);
 });
 
 test('an AI suggestion only fills the draft, and Undo restores the typed text', async ({
@@ -131,7 +125,7 @@ test('an AI suggestion only fills the draft, and Undo restores the typed text', 
   await getButton(thread, 'Αναίρεση').click();
 
   await expect(getInput(thread)).toHaveValue('Το δικό μου');
-  expect(await getSmsTexts(devConsole, client.phone)).toEqual([]);
+  expect(await devConsole.getSmsTexts(client.phone)).toEqual([]);
 });
 
 test('a scheduled draft moves from the composer to the thread', async ({ thread }) => {
@@ -149,10 +143,8 @@ test('a scheduled message can be cancelled from the thread', async ({ thread, te
   await getButton(thread, 'Να μη σταλεί').click();
 
   await expect(getInput(thread)).toBeVisible();
-  await expect(getVisibleText(thread, 'Υπενθύμιση για το σέρβις.')).toBeHidden();
-  expect((await (await technician.api.get('/scheduled-messages')).json()).results).toMatchObject([
-    { status: 'cancelled' },
-  ]);
+  await expect(getVisibleText(thread, /Υπενθύμιση για το σέρβις\./)).toBeHidden();
+  expect(await fetchRows(technician, 'scheduled-messages')).toMatchObject([{ status: 'cancelled' }]);
 });
 
 test('a scheduled message leaves within 30 seconds of its time', async ({ thread, client, devConsole }) => {
@@ -162,7 +154,7 @@ test('a scheduled message leaves within 30 seconds of its time', async ({ thread
   await devConsole.post('/dev/scheduled-messages/make-due', { clientId: client.id });
 
   await expect
-    .poll(() => getSmsTexts(devConsole, client.phone), { timeout: 30_000 })
+    .poll(() => devConsole.getSmsTexts(client.phone), { timeout: 30_000 })
     .toEqual(['Υπενθύμιση για το σέρβις.']);
   await thread.goto('/scheduled-messages');
   await thread.getByRole('tab', { name: 'Στάλθηκαν' }).click();

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { chooseAttachAction, expect, getVisibleText, test } from './support/links';
+import { chooseAttachAction, expect, test } from './support/links';
+import { getVisibleText } from './support/locators';
 
 const LINES = [
   { description: 'Αντίσταση 4 kW', quantityMilli: 2000, unitPriceCents: 5000, vatRateBps: 2400 },

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createMobileNumber } from './support/numbers';
+import { fetchRows } from './support/rows';
 
 test('acceptance 4: a next step becomes a task linked to the client', async ({ app, technician, devConsole }) => {
   const { api, businessNumber: to } = technician;
@@ -15,7 +16,7 @@ test('acceptance 4: a next step becomes a task linked to the client', async ({ a
   await app.getByRole('tab', { name: 'Εργασίες, 1' }).click();
   await expect(app.getByRole('button', { name: `${step} Μαρία Παπαδάκη` })).toBeVisible();
   await expect
-    .poll(async () => (await (await api.get('/tasks')).json()).results)
+    .poll(() => fetchRows(technician, 'tasks'))
     .toMatchObject([{ kind: 'next_step', title: step, clientId: client.id }]);
 });
 

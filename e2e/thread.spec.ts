@@ -1,8 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { DevConsole } from './support/devConsole';
 import { expect, test, type Technician } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { createMobileNumber } from './support/numbers';
+import { fetchRows } from './support/rows';
 
 const SUMMARY = /^Στάζει ο θερμοσίφωνας από χθες/;
 const SUMMARY_TIMEOUT = { timeout: 60_000 };
@@ -18,12 +20,7 @@ async function openAnsweredCall({ app, devConsole, technician }: Fixtures) {
 
 async function openSummarizedCall(fixtures: Fixtures) {
   await openAnsweredCall(fixtures);
-  await expect(findVisibleText(fixtures.app, 'Επόμενα βήματα')).toBeVisible(SUMMARY_TIMEOUT);
-}
-
-/** Screens lower in the stack stay in the page, hidden. */
-function findVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
+  await expect(getVisibleText(fixtures.app, 'Επόμενα βήματα')).toBeVisible(SUMMARY_TIMEOUT);
 }
 
 /** Returns a function that counts every tap on the page from now on. */
@@ -34,22 +31,27 @@ async function countTaps(page: Page): Promise<() => number> {
   return () => tapCount;
 }
 
-async function listRows(technician: Technician, collection: string) {
-  const response = await technician.api.get(`/${collection}`);
-  return (await response.json()).results;
-}
-
 async function getPositionSec(page: Page): Promise<number> {
   return Number(await page.getByRole('slider').last().getAttribute('aria-valuenow'));
 }
 
-test('a recording plays, seeks and pauses', async ({ app, devConsole, technician }) => {
-  await openSummarizedCall({ app, devConsole, technician });
+async function playRecording(fixtures: Fixtures) {
+  await openSummarizedCall(fixtures);
+  await fixtures.app.getByRole('button', { name: 'Αναπαραγωγή ηχογράφησης' }).click();
+  await expect.poll(() => getPositionSec(fixtures.app)).toBeGreaterThanOrEqual(1);
+}
 
-  await app.getByRole('button', { name: 'Αναπαραγωγή ηχογράφησης' }).click();
-  await expect.poll(() => getPositionSec(app)).toBeGreaterThanOrEqual(1);
+test('a tap on the waveform seeks in a playing recording', async ({ app, devConsole, technician }) => {
+  await playRecording({ app, devConsole, technician });
+
   await app.getByRole('slider').click();
+
   await expect.poll(() => getPositionSec(app)).toBeGreaterThanOrEqual(29);
+});
+
+test('a recording keeps its new speed when paused', async ({ app, devConsole, technician }) => {
+  await playRecording({ app, devConsole, technician });
+
   await app.getByRole('button', { name: 'Ταχύτητα 1×' }).click();
   await app.getByRole('button', { name: 'Παύση' }).click();
 
@@ -75,7 +77,7 @@ test('a failed summary succeeds on retry', async ({ app, devConsole, technician 
 
   await app.getByRole('button', { name: 'Δοκίμασε ξανά' }).click();
 
-  await expect(findVisibleText(app, SUMMARY)).toBeVisible(SUMMARY_TIMEOUT);
+  await expect(getVisibleText(app, SUMMARY)).toBeVisible(SUMMARY_TIMEOUT);
 });
 
 test('a summary can be retried three times and no more', async ({ app, devConsole, technician }) => {
@@ -85,7 +87,7 @@ test('a summary can be retried three times and no more', async ({ app, devConsol
 
   for (let retryCount = 1; retryCount <= 3; retryCount += 1) {
     await retryButton.click(SUMMARY_TIMEOUT);
-    await expect.poll(() => listRows(technician, 'calls')).toMatchObject([{ summaryRetryCount: retryCount }]);
+    await expect.poll(() => fetchRows(technician, 'calls')).toMatchObject([{ summaryRetryCount: retryCount }]);
   }
 
   await expect(app.getByText('Η σύνοψη δεν έγινε μετά από 3 νέες προσπάθειες.')).toBeVisible(SUMMARY_TIMEOUT);
@@ -95,17 +97,17 @@ test('a summary can be retried three times and no more', async ({ app, devConsol
 test('an agreed visit reaches the calendar in two taps', async ({ app, devConsole, technician }) => {
   await openSummarizedCall({ app, devConsole, technician });
   const suggestion = app.getByRole('button', { name: /^Ραντεβού: .*10:00$/ });
-  const [{ suggestedVisitAt }] = await listRows(technician, 'calls');
+  const [{ suggestedVisitAt }] = await fetchRows(technician, 'calls');
   const getTapCount = await countTaps(app);
 
   await suggestion.click();
   await app.getByRole('button', { name: 'Αποθήκευση', exact: true }).click();
 
   await expect
-    .poll(() => listRows(technician, 'appointments'))
+    .poll(() => fetchRows(technician, 'appointments'))
     .toMatchObject([{ startAt: suggestedVisitAt, address: 'Ερμού 25, Αθήνα', status: 'scheduled' }]);
   expect(getTapCount()).toBe(2);
-  await expect(findVisibleText(app, 'Επόμενα βήματα')).toBeVisible();
+  await expect(getVisibleText(app, 'Επόμενα βήματα')).toBeVisible();
   await expect(suggestion).toBeHidden();
 });
 
@@ -117,7 +119,7 @@ test("a new caller's name and address are saved in two taps", async ({ app, devC
   await app.getByRole('button', { name: 'Αποθήκευση', exact: true }).click();
 
   await expect
-    .poll(() => listRows(technician, 'clients'))
+    .poll(() => fetchRows(technician, 'clients'))
     .toMatchObject([{ name: 'Γιώργος Αντωνίου', address: 'Ερμού 25, Αθήνα' }]);
   expect(getTapCount()).toBe(2);
 });
@@ -132,7 +134,7 @@ test('the work to quote opens the quote form filled in, and nothing is saved', a
   await app.getByRole('button', { name: /^Προσφορά: / }).click();
 
   await expect(app.getByRole('textbox', { name: 'Περιγραφή' })).toHaveValue('Αντικατάσταση θερμοσίφωνα 80 λίτρων');
-  expect(await listRows(technician, 'quotes')).toEqual([]);
+  expect(await fetchRows(technician, 'quotes')).toEqual([]);
 });
 
 test('offline search finds an old message and opens the thread at it', async ({ app, devConsole, technician }) => {

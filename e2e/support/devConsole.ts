@@ -26,6 +26,11 @@ export function createDevConsole(request: APIRequestContext) {
     return get('/dev/sent-messages');
   }
 
+  async function getSmsTexts(phone: string): Promise<string[]> {
+    const { sms } = await getSentMessages();
+    return sms.filter(({ to }) => to === phone).map(({ body }) => body);
+  }
+
   async function getSignInCode(email: string): Promise<string> {
     const { emails } = await getSentMessages();
     const code = emails.findLast(({ to }) => to === email)?.body.match(/\d{6}/)?.[0];
@@ -35,5 +40,5 @@ export function createDevConsole(request: APIRequestContext) {
     return code;
   }
 
-  return { get, post, getSentMessages, getSignInCode };
+  return { get, post, getSentMessages, getSmsTexts, getSignInCode };
 }

@@ -54,8 +54,4 @@ export async function chooseAttachAction(thread: Page, name: string): Promise<vo
   await thread.getByRole('button', { name }).click();
 }
 
-export function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 export { expect };

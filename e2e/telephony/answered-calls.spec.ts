@@ -1,6 +1,8 @@
+import { getButton } from '../support/locators';
+import { fetchRows } from '../support/rows';
 import { signIn } from '../support/signIn';
 import { detectNoticeParts, detectSpeakers, VOICES } from './support/audio';
-import { detectRecordedSpeakers, expectCalls, fetchRows, getButton, talkFor } from './support/calls';
+import { detectRecordedSpeakers, expectCalls, waitForTalkTime } from './support/calls';
 import { expect, test, waitForUploader } from './support/fixtures';
 import { SUMMARY } from './support/providers';
 import { caller } from './support/sippScenarios';
@@ -14,7 +16,7 @@ test('an answered call is announced, recorded per speaker, transcribed and summa
 }) => {
   callTechnician(caller.talkUntilHangUp());
   await getButton(app, 'Απάντηση').click();
-  await talkFor(app, 11);
+  await waitForTalkTime(app, 11);
   await getButton(app, 'Τερματισμός').click();
   await carrier.expectScenarioToComplete();
 
@@ -58,7 +60,7 @@ test('with the notice off, the caller hears only the technician', async ({
 
   callTechnician(caller.talkUntilHangUp());
   await getButton(app, 'Απάντηση').click();
-  await talkFor(app, 3);
+  await waitForTalkTime(app, 3);
   await getButton(app, 'Τερματισμός').click();
 
   await carrier.expectScenarioToComplete();
@@ -82,7 +84,7 @@ test('a phone that starts and registers after the wake-up push takes the call', 
   await expect.poll(() => providers.getPushes(voipToken)).toMatchObject([{ data: { messageType: 'incomingCall' } }]);
   await app.goto('/');
   await getButton(app, 'Απάντηση').click();
-  await talkFor(app, 1);
+  await waitForTalkTime(app, 1);
   await getButton(app, 'Τερματισμός').click();
 
   await carrier.expectScenarioToComplete();
@@ -105,7 +107,7 @@ test('two phones ring, and one stops when the other answers', async ({
   await getButton(secondApp, 'Απάντηση').click();
 
   await expect(getButton(app, 'Απάντηση')).toBeHidden();
-  await talkFor(secondApp, 1);
+  await waitForTalkTime(secondApp, 1);
   await getButton(secondApp, 'Τερματισμός').click();
   await carrier.expectScenarioToComplete();
   await expectCalls(technician, [{ status: 'answered' }]);
@@ -121,7 +123,7 @@ test('a phone that vanishes ends the call and keeps the recording', async ({
   await technician.api.patch('/account', { data: { recordAnnouncement: false } });
   callTechnician(caller.talkUntilHangUp());
   await getButton(app, 'Απάντηση').click();
-  await talkFor(app, 2);
+  await waitForTalkTime(app, 2);
 
   // A crashed page sends neither a BYE nor a DTLS close.
   await expect(app.goto('chrome://crash')).rejects.toThrow();
@@ -140,10 +142,10 @@ test('a call in progress survives a server outage, and its recording arrives aft
   await technician.api.patch('/account', { data: { recordAnnouncement: false } });
   callTechnician(caller.talkUntilHangUp());
   await getButton(app, 'Απάντηση').click();
-  await talkFor(app, 0);
+  await waitForTalkTime(app, 0);
 
   await server.stop();
-  await talkFor(app, 3);
+  await waitForTalkTime(app, 3);
   await getButton(app, 'Τερματισμός').click();
   await carrier.expectScenarioToComplete();
   await server.start();

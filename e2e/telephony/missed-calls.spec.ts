@@ -1,9 +1,11 @@
 import { cpSync, rmSync } from 'node:fs';
 
 import type { Technician } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { fetchRows } from '../support/rows';
 import { installedNoticePath } from './support/asterisk';
 import { NOTICE_PATH } from './support/audio';
-import { expectCalls, fetchRows, getButton } from './support/calls';
+import { expectCalls } from './support/calls';
 import { expect, test, waitForUploader } from './support/fixtures';
 import { caller } from './support/sippScenarios';
 

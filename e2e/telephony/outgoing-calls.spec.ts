@@ -1,8 +1,10 @@
+import { getButton } from '../support/locators';
+import { fetchRows } from '../support/rows';
 import { detectNoticeParts } from './support/audio';
-import { detectRecordedSpeakers, dialNumber, expectCalls, fetchRows, getButton, talkFor } from './support/calls';
+import { detectRecordedSpeakers, dialNumber, expectCalls, waitForTalkTime } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { SUMMARY } from './support/providers';
-import { callee, register } from './support/sippScenarios';
+import { callee, registerPhone } from './support/sippScenarios';
 
 const PREMIUM_NUMBER = '+309011234567';
 
@@ -15,7 +17,7 @@ test('an outgoing call shows the business number, is announced, recorded and sum
   carrier.listenForCall(callee.talkUntilHangUp());
 
   await dialNumber(app, clientNumber);
-  await talkFor(app, 11);
+  await waitForTalkTime(app, 11);
   await getButton(app, 'Τερματισμός').click();
 
   await carrier.expectScenarioToComplete();
@@ -30,7 +32,7 @@ test('keypad tones reach the client', async ({ app, technician, clientNumber, ca
   await technician.api.patch('/account', { data: { recordAnnouncement: false } });
   carrier.listenForCall(callee.talkUntilHangUp());
   await dialNumber(app, clientNumber);
-  await talkFor(app, 0);
+  await waitForTalkTime(app, 0);
 
   await getButton(app, 'Πλήκτρα').click();
   await getButton(app, '5').click();
@@ -84,11 +86,11 @@ test('Asterisk refuses a destination that the server refused, even if the app di
 
 test('signing out revokes the SIP credential', async ({ technician, carrier }) => {
   const { username, password } = await (await technician.api.post('/sip-credentials')).json();
-  carrier.startRegistration(register(username, password, 200), username);
+  carrier.startRegistration(registerPhone(username, password, 200), username);
   await carrier.expectScenarioToComplete();
 
   await technician.api.post('/auth/sign-out');
 
-  carrier.startRegistration(register(username, password, 401), username);
+  carrier.startRegistration(registerPhone(username, password, 401), username);
   await carrier.expectScenarioToComplete();
 });

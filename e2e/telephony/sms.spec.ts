@@ -1,6 +1,6 @@
 import type { Technician } from '../support/fixtures';
+import { fetchRows } from '../support/rows';
 import { apiUrl } from '../support/urls';
-import { fetchRows } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { caller } from './support/sippScenarios';
 

@@ -1,19 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Technician } from '../../support/fixtures';
+import { getButton } from '../../support/locators';
+import { fetchRows } from '../../support/rows';
 import { detectSpeakers, type Speaker } from './audio';
 
-export async function fetchRows(technician: Technician, collection: 'calls' | 'tasks' | 'messages') {
-  return (await (await technician.api.get(`/${collection}`)).json()).results;
-}
-
 /** Waits until the account's calls, newest first, have the expected fields. */
-export async function expectCalls(technician: Technician, expectedCalls: object[]): Promise<void> {
-  await expect.poll(() => fetchRows(technician, 'calls')).toMatchObject(expectedCalls as Record<string, unknown>[]);
-}
-
-export function getButton(app: Page, name: string) {
-  return app.getByRole('button', { name, exact: true });
+export async function expectCalls(technician: Technician, expectedCalls: Record<string, unknown>[]): Promise<void> {
+  await expect.poll(() => fetchRows(technician, 'calls')).toMatchObject(expectedCalls);
 }
 
 export async function dialNumber(app: Page, phoneNumber: string): Promise<void> {
@@ -30,7 +24,7 @@ async function readElapsedSec(app: Page): Promise<number> {
 }
 
 /** Waits for the Recording indicator, then until the app's timer has advanced by `durationSec`. */
-export async function talkFor(app: Page, durationSec: number): Promise<void> {
+export async function waitForTalkTime(app: Page, durationSec: number): Promise<void> {
   await expect(app.getByText('Ηχογράφηση', { exact: true })).toBeVisible();
   const targetSec = (await readElapsedSec(app)) + durationSec;
   await expect.poll(() => readElapsedSec(app), { intervals: [200] }).toBeGreaterThanOrEqual(targetSec);

@@ -109,7 +109,7 @@ export const callee = {
   ],
 };
 
-export function register(username: string, password: string, expectedStatus: number): string[] {
+export function registerPhone(username: string, password: string, expectedStatus: number): string[] {
   return [
     sendRequest('REGISTER', 1, 'challenge'),
     '<recv response="401" auth="true"/>',
