@@ -30,7 +30,7 @@ def find_audio_paths(record_path: Path) -> dict[str, Path]:
 
 
 def read_record(record_path: Path) -> dict[str, str]:
-    """Return the record's fields, which lack ended_at while the call is in progress."""
+    """Returns the record's fields, which lack ended_at while the call is in progress."""
     fields = dict(parse_qsl(record_path.read_text(errors="replace"), keep_blank_values=True))
     modified_at = max(path.stat().st_mtime for path in [record_path, *find_audio_paths(record_path).values()])
     if "ended_at" in fields or time.time() - modified_at < ABANDONED_AFTER_SEC:
@@ -40,7 +40,7 @@ def read_record(record_path: Path) -> dict[str, str]:
 
 
 def report_talk_start(client: httpx.Client, record_path: Path, fields: dict[str, str]) -> None:
-    """Repeat the dialplan's callback once. If that one was lost, the server would end the live call as stuck."""
+    """Repeats the dialplan's callback once. If that one was lost, the server would end the live call as stuck."""
     marker_path = record_path.with_suffix(".reported")
     if not marker_path.exists():
         client.post("/callbacks/calls/answered", data=fields).raise_for_status()
@@ -68,7 +68,7 @@ def upload_ended_call(client: httpx.Client, record_path: Path, fields: dict[str,
 
 
 def upload_calls(client: httpx.Client, spool_directory: Path) -> bool:
-    """Report every call, oldest first. Return whether no request failed."""
+    """Reports every call, oldest first. Returns whether no request failed."""
     is_successful = True
     for record_path in sorted(spool_directory.glob("*.record")):
         fields = read_record(record_path)

@@ -24,11 +24,11 @@ def get_free_port():
         return listener.getsockname()[1]
 
 
-def wait_until(predicate, poll_seconds=0.1, timeout_seconds=90):
-    deadline = time.monotonic() + timeout_seconds
+def wait_until(predicate, poll_sec=0.1, timeout_sec=90):
+    deadline = time.monotonic() + timeout_sec
     while not (result := predicate()):
-        assert time.monotonic() < deadline, f"{predicate} stayed false for {timeout_seconds} s."
-        time.sleep(poll_seconds)
+        assert time.monotonic() < deadline, f"{predicate} stayed false for {timeout_sec} s."
+        time.sleep(poll_sec)
     return result
 
 

@@ -34,4 +34,4 @@ def load_demo_account() -> None:
     with account_transaction(account.id):
         set_demo_hours(account)
         for feature in FEATURES:
-            feature.load(account)
+            feature.create_demo_rows(account)

@@ -29,7 +29,7 @@ VISITS = [
 ]
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     now = timezone.now()
     for client_key, day_offset, start_time, duration_min, note in VISITS:
         client = get_demo_client(account, client_key)

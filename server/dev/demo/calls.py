@@ -7,14 +7,15 @@ from dev.call_audio import attach_demo_summary
 from dev.demo import conversations
 from dev.demo.clients import get_demo_client
 from dev.demo.conversations import Conversation
-from oriste.accounts.hours import get_automatic_reply_text
 from oriste.accounts.models import Account
+from oriste.accounts.reply_text import get_automatic_reply_text
 from oriste.calls.lifecycle import record_call_activity
 from oriste.calls.models import Call, CallDirection, CallPhase, CallStatus, EndReason
 from oriste.clients.models import Client
 from oriste.clients.services import get_or_create_client
 from oriste.messaging.models import AutomaticReplyOutcome, Message, MessageKind
-from oriste.tasks.services import complete_callback_task, create_next_step_task, open_callback_task
+from oriste.tasks.models import Task, TaskKind
+from oriste.tasks.services import complete_callback_task, create_task, open_callback_task
 
 INCOMING, OUTGOING = CallDirection.INCOMING, CallDirection.OUTGOING
 NEW_CALLER_NUMBER = "+306970000143"
@@ -128,7 +129,7 @@ def load_history(account: Account) -> None:
         client.save()
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     load_history(account)
     now = timezone.now()
 
@@ -153,6 +154,15 @@ def load(account: Account) -> None:
         suggested_visit_at=get_local_time(account, day_offset=1, hour=10),
         suggested_quote_description="Αντικατάσταση θερμοσίφωνα 80 λίτρων",
     )
-    create_next_step_task(maria, call_id=call.id, step_index=0, title=call.next_steps[0])
+    create_task(
+        Task(
+            account=account,
+            client=maria,
+            kind=TaskKind.NEXT_STEP,
+            source_call_id=call.id,
+            step_index=0,
+            title=call.next_steps[0],
+        )
+    )
 
     create_missed_call(get_demo_client(account, "unnamed"), now - timedelta(minutes=20))

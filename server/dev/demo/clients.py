@@ -74,7 +74,7 @@ DEMO_CLIENTS = {
 }
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     now = timezone.now()
     clients = [
         Client(account=account, created_at=now - timedelta(days=4 * index), **vars(demo_client))

@@ -38,7 +38,7 @@ DELIVERED_SMS = [
 ]
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     for client_key, age_hours, direction, body in DELIVERED_SMS:
         create_message(account, client_key, age_hours, body, direction=direction)
 

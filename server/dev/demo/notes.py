@@ -18,7 +18,7 @@ NOTES = [
 ]
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     pictures = draw_fault_pictures()
     for client_key, day_count, photo_count, text in NOTES:
         note = Note(

@@ -78,7 +78,7 @@ DEMO_QUOTES = [
 ]
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     for demo_quote in DEMO_QUOTES:
         quote = create_draft(
             account_id=account.id,

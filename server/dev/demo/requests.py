@@ -19,7 +19,7 @@ MESSAGES = {
 }
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     pictures = draw_fault_pictures()
     request = create_request(account, "maria", RequestKind.PHOTO, timedelta(minutes=190), status=RequestStatus.ANSWERED)
     with stage_files() as files:

@@ -20,7 +20,7 @@ COMPLETED_TASKS = [
 ]
 
 
-def load(account: Account) -> None:
+def create_demo_rows(account: Account) -> None:
     now = timezone.now()
     for title, client_key, day_count in OPEN_TASKS:
         Task.objects.create(

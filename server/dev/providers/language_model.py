@@ -20,7 +20,7 @@ class CannedLanguageModel:
     """Answers as if it had read the canned transcript. The failure switch's scope is a business number."""
 
     def generate_json(self, prompt: Prompt) -> object:
-        time.sleep(settings.STAND_IN_DELAY_SECONDS)
+        time.sleep(settings.STAND_IN_DELAY_SEC)
         account = Account.objects.get(id=prompt.account_id)
         if is_switch_on(FAILURE_SWITCH, account.business_number or ""):
             raise ModelError(f"The {FAILURE_SWITCH} switch is on")

@@ -22,7 +22,7 @@ class CannedTranscriber:
     """Spreads one speaker's lines of `DIALOGUE` over the audio: the technician's if it begins with sound."""
 
     def transcribe_audio(self, wav: bytes) -> list[Segment]:
-        time.sleep(settings.STAND_IN_DELAY_SECONDS / 2)
+        time.sleep(settings.STAND_IN_DELAY_SEC / 2)
         with wave.open(BytesIO(wav)) as reader:
             turn_duration_sec = reader.getnframes() / reader.getframerate() / len(DIALOGUE)
             opening_samples = array("h", reader.readframes(reader.getframerate() // 2))

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from oriste.accounts.models import Device, PendingPush, SignInCode
 from oriste.core.jobs import enqueue_job, schedule_job
-from oriste.providers.push import RING_SECONDS, PushError, PushToken, get_push_backend
+from oriste.providers.push import CALL_PUSH_LIFETIME_SEC, PushError, PushToken, get_push_backend
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +36,7 @@ def deliver_push(push_id: int) -> None:
 @shared_task
 def deliver_call_push(device_id: str, event: dict[str, Any], enqueued_timestamp: float) -> None:
     device = Device.objects.filter(pk=device_id).exclude(voip_token="").first()
-    if device and timezone.now().timestamp() - enqueued_timestamp < RING_SECONDS:
+    if device and timezone.now().timestamp() - enqueued_timestamp < CALL_PUSH_LIFETIME_SEC:
         get_push_backend().send_call(PushToken(device.platform, device.voip_token), event)
 
 

@@ -85,7 +85,7 @@ class Call(SyncedModel):
     suggested_visit_at = models.DateTimeField(null=True, blank=True)
     suggested_quote_description = models.TextField(blank=True)
 
-    # When the sweep next checks the recording and summary; null if no work remains.
+    # When recover_overdue_calls next checks the recording and summary; null if no work remains.
     processing_due_at = models.DateTimeField(null=True, blank=True, db_index=True)
     # The worker run that holds the call.
     processing_claim_id = models.UUIDField(null=True, blank=True)

@@ -25,7 +25,7 @@ from oriste.calls.transcripts import TranscriptLine, transcribe_recording
 from oriste.clients.activity import refresh_preview
 from oriste.clients.models import ActivityKind
 from oriste.core.deletion import queue_file_deletion
-from oriste.core.events import publish_event
+from oriste.core.events import EventType, publish_event
 from oriste.core.staged_files import keep_files, stage_files
 from oriste.core.transactions import AccountDeleted, account_transaction
 from oriste.providers.model_server import ModelError
@@ -39,7 +39,7 @@ AWAITS_SUMMARY = Q(summary_state=SummaryState.PENDING) & ~Q(recording="")
 
 
 class ClaimLostError(Exception):
-    """The call was deleted, or the sweep gave it to another worker."""
+    """The call was deleted, or `recover_overdue_calls` gave it to another worker."""
 
 
 def claim_call(account_id: UUID, call_id: UUID) -> Call | None:
@@ -74,7 +74,7 @@ def finish_processing(call: Call, summary_state: SummaryState) -> None:
     """Ends the work on `call`, inside its account's transaction. The caller saves it."""
     if call.summary_state == SummaryState.PENDING:
         call.summary_state = summary_state
-        publish_event(call.account_id, "call.summary", record_id=call.id, client_id=call.client_id)
+        publish_event(call.account_id, EventType.CALL_SUMMARY, record_id=call.id, client_id=call.client_id)
     call.processing_due_at = None
     call.processing_claim_id = None
 

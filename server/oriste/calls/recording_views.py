@@ -3,7 +3,7 @@ from typing import Any
 from django.http import HttpResponseBase
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
@@ -11,23 +11,11 @@ from rest_framework.response import Response
 
 from oriste.calls.models import Call
 from oriste.calls.recordings import retry_summary
-from oriste.calls.serializers import CallSerializer
-from oriste.calls.transcripts import Speaker
+from oriste.calls.serializers import CallSerializer, TranscriptSerializer
 from oriste.core.media import build_media_response
-from oriste.core.serializers import CamelCaseSerializer
-from oriste.core.views import AccountViewSet, account_write, create_router
+from oriste.core.views import AccountViewSet, account_write
 
 RECORDING_CONTENT_TYPE = "audio/mp4"
-
-
-class TranscriptLineSerializer(CamelCaseSerializer):
-    speaker = serializers.ChoiceField(Speaker.choices)
-    start_sec = serializers.FloatField()
-    text = serializers.CharField()
-
-
-class TranscriptSerializer(CamelCaseSerializer):
-    lines = TranscriptLineSerializer(many=True)
 
 
 class CallRecordingViewSet(AccountViewSet[Call]):
@@ -58,8 +46,3 @@ class CallRecordingViewSet(AccountViewSet[Call]):
         call = self.get_object()
         retry_summary(call)
         return Response(CallSerializer(call).data, status=status.HTTP_202_ACCEPTED)
-
-
-router = create_router()
-router.register("calls", CallRecordingViewSet, basename="call-recording")
-recording_urlpatterns = router.urls

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from oriste.calls.models import Call
+from oriste.calls.transcripts import Speaker
 from oriste.core.serializers import CamelCaseSerializer, SyncedModelSerializer
 
 
@@ -46,6 +47,16 @@ class OutgoingCallSerializer(SyncedModelSerializer[Call]):
     class Meta:
         model = Call
         fields = ["to_number"]
+
+
+class TranscriptLineSerializer(CamelCaseSerializer):
+    speaker = serializers.ChoiceField(Speaker.choices)
+    start_sec = serializers.FloatField()
+    text = serializers.CharField()
+
+
+class TranscriptSerializer(CamelCaseSerializer):
+    lines = TranscriptLineSerializer(many=True)
 
 
 class IceServerSerializer(CamelCaseSerializer):

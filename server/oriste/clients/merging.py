@@ -8,7 +8,7 @@ from oriste.core.transactions import account_transaction, record_merge
 
 MergeHook = Callable[[Client, Client], None]
 
-_PREVIEW_FIELDS = [
+PREVIEW_FIELDS = [
     "last_activity_at",
     "preview_item_id",
     "preview_kind",
@@ -16,43 +16,43 @@ _PREVIEW_FIELDS = [
     "preview_amount_cents",
     "preview_count",
 ]
-_merge_hooks: list[MergeHook] = []
+merge_hooks: list[MergeHook] = []
 
 
 def register_merge_hook(hook: MergeHook) -> None:
     """Registers `hook(source, target)`, which resolves an app's unique constraints before its rows are moved."""
-    _merge_hooks.append(hook)
+    merge_hooks.append(hook)
 
 
 def merge_clients(*, source: Client, target: Client) -> None:
     """Moves the thread and details of `source` to `target`, and deletes `source` with its phone entries."""
     with account_transaction(target.account_id):
-        for hook in _merge_hooks:
+        for hook in merge_hooks:
             hook(source, target)
         for relation in Client._meta.get_fields(include_hidden=True):
             if isinstance(relation, ManyToOneRel) and relation.related_model is not ClientPhone:
                 rows = relation.field.model._default_manager.filter(**{relation.field.name: source})
                 rows.update(**{relation.field.name: target})
-        _merge_details(source, target)
-        _merge_inbox_state(source, target)
+        merge_details(source, target)
+        merge_inbox_state(source, target)
         target.save()
         record_merge(source, target)
         source.delete()
 
 
-def _merge_details(source: Client, target: Client) -> None:
+def merge_details(source: Client, target: Client) -> None:
     target.salutation = target.salutation or source.salutation
     target.email = target.email or source.email
     target.address = target.address or source.address
-    target.notes = _join_texts(target.notes, source.notes)
-    target.message_draft = _join_texts(target.message_draft, source.message_draft)
+    target.notes = join_texts(target.notes, source.notes)
+    target.message_draft = join_texts(target.message_draft, source.message_draft)
     target.is_blocked = target.is_blocked or source.is_blocked
     if source.created_at < target.created_at:
         # Naming an earlier caller must not make a new client of them.
         target.created_at, target.is_imported = source.created_at, source.is_imported
 
 
-def _merge_inbox_state(source: Client, target: Client) -> None:
+def merge_inbox_state(source: Client, target: Client) -> None:
     target.incoming_count += source.incoming_count
     target.read_count += source.read_count
     if source.has_missed_call or target.has_missed_call:
@@ -61,10 +61,10 @@ def _merge_inbox_state(source: Client, target: Client) -> None:
         target.last_missed_call_at = waiting_client.last_missed_call_at
         target.last_contacted_at = waiting_client.last_contacted_at
     if get_latest_instant(source.last_activity_at, target.last_activity_at) != target.last_activity_at:
-        for field_name in _PREVIEW_FIELDS:
+        for field_name in PREVIEW_FIELDS:
             setattr(target, field_name, getattr(source, field_name))
         target.last_used_mobile = source.last_used_mobile or target.last_used_mobile
 
 
-def _join_texts(first: str, second: str) -> str:
+def join_texts(first: str, second: str) -> str:
     return "\n".join(dict.fromkeys(text for text in (first, second) if text))

@@ -7,8 +7,8 @@ from oriste.core.models import SyncedModel
 from oriste.core.phone_numbers import format_phone_number, is_mobile_number
 
 MAX_PHONE_COUNT = 3
-E164_MAX_LENGTH = 16
-PREVIEW_MAX_LENGTH = 160
+MAX_E164_LENGTH = 16
+MAX_PREVIEW_LENGTH = 160
 HIDDEN_NUMBER_NAMES = {"el": "Απόκρυψη αριθμού", "en": "Hidden number"}
 
 
@@ -40,7 +40,7 @@ class Client(SyncedModel):
 
     name = models.CharField(max_length=120, blank=True)
     salutation = models.CharField(max_length=120, blank=True)
-    phones = ArrayField(models.CharField(max_length=E164_MAX_LENGTH), default=list, blank=True)
+    phones = ArrayField(models.CharField(max_length=MAX_E164_LENGTH), default=list, blank=True)
     email = models.EmailField(blank=True)
     address = models.CharField(max_length=300, blank=True)
     notes = models.TextField(max_length=5000, blank=True)
@@ -49,7 +49,7 @@ class Client(SyncedModel):
     # Came from the phone's contacts, so the weekly summary does not count it as a new client.
     is_imported = models.BooleanField(default=False)
     message_draft = models.TextField(max_length=5000, blank=True)
-    last_used_mobile = models.CharField(max_length=E164_MAX_LENGTH, blank=True)
+    last_used_mobile = models.CharField(max_length=MAX_E164_LENGTH, blank=True)
 
     # Two counters that only grow, so that a read queued offline cannot hide an item that arrived after it.
     incoming_count = models.PositiveIntegerField(default=0)
@@ -61,7 +61,7 @@ class Client(SyncedModel):
     last_activity_at = models.DateTimeField(null=True, blank=True)
     preview_item_id = models.UUIDField(null=True, blank=True)
     preview_kind = models.CharField(max_length=20, choices=ActivityKind, blank=True)
-    preview_text = models.CharField(max_length=PREVIEW_MAX_LENGTH, blank=True)
+    preview_text = models.CharField(max_length=MAX_PREVIEW_LENGTH, blank=True)
     preview_amount_cents = models.BigIntegerField(null=True, blank=True)
     preview_count = models.PositiveSmallIntegerField(null=True, blank=True)
 
@@ -108,7 +108,7 @@ class ItemPreview(models.Model):
     client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="item_previews")
     occurred_at = models.DateTimeField()
     kind = models.CharField(max_length=20, choices=ActivityKind)
-    text = models.CharField(max_length=PREVIEW_MAX_LENGTH, blank=True)
+    text = models.CharField(max_length=MAX_PREVIEW_LENGTH, blank=True)
     amount_cents = models.BigIntegerField(null=True, blank=True)
     count = models.PositiveSmallIntegerField(null=True, blank=True)
 
@@ -118,7 +118,7 @@ class ClientPhone(models.Model):
 
     account = models.ForeignKey("accounts.Account", on_delete=models.CASCADE, related_name="+", db_index=False)
     client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="phone_entries")
-    number = models.CharField(max_length=E164_MAX_LENGTH)
+    number = models.CharField(max_length=MAX_E164_LENGTH)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["account", "number"], name="client_phone_unique_per_account")]

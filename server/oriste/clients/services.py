@@ -35,7 +35,7 @@ def is_phone_blocked(account: Account, phone: str | None) -> bool:
 def save_client(client: Client) -> None:
     """Saves `client` and assigns its phones to it, merging in each unnamed client that held one of them."""
     with account_transaction(client.account_id):
-        _validate_identity(client)
+        validate_identity(client)
         holders = list(
             Client.objects.filter(phone_entries__account=client.account_id, phone_entries__number__in=client.phones)
             .exclude(id=client.id)
@@ -50,7 +50,7 @@ def save_client(client: Client) -> None:
             client.phones = list(dict.fromkeys([*client.phones, *holder.phones]))[:MAX_PHONE_COUNT]
             merge_clients(source=holder, target=client)
         client.phone_entries.all().delete()
-        _create_phone_entries([client])
+        create_phone_entries([client])
         client_phones_saved.send(Client, client=client)
 
 
@@ -63,12 +63,12 @@ def create_clients(account_id: UUID, clients: list[Client]) -> None:
         independent_clients: list[Client] = []
         conflicting_clients: list[Client] = []
         for client in clients:
-            _validate_identity(client)
+            validate_identity(client)
             (independent_clients if held_phones.isdisjoint(client.phones) else conflicting_clients).append(client)
             held_phones.update(client.phones)
 
         Client.objects.bulk_create(independent_clients)
-        _create_phone_entries(independent_clients)
+        create_phone_entries(independent_clients)
         for client in conflicting_clients:
             save_client(client)
 
@@ -88,11 +88,11 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
         if "phones" in changes:
             save_client(client)
         else:
-            _validate_identity(client)
+            validate_identity(client)
             client.save()
 
 
-def _create_phone_entries(clients: list[Client]) -> None:
+def create_phone_entries(clients: list[Client]) -> None:
     ClientPhone.objects.bulk_create(
         ClientPhone(account_id=client.account_id, client=client, number=phone)
         for client in clients
@@ -100,7 +100,7 @@ def _create_phone_entries(clients: list[Client]) -> None:
     )
 
 
-def _validate_identity(client: Client) -> None:
+def validate_identity(client: Client) -> None:
     if client.is_hidden_number and (client.name or client.phones):
         raise RuleError("hidden_number_not_editable", "The hidden number thread takes no name or phones.")
     if not (client.is_hidden_number or client.name or client.phones):

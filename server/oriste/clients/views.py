@@ -19,7 +19,7 @@ class ClientViewSet(SyncedViewSet[Client]):
     serializer_class = ClientSerializer
 
     def perform_create(self, serializer: BaseSerializer[Client]) -> None:
-        serializer.instance = _build_client(serializer.validated_data)
+        serializer.instance = build_client(serializer.validated_data)
         save_client(serializer.instance)
 
     def perform_update(self, serializer: BaseSerializer[Client]) -> None:
@@ -33,10 +33,10 @@ class ClientViewSet(SyncedViewSet[Client]):
         """Imports contacts: all of the rows or none of them."""
         serializer = self.get_serializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        clients = [_build_client({**row, "is_imported": True}) for row in serializer.validated_data["rows"]]
+        clients = [build_client({**row, "is_imported": True}) for row in serializer.validated_data["rows"]]
         create_clients(get_account(request).id, clients)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-def _build_client(fields: dict[str, Any]) -> Client:
+def build_client(fields: dict[str, Any]) -> Client:
     return Client(**{**fields, "read_count": 0})

@@ -18,9 +18,9 @@ def enqueue_job(job: Any, *args: Any) -> None:
     transaction.on_commit(lambda: job.delay(*args), robust=True)
 
 
-def schedule_job(job: Any, interval_seconds: float) -> None:
-    """Makes the scheduler enqueue `job` every `interval_seconds`; a run that waits longer than that is dropped."""
-    current_app.add_periodic_task(interval_seconds, job.s(), name=job.name, expires=interval_seconds)
+def schedule_job(job: Any, interval_sec: float) -> None:
+    """Makes the scheduler enqueue `job` every `interval_sec`; a run that waits longer than that is dropped."""
+    current_app.add_periodic_task(interval_sec, job.s(), name=job.name, expires=interval_sec)
 
 
 @transaction.atomic

@@ -3,10 +3,11 @@ from collections.abc import AsyncIterator
 
 from asgiref.sync import sync_to_async
 from django.core.files.storage import default_storage
-from django.db import connection
 from django.db.models.fields.files import FieldFile
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, StreamingHttpResponse
 from rest_framework.request import Request
+
+from oriste.core.database import release_connection
 
 CHUNK_BYTES = 256 * 1024
 SINGLE_RANGE = re.compile(r"bytes=(?P<first>\d{1,18})-(?P<last>\d{1,18})?|bytes=-(?P<suffix_length>\d{1,18})")
@@ -42,9 +43,7 @@ def build_media_response(request: HttpRequest | Request, file: FieldFile, conten
     headers = {"Accept-Ranges": "bytes", "Content-Length": str(len(offsets)), "Cache-Control": "private, no-store"}
     if requested_offsets:
         headers["Content-Range"] = f"bytes {offsets.start}-{offsets.stop - 1}/{size}"
-    # A slow download must not hold one of the pool's connections.
-    if not connection.in_atomic_block:
-        connection.close()
+    release_connection()
     return StreamingHttpResponse(
         stream_file(str(file.name), offsets), content_type, status=206 if requested_offsets else 200, headers=headers
     )

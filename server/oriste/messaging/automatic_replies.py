@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from django.utils.crypto import salted_hmac
 
-from oriste.accounts.hours import get_automatic_reply_text
+from oriste.accounts.reply_text import get_automatic_reply_text
 from oriste.clients.models import Client
 from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction
@@ -13,7 +13,7 @@ REPLY_INTERVAL = timedelta(hours=12)
 
 
 def send_automatic_reply(*, client: Client, phone: str, called_at: datetime) -> AutomaticReplyOutcome:
-    """Queue the reply to a call from `phone`, or return why none is sent."""
+    """Queues the reply to a call from `phone`, or returns why none is sent."""
     phone_digest = salted_hmac("automatic-reply", phone, algorithm="sha256").hexdigest()
     with account_transaction(client.account_id):
         account = client.account

@@ -60,19 +60,19 @@ def get_due_messages() -> QuerySet[Message]:
     return Message.objects.filter(status=MessageStatus.QUEUED, claimed_at=None, next_attempt_at__lte=timezone.now())
 
 
-def check_deadline(*, due_at: datetime, not_after: datetime | None) -> SmsFailureReason | None:
-    """Return why it is too late to send. A message with `not_after` stays valid until then, however late it is."""
+def get_deadline_failure(*, due_at: datetime, not_after: datetime | None) -> SmsFailureReason | None:
+    """Returns why it is too late to send. A message with `not_after` stays valid until then, however late it is."""
     if not_after:
         return SmsFailureReason.EXPIRED if not_after <= timezone.now() else None
     return SmsFailureReason.OVERDUE if due_at + MAX_SEND_DELAY < timezone.now() else None
 
 
 def claim_message(message_id: UUID) -> OutgoingSms | None:
-    """Return the SMS to submit, or None if the message is not due, is too late or belongs to another worker."""
+    """Returns the SMS to submit, or None if the message is not due, is too late or belongs to another worker."""
     with lock_message(get_due_messages().filter(id=message_id)) as message:
         if message is None:
             return None
-        if failure_reason := check_deadline(due_at=message.created_at, not_after=message.not_after):
+        if failure_reason := get_deadline_failure(due_at=message.created_at, not_after=message.not_after):
             advance_status(message, MessageStatus.FAILED, failure_reason)
             return None
         sender = message.account.sms_sender
@@ -105,7 +105,7 @@ def record_refusal(message_id: UUID) -> None:
 
 
 def record_status(message_id: UUID, status: MessageStatus, failure_reason: SmsFailureReason | None = None) -> None:
-    """Record the gateway's reply or a delivery report. One for a deleted message is ignored."""
+    """Records the gateway's reply or a delivery report. One for a deleted message is ignored."""
     outgoing_sms = Message.objects.filter(id=message_id, direction=MessageDirection.OUT, channel=MessageChannel.SMS)
     with lock_message(outgoing_sms) as message:
         if message is not None:
@@ -113,7 +113,7 @@ def record_status(message_id: UUID, status: MessageStatus, failure_reason: SmsFa
 
 
 def fail_unconfirmed_messages(messages: QuerySet[Message]) -> int:
-    """Fail those of `messages` that are still queued and may have left already. Return their count."""
+    """Fails those of `messages` that are still queued and may have left already. Returns their count."""
     queued_messages = messages.filter(status=MessageStatus.QUEUED)
     failed_count = 0
     for message_id in list(queued_messages.values_list("id", flat=True)):
@@ -126,7 +126,7 @@ def fail_unconfirmed_messages(messages: QuerySet[Message]) -> int:
 
 @contextmanager
 def lock_message(matching_message: QuerySet[Message]) -> Iterator[Message | None]:
-    """Yield the message as read under its account's lock, or None if it no longer matches."""
+    """Yields the message as read under its account's lock, or None if it no longer matches."""
     account_id = matching_message.values_list("account_id", flat=True).first()
     if account_id is None:
         yield None

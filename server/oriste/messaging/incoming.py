@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 def receive_sms(
     *, provider_id: str, from_number: str, to_number: str, body: str, received_at: datetime
 ) -> Message | None:
-    """Store an incoming SMS. Return None if it is a repeat, or if no account has `to_number`.
+    """Stores an incoming SMS. Returns None if it is a repeat, or if no account has `to_number`.
 
     A sender that is not a phone number, such as a carrier's name, goes to the hidden-number thread.
     """

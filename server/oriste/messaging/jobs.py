@@ -14,7 +14,7 @@ RECORD_RETENTION = timedelta(days=30)
 
 @shared_task
 def send_due_messages() -> None:
-    """Pick up retries, sends whose job was lost and scheduled messages, and fail the claims of dead workers."""
+    """Picks up retries, sends whose job was lost and scheduled messages, and fails the claims of dead workers."""
     for message_id in get_due_messages().order_by("created_at").values_list("id", flat=True):
         enqueue_job(send_message, str(message_id))
     scheduled_messages = get_due_scheduled_messages().filter(account__is_active=True).order_by("send_at")

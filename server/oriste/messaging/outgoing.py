@@ -32,7 +32,7 @@ def queue_sms(
     phone: str | None = None,
     not_after: datetime | None = None,
 ) -> Message:
-    """Store an SMS to `phone`, by default the client's last-used mobile, and send it after the commit.
+    """Stores an SMS to `phone`, by default the client's last-used mobile, and sends it after the commit.
 
     A refusal raises RuleError, with a SmsFailureReason as its code, before anything is written.
     """
@@ -82,7 +82,7 @@ def record_viber_share(*, client: Client, body: str, kind: MessageKind = Message
 
 
 def resend_message(*, message: Message) -> Message:
-    """Replace a failed SMS with a new one, so that a late report for the old one cannot change the new one."""
+    """Replaces a failed SMS with a new one, so that a late report for the old one cannot change the new one."""
     with account_transaction(message.account_id):
         message.refresh_from_db()
         if message.status != MessageStatus.FAILED:
@@ -121,7 +121,7 @@ def validate_sms_length(body: str, field: str | None = "body") -> None:
 
 
 def reserve_segments(account: Account, segment_count: int) -> None:
-    """Count segments against the account's local day. The caller holds the account's lock."""
+    """Counts segments against the account's local day. The caller holds the account's lock."""
     day = {"account": account, "date": timezone.localdate(timezone=account.zone)}
     usage = DailySmsUsage.objects.filter(**day).first() or DailySmsUsage(**day)
     usage.segment_count += segment_count

@@ -6,7 +6,7 @@ from oriste.messaging.segments import MAX_SMS_LENGTH, get_sms_length
 
 
 def rename_business_in_pending_messages(account: Account, previous_values: dict[str, Any], **kwargs: Any) -> None:
-    """Replace the "name: " prefix of reminders. Elsewhere in a text, the same word could be the client's name."""
+    """Replaces the "name: " prefix of reminders. Elsewhere in a text, the same word could be the client's name."""
     if "business_name" not in previous_values:
         return
     previous_prefix = f"{previous_values['business_name']}: "

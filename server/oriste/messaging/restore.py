@@ -5,7 +5,7 @@ from oriste.messaging.scheduling import fail_scheduled_message, get_due_schedule
 
 
 def fail_overdue_sends() -> int:
-    """Fail every send that may have left between a backup and its restore, and return their count.
+    """Fails every send that may have left between a backup and its restore, and returns their count.
 
     Call it before the workers start.
     """

@@ -7,7 +7,7 @@ from django.utils import timezone
 from oriste.clients.models import Client
 from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction
-from oriste.messaging.delivery import check_deadline
+from oriste.messaging.delivery import get_deadline_failure
 from oriste.messaging.models import (
     Message,
     MessageKind,
@@ -34,7 +34,7 @@ def schedule_message(
     not_after: datetime | None = None,
     is_service_reminder: bool = False,
 ) -> ScheduledMessage:
-    """Store an SMS for `send_at`. It fails instead of leaving at or after `not_after`.
+    """Stores an SMS for `send_at`. It fails instead of leaving at or after `not_after`.
 
     A refusal raises RuleError before anything is written.
     """
@@ -55,7 +55,7 @@ def schedule_message(
 
 
 def update_scheduled_message(*, scheduled_message: ScheduledMessage, body: str, send_at: datetime) -> ScheduledMessage:
-    """Change the text and the time. A message that failed before it was queued becomes pending again."""
+    """Changes the text and the time. A message that failed before it was queued becomes pending again."""
     with account_transaction(scheduled_message.account_id):
         scheduled_message.refresh_from_db()
         is_rescheduled = scheduled_message.status == ScheduledMessageStatus.FAILED and not scheduled_message.message
@@ -77,7 +77,7 @@ def update_scheduled_message(*, scheduled_message: ScheduledMessage, body: str, 
 
 
 def cancel_scheduled_message(*, scheduled_message: ScheduledMessage) -> ScheduledMessage:
-    """Cancel a message that has not left, or dismiss one that failed. A repeat changes nothing."""
+    """Cancels a message that has not left, or dismisses one that failed. A repeat changes nothing."""
     with account_transaction(scheduled_message.account_id):
         scheduled_message.refresh_from_db()
         was_pending = scheduled_message.status == ScheduledMessageStatus.PENDING
@@ -116,12 +116,14 @@ def get_due_scheduled_messages() -> QuerySet[ScheduledMessage]:
 
 
 def queue_scheduled_message(*, account_id: UUID, scheduled_message_id: UUID) -> None:
-    """Turn a due scheduled message into a queued SMS, unless an edit, a cancellation or a worker came first."""
+    """Turns a due scheduled message into a queued SMS, unless an edit, a cancellation or a worker came first."""
     with account_transaction(account_id):
         scheduled_message = get_due_scheduled_messages().filter(id=scheduled_message_id).first()
         if scheduled_message is None:
             return
-        if failure_reason := check_deadline(due_at=scheduled_message.send_at, not_after=scheduled_message.not_after):
+        if failure_reason := get_deadline_failure(
+            due_at=scheduled_message.send_at, not_after=scheduled_message.not_after
+        ):
             fail_scheduled_message(scheduled_message, failure_reason)
             return
         try:
@@ -161,7 +163,7 @@ def require_unsent(scheduled_message: ScheduledMessage) -> None:
 
 
 def withdraw_queued_message(scheduled_message: ScheduledMessage) -> None:
-    """Delete the SMS that waits for a worker or for a retry, if there is one."""
+    """Deletes the SMS that waits for a worker or for a retry, if there is one."""
     message = scheduled_message.message
     if message:
         scheduled_message.message = None

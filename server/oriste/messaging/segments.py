@@ -18,7 +18,7 @@ def get_sms_length(text: str) -> int:
 
 
 def align_to_segments(text: str) -> str:
-    """Insert spaces before each emoji that would cross a segment boundary, where Kannel would cut it in two."""
+    """Inserts spaces before each emoji that would cross a segment boundary, where Kannel would cut it in two."""
     if get_sms_length(text) <= SINGLE_SEGMENT_LENGTH:
         return text
 

@@ -40,10 +40,10 @@ def add_note_photo(note: Note, *, photo_id: UUID, processed_photo: ProcessedPhot
     with stage_files() as files:
         image = files.save("note-photos", "jpg", processed_photo.image)
         thumbnail = files.save("note-photos", "jpg", processed_photo.thumbnail)
-        _insert_photo(note, NotePhoto(id=photo_id, note=note, image=image, thumbnail=thumbnail))
+        insert_photo(note, NotePhoto(id=photo_id, note=note, image=image, thumbnail=thumbnail))
 
 
-def _insert_photo(stale_note: Note, photo: NotePhoto) -> None:
+def insert_photo(stale_note: Note, photo: NotePhoto) -> None:
     with account_transaction(stale_note.account_id):
         note = get_object_or_404(Note, id=stale_note.id)
         photo_ids = note.photo_ids

@@ -45,7 +45,7 @@ class NotePhotoView(APIView):
 
     @extend_schema(responses=JPEG_RESPONSES)
     def get(self, request: Request, note_id: UUID, photo_id: UUID) -> HttpResponseBase:
-        return build_media_response(request, _get_photo(request, note_id, photo_id).image, "image/jpeg")
+        return build_media_response(request, get_photo(request, note_id, photo_id).image, "image/jpeg")
 
     @extend_schema(request=NotePhotoUploadSerializer, responses={status.HTTP_204_NO_CONTENT: None})
     def put(self, request: Request, note_id: UUID, photo_id: UUID) -> Response:
@@ -59,8 +59,8 @@ class NotePhotoView(APIView):
 class NotePhotoThumbnailView(APIView):
     @extend_schema(responses=JPEG_RESPONSES)
     def get(self, request: Request, note_id: UUID, photo_id: UUID) -> HttpResponseBase:
-        return build_media_response(request, _get_photo(request, note_id, photo_id).thumbnail, "image/jpeg")
+        return build_media_response(request, get_photo(request, note_id, photo_id).thumbnail, "image/jpeg")
 
 
-def _get_photo(request: Request, note_id: UUID, photo_id: UUID) -> NotePhoto:
+def get_photo(request: Request, note_id: UUID, photo_id: UUID) -> NotePhoto:
     return get_object_or_404(NotePhoto, note__account=get_account(request), note_id=note_id, id=photo_id)

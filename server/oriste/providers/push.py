@@ -8,7 +8,7 @@ from django.utils.module_loading import import_string
 
 from oriste.providers.tls import get_ssl_context
 
-RING_SECONDS = 30
+CALL_PUSH_LIFETIME_SEC = 30
 GORUSH_IOS = 1
 GORUSH_ANDROID = 2
 
@@ -38,7 +38,7 @@ def get_push_backend() -> PushBackend:
 def build_android_call_options(message_type: str, event: dict[str, Any]) -> dict[str, Any]:
     """A data-only message: with a title or body, Android would show it instead of waking the app."""
     return {
-        "android": {"priority": "high", "ttl": f"{RING_SECONDS}s"},
+        "android": {"priority": "high", "ttl": f"{CALL_PUSH_LIFETIME_SEC}s"},
         "data": {"messageType": message_type, message_type: json.dumps(event)},
     }
 
@@ -66,7 +66,7 @@ class GorushBackend:
             options = {
                 "topic": f"{settings.IOS_BUNDLE_ID}.voip",
                 "push_type": "voip",
-                "expiration": int(time.time()) + RING_SECONDS,
+                "expiration": int(time.time()) + CALL_PUSH_LIFETIME_SEC,
                 "data": {"incomingCall": event},
             }
         else:

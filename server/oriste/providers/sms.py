@@ -12,7 +12,7 @@ from django.utils.module_loading import import_string
 
 from oriste.providers.tls import get_ssl_context
 
-SEND_TIMEOUT_SECONDS = 10
+SEND_TIMEOUT_SEC = 10
 KANNEL_CALLBACK_USERNAME = "kannel"
 KANNEL_CODING_UCS2 = 2
 KANNEL_REPORT_DELIVERED = 1
@@ -40,7 +40,7 @@ class OutgoingSms:
 
 class SmsBackend(Protocol):
     def send(self, sms: OutgoingSms) -> None:
-        """Submit `sms` whole, or raise SmsRefusedError or SmsOutcomeUnknownError."""
+        """Submits `sms` whole, or raises SmsRefusedError or SmsOutcomeUnknownError."""
 
 
 def get_sms_backend() -> SmsBackend:
@@ -70,7 +70,7 @@ class KannelBackend:
                 settings.KANNEL_URL,
                 headers=headers,
                 content=sms.body.encode(),
-                timeout=SEND_TIMEOUT_SECONDS,
+                timeout=SEND_TIMEOUT_SEC,
                 verify=get_ssl_context(),
             )
         except (httpx.ConnectError, httpx.ConnectTimeout) as error:

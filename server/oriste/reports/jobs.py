@@ -14,6 +14,8 @@ from oriste.core.transactions import account_transaction
 from oriste.reports.weekly import WEEK, compute_week_totals, get_week_start
 
 MONDAY_PUSH_TIME = timedelta(hours=8)
+# Each run handles a limited batch, so that Monday morning's reports never delay an SMS or a call's push.
+BATCH_SIZE = 50
 
 
 def get_due_week(zone_name: str) -> date:
@@ -48,10 +50,6 @@ def send_weekly_push(account_id: UUID, zone_name: str) -> None:
             body=body.format(totals.call_count, totals.appointment_count, format_money(totals.accepted_gross_cents)),
             path=f"/weekly-summary?week={week_start}",
         )
-
-
-# Each run handles a limited batch, so that Monday morning's reports never delay an SMS or a call's push.
-BATCH_SIZE = 50
 
 
 @shared_task

@@ -56,18 +56,18 @@ def count_calls_by_day(account: Account, week_start: date) -> list[DayCounts]:
 
 
 def compute_week_totals(account: Account, week_start: date) -> WeekTotals:
-    def in_week(field_name: str) -> Q:
+    def build_filter(field_name: str) -> Q:
         return build_week_filter(account, week_start, field_name)
 
     days = count_calls_by_day(account, week_start)
-    callbacks = Task.objects.filter(in_week("completed_at"), kind=TaskKind.CALLBACK, client__is_blocked=False)
+    callbacks = Task.objects.filter(build_filter("completed_at"), kind=TaskKind.CALLBACK, client__is_blocked=False)
     new_clients = Client.objects.filter(
-        in_week("created_at"), is_blocked=False, is_hidden_number=False, is_imported=False
+        build_filter("created_at"), is_blocked=False, is_hidden_number=False, is_imported=False
     )
-    appointments = Appointment.objects.filter(in_week("start_at")).exclude(status=AppointmentStatus.CANCELLED)
-    is_accepted = in_week("decided_at") & Q(status=QuoteStatus.ACCEPTED)
-    quote_totals = Quote.objects.filter(in_week("sent_at") | is_accepted).aggregate(
-        sent_quote_count=Count("id", filter=in_week("sent_at")),
+    appointments = Appointment.objects.filter(build_filter("start_at")).exclude(status=AppointmentStatus.CANCELLED)
+    is_accepted = build_filter("decided_at") & Q(status=QuoteStatus.ACCEPTED)
+    quote_totals = Quote.objects.filter(build_filter("sent_at") | is_accepted).aggregate(
+        sent_quote_count=Count("id", filter=build_filter("sent_at")),
         accepted_quote_count=Count("id", filter=is_accepted),
         accepted_gross_cents=Sum("gross_total_cents", filter=is_accepted, default=0),
     )

@@ -10,7 +10,7 @@ from oriste.accounts.devices import authenticate_device
 from oriste.accounts.models import Account
 from oriste.core.events import EventType, build_event, get_group_name
 
-AUTHENTICATION_TIMEOUT_SECONDS = 10
+AUTHENTICATION_TIMEOUT_SEC = 10
 CLOSE_BAD_MESSAGE = 4400
 CLOSE_UNAUTHENTICATED = 4401
 CLOSE_TIMEOUT = 4408
@@ -29,7 +29,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         self.timeout_task.cancel()
 
     async def close_after_timeout(self) -> None:
-        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SEC)
         await self.close(CLOSE_TIMEOUT)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any) -> None:

@@ -11,7 +11,7 @@ from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction, record_merge
 from oriste.tasks.models import Task, TaskKind
 
-_IMMUTABLE_FIELDS = {"kind", "source_call_id", "step_index"}
+IMMUTABLE_FIELDS = {"kind", "source_call_id", "step_index"}
 
 
 def open_callback_task(client: Client, *, call_id: UUID, missed_at: datetime) -> Task | None:
@@ -20,7 +20,7 @@ def open_callback_task(client: Client, *, call_id: UUID, missed_at: datetime) ->
         client.refresh_from_db()
         if client.is_hidden_number or client.was_contacted_since(missed_at):
             return None
-        task = _filter_open_callbacks(client.id).first() or Task(
+        task = filter_open_callbacks(client.id).first() or Task(
             account_id=client.account_id,
             client=client,
             kind=TaskKind.CALLBACK,
@@ -37,25 +37,11 @@ def complete_callback_task(client: Client, *, contacted_at: datetime) -> None:
     """Completes the open callback task, unless its last missed call came after `contacted_at`."""
     with account_transaction(client.account_id):
         record_contact(client, contacted_at=contacted_at)
-        task = _filter_open_callbacks(client.id).first()
+        task = filter_open_callbacks(client.id).first()
         if task is not None and contacted_at >= (task.last_missed_at or task.created_at):
             task.done = True
             task.completed_at = contacted_at
             task.save()
-
-
-def create_next_step_task(
-    client: Client, *, call_id: UUID, step_index: int, title: str, due_at: datetime | None = None
-) -> Task:
-    with account_transaction(client.account_id):
-        task, _ = Task.objects.get_or_create(
-            account_id=client.account_id,
-            kind=TaskKind.NEXT_STEP,
-            source_call_id=call_id,
-            step_index=step_index,
-            defaults={"client": client, "title": title, "due_at": due_at},
-        )
-        return task
 
 
 def create_follow_up_task(client: Client, *, quote_id: UUID, title: str, message_draft: str) -> Task:
@@ -79,39 +65,39 @@ def create_task(task: Task) -> None:
     """Saves the technician's new `task`. It replaces a task that another phone made for the same purpose."""
     if task.kind == TaskKind.FOLLOW_UP:
         raise RuleError("invalid_choice", "Only the server creates tasks of kind follow_up.", field="kind")
-    _save_task(task)
+    save_task(task)
 
 
 def update_task(task: Task, *, changes: dict[str, Any]) -> None:
     """Applies the technician's `changes`, which map field names to values."""
     for field_name, value in changes.items():
-        if field_name in _IMMUTABLE_FIELDS and value != getattr(task, field_name):
+        if field_name in IMMUTABLE_FIELDS and value != getattr(task, field_name):
             raise RuleError("read_only", f"{field_name} cannot be changed.", field=field_name)
         setattr(task, field_name, value)
-    _save_task(task)
+    save_task(task)
 
 
 def merge_open_callbacks(source: Client, target: Client) -> None:
     """Leaves one open callback task between two clients that are about to be merged."""
-    source_task = _filter_open_callbacks(source.id).first()
-    target_task = _filter_open_callbacks(target.id).first()
+    source_task = filter_open_callbacks(source.id).first()
+    target_task = filter_open_callbacks(target.id).first()
     if source_task is not None and target_task is not None:
-        _absorb_duplicate(target_task, source_task)
+        absorb_duplicate(target_task, source_task)
         target_task.save()
 
 
-def _save_task(task: Task) -> None:
-    _validate_task(task)
+def save_task(task: Task) -> None:
+    validate_task(task)
     with account_transaction(task.account_id):
-        if duplicate := _find_duplicate(task):
-            _absorb_duplicate(task, duplicate)
+        if duplicate := find_duplicate(task):
+            absorb_duplicate(task, duplicate)
         task.completed_at = (task.completed_at or timezone.now()) if task.done else None
         task.save()
         if task.client is not None and task.last_missed_at is not None:
             set_missed_call_returned(task.client, missed_at=task.last_missed_at, is_returned=task.done)
 
 
-def _validate_task(task: Task) -> None:
+def validate_task(task: Task) -> None:
     required_fields = {
         TaskKind.CALLBACK.value: ["client_id"],
         TaskKind.NEXT_STEP.value: ["title", "source_call_id", "step_index"],
@@ -121,13 +107,13 @@ def _validate_task(task: Task) -> None:
             raise RuleError("required", f"A task of kind {task.kind} needs {field_name}.", field=field_name)
 
 
-def _filter_open_callbacks(client_id: UUID | None) -> QuerySet[Task]:
+def filter_open_callbacks(client_id: UUID | None) -> QuerySet[Task]:
     return Task.objects.filter(client=client_id, kind=TaskKind.CALLBACK, done=False)
 
 
-def _find_duplicate(task: Task) -> Task | None:
+def find_duplicate(task: Task) -> Task | None:
     if task.kind == TaskKind.CALLBACK and not task.done:
-        return _filter_open_callbacks(task.client_id).exclude(id=task.id).first()
+        return filter_open_callbacks(task.client_id).exclude(id=task.id).first()
     if task.kind == TaskKind.NEXT_STEP:
         same_step = Task.objects.filter(
             account_id=task.account_id, kind=task.kind, source_call_id=task.source_call_id, step_index=task.step_index
@@ -136,7 +122,7 @@ def _find_duplicate(task: Task) -> Task | None:
     return None
 
 
-def _absorb_duplicate(task: Task, duplicate: Task) -> None:
+def absorb_duplicate(task: Task, duplicate: Task) -> None:
     # The duplicate was stored first, so it may carry the technician's later edits.
     task.title = duplicate.title or task.title
     task.due_at = duplicate.due_at or task.due_at

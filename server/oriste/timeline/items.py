@@ -13,7 +13,7 @@ from oriste.calls.models import Call, CallDirection
 from oriste.client_requests.models import ClientRequest
 from oriste.clients.models import Client
 from oriste.core.money import format_money
-from oriste.messaging.models import Message
+from oriste.messaging.models import Message, MessageDirection, MessageStatus, ScheduledMessageStatus
 from oriste.quotes.models import Quote
 
 TIME_FORMAT = "%a %Y-%m-%d %H:%M"
@@ -35,8 +35,8 @@ def describe_call(call: Call) -> str:
 
 
 def describe_message(message: Message) -> str:
-    sender = "client" if message.direction == "in" else "technician"
-    delivery = ", never delivered" if message.status == "failed" else ""
+    sender = "client" if message.direction == MessageDirection.IN else "technician"
+    delivery = ", never delivered" if message.status == MessageStatus.FAILED else ""
     return f"Message from the {sender}{delivery}: {message.body}"
 
 
@@ -66,7 +66,7 @@ def generate_items(client: Client, count_per_kind: int) -> Iterator[TimelineItem
         yield TimelineItem(quote.created_at, describe_quote(quote))
     for request in client.requests.order_by("-created_at")[:count_per_kind]:
         yield TimelineItem(request.created_at, describe_request(request))
-    pending_messages = client.scheduled_messages.filter(status="pending", message=None)
+    pending_messages = client.scheduled_messages.filter(status=ScheduledMessageStatus.PENDING, message=None)
     for scheduled in pending_messages.order_by("-created_at")[:count_per_kind]:
         send_at = format_local_time(scheduled.send_at, zone)
         yield TimelineItem(scheduled.created_at, f"Message scheduled for {send_at}, not sent yet: {scheduled.body}")

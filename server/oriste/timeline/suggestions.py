@@ -5,16 +5,14 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from oriste.clients.models import Client
+from oriste.messaging.segments import MAX_SMS_LENGTH
 from oriste.providers.language_model import Prompt, build_object_schema, get_language_model
 from oriste.providers.model_server import validate_reply
 from oriste.timeline.items import format_local_time, list_last_items
 
 ITEM_COUNT = 20
 SUGGESTION_TIMEOUT_SEC = 45
-MAX_SUGGESTION_LENGTH = 612
-SUGGESTION_SCHEMA = build_object_schema(
-    {"text": {"type": "string", "minLength": 1, "maxLength": MAX_SUGGESTION_LENGTH}}
-)
+SUGGESTION_SCHEMA = build_object_schema({"text": {"type": "string", "minLength": 1, "maxLength": MAX_SMS_LENGTH}})
 INSTRUCTIONS = """\
 You draft the next SMS from a trade technician to a client. The user message names both, then lists their history, \
 oldest first. Answer the client's latest message or call.
@@ -24,7 +22,7 @@ It is now {now}."""
 
 
 class SuggestionReplySerializer(serializers.Serializer[Any]):
-    text = serializers.CharField(max_length=MAX_SUGGESTION_LENGTH)
+    text = serializers.CharField(max_length=MAX_SMS_LENGTH)
 
 
 def shorten_lines(lines: list[str], character_limit: int) -> list[str]:

@@ -2,7 +2,6 @@ import logging
 from datetime import timedelta
 from typing import Any
 
-from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.decorators import action
@@ -11,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from oriste.clients.models import Client
+from oriste.core.database import release_connection
 from oriste.core.openapi import ErrorEnvelopeSerializer
 from oriste.core.rate_limits import enforce_rate_limit
 from oriste.core.serializers import CamelCaseSerializer
@@ -42,9 +42,7 @@ class TimelineViewSet(AccountViewSet[Client]):
         client = self.get_object()
         enforce_rate_limit(f"suggestion:{client.account_id}", limit=HOURLY_SUGGESTION_LIMIT, window=timedelta(hours=1))
         prompt = build_suggestion_prompt(client)
-        # A slow model must not hold one of the pool's connections.
-        if not connection.in_atomic_block:
-            connection.close()
+        release_connection()
         try:
             return Response({"text": request_suggestion(prompt)})
         except ModelError as error:

@@ -21,12 +21,12 @@ def start_on_sunday(time_machine):
 
 @pytest.fixture
 def book_visit(api, account):
-    def book(*, phone="+306940000101", **fields):
+    def book_appointment(*, phone="+306940000101", **fields):
         client = ClientFactory(account=account, phones=[phone])
         defaults = {"clientId": client.id, "startAt": TUESDAY_10, "durationMin": 60, "reminderOffsetMin": 1440}
         return api.post("/appointments", defaults | fields).json()
 
-    return book
+    return book_appointment
 
 
 @pytest.fixture

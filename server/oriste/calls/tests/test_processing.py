@@ -33,23 +33,23 @@ def store_audio(call, client_file=None):
 
 @pytest.fixture
 def upload_audio(commit):
-    def upload(call, client_file=None):
+    def store_and_process_audio(call, client_file=None):
         with commit():
             store_audio(call, client_file)
         return Call.objects.filter(id=call.id).first()
 
-    return upload
+    return store_and_process_audio
 
 
 @pytest.fixture
 def sweep_after(commit, time_machine):
-    def sweep(delay, call):
+    def run_recovery_job(delay, call):
         time_machine.move_to(timezone.now() + delay)
         with commit():
             recover_overdue_calls()
         call.refresh_from_db()
 
-    return sweep
+    return run_recovery_job
 
 
 @pytest.fixture

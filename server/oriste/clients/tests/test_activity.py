@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from oriste.clients.activity import clear_preview, record_activity, refresh_preview
-from oriste.clients.models import PREVIEW_MAX_LENGTH, ActivityKind
+from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind
 from oriste.clients.services import get_or_create_client
 from oriste.clients.tests.factories import ClientFactory
 
@@ -36,7 +36,7 @@ def test_preview_is_one_short_line(client):
     record_item(client, text="πρώτη\nγραμμή " + "α" * 500)
 
     assert client.preview_text.startswith("πρώτη γραμμή")
-    assert len(client.preview_text) == PREVIEW_MAX_LENGTH
+    assert len(client.preview_text) == MAX_PREVIEW_LENGTH
 
 
 def test_refresh_rewrites_the_preview_without_reordering(client):

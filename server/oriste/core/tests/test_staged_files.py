@@ -14,11 +14,11 @@ def save_file(files):
 
 @pytest.fixture
 def sweep_after_timeout(time_machine):
-    def sweep():
+    def run_deletion_job():
         time_machine.move_to(timezone.now() + STAGING_TIMEOUT)
         delete_due_files()
 
-    return sweep
+    return run_deletion_job
 
 
 def test_kept_file_stays(sweep_after_timeout):

@@ -60,7 +60,7 @@ def test_refused_connection_is_a_refusal(settings):
 
 
 def test_missing_reply_is_an_unknown_outcome(settings, monkeypatch):
-    monkeypatch.setattr("oriste.providers.sms.SEND_TIMEOUT_SECONDS", 0.2)
+    monkeypatch.setattr("oriste.providers.sms.SEND_TIMEOUT_SEC", 0.2)
     with socket.create_server(("127.0.0.1", 0)) as silent_server:
         settings.KANNEL_URL = f"http://127.0.0.1:{silent_server.getsockname()[1]}"
 

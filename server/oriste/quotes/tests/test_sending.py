@@ -10,14 +10,14 @@ from oriste.quotes.lifecycle import record_client_decision
 from oriste.quotes.tests.factories import create_draft_quote, create_sent_quote, get_stored_status
 
 
-def send(api, quote, channel="sms"):
+def post_send_request(api, quote, channel="sms"):
     return api.post(f"/quotes/{quote.id}/send", {"channel": channel, "message": "Η προσφορά μας:"})
 
 
 def test_sms_carries_the_message_and_the_link(api, account):
     quote = create_draft_quote(account)
 
-    response = send(api, quote)
+    response = post_send_request(api, quote)
 
     assert response.json()["status"] == "sent"
     assert [(sms["to"], sms["body"]) for sms in get_sent("sms")] == [
@@ -26,7 +26,7 @@ def test_sms_carries_the_message_and_the_link(api, account):
 
 
 def test_viber_locks_the_quote_and_sends_no_sms(api, account):
-    response = send(api, create_draft_quote(account), channel="viber_share")
+    response = post_send_request(api, create_draft_quote(account), channel="viber_share")
 
     assert response.json()["status"] == "sent"
     assert get_sent("sms") == []
@@ -35,16 +35,16 @@ def test_viber_locks_the_quote_and_sends_no_sms(api, account):
 def test_refused_sms_leaves_the_quote_a_draft(api, account):
     quote = create_draft_quote(account, client=ClientFactory(account=account, phones=["+302100000199"]))
 
-    assert get_error_code(send(api, quote)) == "no_mobile"
+    assert get_error_code(post_send_request(api, quote)) == "no_mobile"
     assert get_stored_status(quote) == "draft"
 
 
 def test_sending_again_does_not_extend_the_validity(api, account):
     quote = create_draft_quote(account)
-    first_expiry = send(api, quote).json()["expiresAt"]
+    first_expiry = post_send_request(api, quote).json()["expiresAt"]
 
     with time_machine.travel(timedelta(days=2)):
-        assert send(api, quote).json()["expiresAt"] == first_expiry
+        assert post_send_request(api, quote).json()["expiresAt"] == first_expiry
 
     assert len(get_sent("sms")) == 2
 
@@ -53,7 +53,7 @@ def test_expired_quote_cannot_be_sent_again(api, account):
     quote = create_sent_quote(account, valid_days=1)
 
     with time_machine.travel(timedelta(days=3)):
-        assert get_error_code(send(api, quote)) == "quote_closed"
+        assert get_error_code(post_send_request(api, quote)) == "quote_closed"
 
 
 def test_quote_is_valid_to_the_end_of_its_last_local_day_across_the_clock_change(account):

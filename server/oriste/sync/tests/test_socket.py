@@ -9,28 +9,28 @@ from oriste.sync.consumers import EventConsumer
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-TIMEOUT_SECONDS = 20
+TIMEOUT_SEC = 20
 
 
 @pytest.fixture
 async def socket():
     communicator = WebsocketCommunicator(EventConsumer.as_asgi(), "/ws")
-    await communicator.connect(TIMEOUT_SECONDS)
+    await communicator.connect(TIMEOUT_SEC)
     yield communicator
-    await communicator.disconnect(timeout=TIMEOUT_SECONDS)
+    await communicator.disconnect(timeout=TIMEOUT_SEC)
 
 
 async def send_message(socket, message):
     await socket.send_json_to(message)
-    return await socket.receive_json_from(TIMEOUT_SECONDS)
+    return await socket.receive_json_from(TIMEOUT_SEC)
 
 
 async def get_close_code(socket):
-    return (await socket.receive_output(TIMEOUT_SECONDS))["code"]
+    return (await socket.receive_output(TIMEOUT_SEC))["code"]
 
 
 @database_sync_to_async
-def publish(account, event_type):
+def publish_test_event(account, event_type):
     with account_transaction(account.id):
         publish_event(account.id, event_type)
 
@@ -46,7 +46,7 @@ async def test_write_announces_its_version(socket, api):
 
     response = await database_sync_to_async(api.post)("/tasks", {"title": "Κλήση"})
 
-    assert (await socket.receive_json_from(TIMEOUT_SECONDS))["version"] == int(response["X-Sync-Version"])
+    assert (await socket.receive_json_from(TIMEOUT_SEC))["version"] == int(response["X-Sync-Version"])
 
 
 async def test_heartbeat_reports_a_change_whose_event_was_lost(socket, api, events):
@@ -62,10 +62,10 @@ async def test_event_reaches_only_its_own_account(socket, api, account, event_ty
     await database_sync_to_async(other_api.post)("/tasks", {"title": "Κλήση"})
     await send_message(socket, {"token": api.token})
 
-    await publish(other_api.device.account, event_type)
-    await publish(account, event_type)
+    await publish_test_event(other_api.device.account, event_type)
+    await publish_test_event(account, event_type)
 
-    event = await socket.receive_json_from(TIMEOUT_SECONDS)
+    event = await socket.receive_json_from(TIMEOUT_SEC)
     assert (event["type"], event["version"]) == (event_type, 1)
 
 

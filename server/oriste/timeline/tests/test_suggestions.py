@@ -26,22 +26,22 @@ def client(account):
 
 
 @pytest.fixture
-def suggest(api, client, model_servers):
+def post_suggestion_request(api, client, model_servers):
     model_servers.complete = lambda data: {"text": "Έρχομαι αύριο."}
     return lambda: api.post(f"/clients/{client.id}/reply-suggestion")
 
 
 @pytest.fixture
-def get_item_lines(suggest, model_servers):
+def get_item_lines(post_suggestion_request, model_servers):
     def suggest_and_get_item_lines():
-        suggest()
+        post_suggestion_request()
         return model_servers.prompt_data[0].splitlines()[2:]
 
     return suggest_and_get_item_lines
 
 
-def test_suggestion_is_returned_and_nothing_is_sent(suggest):
-    assert suggest().json() == {"text": "Έρχομαι αύριο."}
+def test_suggestion_is_returned_and_nothing_is_sent(post_suggestion_request):
+    assert post_suggestion_request().json() == {"text": "Έρχομαι αύριο."}
     assert not Message.objects.exists()
 
 
@@ -96,12 +96,14 @@ def test_prompt_holds_nothing_of_another_client(account, get_item_lines):
     assert get_item_lines() == []
 
 
-def test_long_items_are_cut_to_fit_the_input_limit_and_short_ones_stay_whole(client, suggest, model_servers, settings):
+def test_long_items_are_cut_to_fit_the_input_limit_and_short_ones_stay_whole(
+    client, post_suggestion_request, model_servers, settings
+):
     settings.LANGUAGE_MODEL_INPUT_LIMIT = 2000
     CallFactory.create_batch(19, client=client, started_at=START, summary="α" * 600)
     MessageFactory(client=client, created_at=add_minutes(1), body="Πότε έρχεστε;")
 
-    suggest()
+    post_suggestion_request()
 
     [data] = model_servers.prompt_data
     assert len(data) <= 2000
@@ -110,19 +112,19 @@ def test_long_items_are_cut_to_fit_the_input_limit_and_short_ones_stay_whole(cli
 
 
 @pytest.mark.parametrize("reply", [None, {}, {"text": " "}, {"text": "α" * 613}])
-def test_model_failure_or_unusable_text_gets_503(api, suggest, model_servers, reply):
+def test_model_failure_or_unusable_text_gets_503(api, post_suggestion_request, model_servers, reply):
     model_servers.complete = lambda data: reply
     api.raise_request_exception = False
 
-    response = suggest()
+    response = post_suggestion_request()
 
     assert (response.status_code, get_error_code(response)) == (503, "suggestion_unavailable")
 
 
-def test_request_beyond_the_hourly_limit_gets_429(suggest, monkeypatch):
+def test_request_beyond_the_hourly_limit_gets_429(post_suggestion_request, monkeypatch):
     monkeypatch.setattr(views, "HOURLY_SUGGESTION_LIMIT", 2)
 
-    assert [suggest().status_code for _ in range(3)] == [200, 200, 429]
+    assert [post_suggestion_request().status_code for _ in range(3)] == [200, 200, 429]
 
 
 def test_another_accounts_client_is_not_found(api):
