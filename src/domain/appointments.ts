@@ -4,8 +4,8 @@ import { addMonths } from 'date-fns/addMonths';
 import { isWeekend } from 'date-fns/isWeekend';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
+import { MINUTE_MS } from './timeUnits';
 
-export const MINUTE_MS = 60_000;
 export const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 480;
 export const HOUR_OFFSET_MIN = 60;

@@ -4,10 +4,10 @@ import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { findVisitsBetween, getEndTime, type Visit } from './appointments';
+import { MINUTES_PER_DAY, parseMinuteOfDay } from './timeUnits';
 import { getInstant, getWallClock } from './wallClock';
 import { getOpenIntervals, type Schedule } from './workingHours';
 
-export const MINUTES_PER_DAY = 24 * 60;
 /** A shorter visit is drawn at this length, so that its name fits and it can be tapped. */
 const MIN_BLOCK_MIN = 30;
 
@@ -60,8 +60,7 @@ export function findVisitsOnDay<Item extends Visit>(visits: readonly Item[], day
 export function getMinuteOfDay(time: number, day: Day): number {
   if (time <= day.start) return 0;
   if (time >= day.end) return MINUTES_PER_DAY;
-  const [hours = 0, minutes = 0] = getWallClock(time, day.timeZone).time.split(':').map(Number);
-  return hours * 60 + minutes;
+  return parseMinuteOfDay(getWallClock(time, day.timeZone).time);
 }
 
 /** Time off has no start date, so it would otherwise close every past day. */

@@ -19,7 +19,3 @@ export interface ClientDetails {
 export function parsePhoneNumbers(texts: string[]): string[] {
   return [...new Set(texts.flatMap((text) => parsePhoneNumber(text) ?? []))];
 }
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}

@@ -1,12 +1,7 @@
-import {
-  CLIENT_FIELD_MAX_LENGTHS,
-  type ClientDetails,
-  collapseWhitespace,
-  emailSchema,
-  parsePhoneNumbers,
-} from './clientDetails';
+import { CLIENT_FIELD_MAX_LENGTHS, type ClientDetails, emailSchema, parsePhoneNumbers } from './clientDetails';
 import { MAX_PHONE_COUNT } from './clients';
 import { suggestSalutation } from './salutation';
+import { collapseWhitespace } from './text';
 
 /** An entry of the phone's contact book, as it was typed there. */
 export interface DeviceContact {

@@ -1,25 +1,23 @@
 import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS } from './timeUnits';
 
 // Every TZDate operation queries Intl several times, and Intl is a slow polyfill on Hermes.
 // These functions serve list rows, so they query it once per day and cache the offset.
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 
 const offsetsByZoneAndDay = new Map<string, number>();
 
 function getOffsetAtUtcMidnight(epochDay: number, timeZone: string): number {
   const key = `${timeZone}/${epochDay}`;
-  const offset = offsetsByZoneAndDay.get(key) ?? tzOffset(timeZone, new Date(epochDay * MILLISECONDS_PER_DAY));
+  const offset = offsetsByZoneAndDay.get(key) ?? tzOffset(timeZone, new Date(epochDay * DAY_MS));
   offsetsByZoneAndDay.set(key, offset);
   return offset;
 }
 
 function getOffsetMs(instant: number, timeZone: string): number {
-  const epochDay = Math.floor(instant / MILLISECONDS_PER_DAY);
+  const epochDay = Math.floor(instant / DAY_MS);
   const offset = getOffsetAtUtcMidnight(epochDay, timeZone);
   const hasClockChange = offset !== getOffsetAtUtcMidnight(epochDay + 1, timeZone);
-  return (hasClockChange ? tzOffset(timeZone, new Date(instant)) : offset) * MILLISECONDS_PER_MINUTE;
+  return (hasClockChange ? tzOffset(timeZone, new Date(instant)) : offset) * MINUTE_MS;
 }
 
 /** Returns the `date` (yyyy-MM-dd) and `time` (HH:mm) of `instant` (epoch milliseconds) in `timeZone`. */
@@ -30,7 +28,7 @@ export function getWallClock(instant: number, timeZone: string): { date: string;
 
 /** Returns the instant at which clocks in `timeZone` show `minutes` past the midnight of `date` (yyyy-MM-dd). */
 export function getInstant(date: string, minutes: number, timeZone: string): number {
-  const wallClockAsUtc = Date.parse(date) + minutes * MILLISECONDS_PER_MINUTE;
+  const wallClockAsUtc = Date.parse(date) + minutes * MINUTE_MS;
   const estimate = wallClockAsUtc - getOffsetMs(wallClockAsUtc, timeZone);
   return wallClockAsUtc - getOffsetMs(estimate, timeZone);
 }

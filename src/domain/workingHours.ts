@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { MINUTES_PER_DAY, parseMinuteOfDay } from './timeUnits';
 
 import { getInstant, getWallClock } from './wallClock';
 
@@ -32,12 +33,7 @@ export type OpenStatus =
 
 type Interval = { start: number; end: number };
 
-const MINUTES_PER_DAY = 24 * 60;
 const LOOKAHEAD_DAY_COUNT = 14;
-
-function parseMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
 
 export function getTimeRanges({ start, end, secondStart, secondEnd }: DayHours): { start: string; end: string }[] {
   return secondStart && secondEnd
@@ -51,8 +47,8 @@ export function getTimeRanges({ start, end, secondStart, secondEnd }: DayHours):
 /** Returns the intervals of `day` in minutes from its midnight. */
 function getMinuteIntervals(day: DayHours): Interval[] {
   return getTimeRanges(day).map(({ start, end }) => ({
-    start: parseMinutes(start),
-    end: parseMinutes(end) + (end < start ? MINUTES_PER_DAY : 0),
+    start: parseMinuteOfDay(start),
+    end: parseMinuteOfDay(end) + (end < start ? MINUTES_PER_DAY : 0),
   }));
 }
 

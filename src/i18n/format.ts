@@ -8,6 +8,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { el } from 'date-fns/locale/el';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseMinuteOfDay } from '../domain/timeUnits';
 
 import { getInstant, getWallClock } from '../domain/wallClock';
 import { i18n, type Language } from './index';
@@ -107,8 +108,7 @@ export function createFormat(language: Language, timeZone: string) {
 
   /** Converts a wall-clock `date` (yyyy-MM-dd) and `time` (HH:mm) to an ISO 8601 timestamp in UTC. */
   function toInstant(date: string, time = '00:00'): string {
-    const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
-    return new Date(getInstant(date, hours * 60 + minutes, timeZone)).toISOString();
+    return new Date(getInstant(date, parseMinuteOfDay(time), timeZone)).toISOString();
   }
 
   return {

@@ -1,13 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Row } from '../api/types';
 import { getClientSearchKey, getUnreadCount } from '../domain/clients';
 import { createSearchKey, createSearchMatcher } from '../domain/search';
+import type { Client } from './clients';
 import type { RootState } from './rootReducer';
 import { selectRows } from './selectors';
 import { compareItems, toCallItems, toMessageItems, toNoteItems, type TimelineItem } from './timeline';
 
-type Client = Row<'clients'>;
 export type InboxFilter = 'all' | 'unread' | 'missed';
 export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 'note' }>;
 
@@ -34,6 +33,11 @@ export const selectThreadsByFilter = createSelector(
       missed: all.filter((client) => client.hasMissedCall),
     };
   },
+);
+
+export const selectUnreadThreadCount = createSelector(
+  (state: RootState) => selectRows(state, 'clients'),
+  (clients) => clients.filter((client) => getUnreadCount(client) > 0).length,
 );
 
 export function getItemText(item: SearchableItem): string {

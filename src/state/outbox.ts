@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { CollectionName, Row } from '../api/types';
+import { pickChangedFields } from '../domain/changedFields';
 import { selectCurrentId, selectRow } from './selectors';
 import type { AppStore } from './store';
 import { entriesAdded, type NewEntry } from './sync/outboxSlice';
@@ -55,13 +56,8 @@ export function createOutbox(store: AppStore): Outbox {
       store.dispatch(entriesAdded(entries));
     },
     update(collection, rowId, changes) {
-      const row: Record<string, unknown> = selectRow(store.getState(), collection, rowId) ?? {};
-      const changed = Object.entries(changes).filter(
-        ([field, value]) => JSON.stringify(value) !== JSON.stringify(row[field]),
-      );
-      store.dispatch(
-        entriesAdded([buildEntry('update', collection, getCurrentId(rowId), Object.fromEntries(changed))]),
-      );
+      const changedFields = pickChangedFields<object>(selectRow(store.getState(), collection, rowId) ?? {}, changes);
+      store.dispatch(entriesAdded([buildEntry('update', collection, getCurrentId(rowId), changedFields)]));
     },
     remove(collection, rowId) {
       store.dispatch(entriesAdded([buildEntry('delete', collection, getCurrentId(rowId), {})]));

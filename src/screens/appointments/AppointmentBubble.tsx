@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../domain/text';
 
 import type { Appointment } from '../../state/appointments';
 import { useIsPending } from '../../state/hooks';
 import { CardBubble, Row, StatusChip, useFormat } from '../../ui';
-import { formatVisitTime, joinDetails, STATUS_TONES } from './appointmentText';
+import { formatVisitTime, STATUS_TONES } from './appointmentText';
 
 export function AppointmentBubble({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation(['calendar', 'common']);

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { MINUTE_MS } from '../../domain/appointments';
+import { HOUR_MS } from '../../domain/timeUnits';
 import { useRow } from '../../state/hooks';
 import { AppointmentEditor } from './AppointmentEditor';
 import { MissingAppointmentScreen } from './MissingAppointmentScreen';
 
 const DEFAULT_DURATION_MIN = 60;
-const HOUR_MS = 60 * MINUTE_MS;
 
 type NewAppointmentParams = { clientId?: string; startAt?: string; address?: string; note?: string };
 

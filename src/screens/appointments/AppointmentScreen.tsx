@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Row as StoredRow } from '../../api/types';
 import { getSmsPhone } from '../../domain/clients';
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import { joinDetails } from '../../domain/text';
 import type { Appointment } from '../../state/appointments';
 import { useIsPending, useRow } from '../../state/hooks';
 import { useOutbox } from '../../state/useOutbox';
@@ -26,7 +27,7 @@ import {
 } from '../../ui';
 import { useCallBlocker, useStartCall } from '../call/useStartCall';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
-import { formatVisitTime, joinDetails, STATUS_TONES } from './appointmentText';
+import { formatVisitTime, STATUS_TONES } from './appointmentText';
 import { DetailRow } from './DetailRow';
 import { MissingAppointmentScreen } from './MissingAppointmentScreen';
 import { ReminderStatus } from './ReminderStatus';

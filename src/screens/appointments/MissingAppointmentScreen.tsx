@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 
 export function MissingAppointmentScreen() {
   const { t } = useTranslation('calendar');

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getEndTime } from '../../domain/appointments';
 import { findVisitsOnDay, getDay } from '../../domain/calendar';
+import { joinDetails } from '../../domain/text';
 import { selectScheduledAppointments, type Appointment } from '../../state/appointments';
 import { useAppSelector } from '../../state/hooks';
 import { Button, Card, IconTile, spacing, Text, Touchable, useFormat, useNow } from '../../ui';
-import { joinDetails, useClientName } from './appointmentText';
+import { useClientName } from '../clients/useClientName';
 import { useAppointmentDrafts } from './useAppointmentDrafts';
 
 function AppointmentCard({ appointment, hasStarted }: { appointment: Appointment; hasStarted: boolean }) {

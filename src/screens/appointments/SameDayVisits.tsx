@@ -6,7 +6,8 @@ import { findVisitsOnDay, getDay } from '../../domain/calendar';
 import { selectBookedAppointments, type Appointment } from '../../state/appointments';
 import { useAppSelector } from '../../state/hooks';
 import { Banner, Column, Icon, Row, Text, useFormat } from '../../ui';
-import { formatVisitTime, useClientName } from './appointmentText';
+import { useClientName } from '../clients/useClientName';
+import { formatVisitTime } from './appointmentText';
 
 function VisitRow({ appointment, isOverlapping }: { appointment: Appointment; isOverlapping: boolean }) {
   const format = useFormat();

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { DAY_OFFSET_MIN, HOUR_OFFSET_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from '../../domain/appointments';
-import { collapseWhitespace } from '../../domain/clientDetails';
+import { collapseWhitespace } from '../../domain/text';
 
 export const MAX_NOTE_LENGTH = 2000;
 

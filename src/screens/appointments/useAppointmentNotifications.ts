@@ -2,7 +2,8 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { MINUTE_MS } from '../../domain/appointments';
+import { joinDetails } from '../../domain/text';
+import { HOUR_MS, MINUTE_MS } from '../../domain/timeUnits';
 import { useServices } from '../../services/context';
 import { selectScheduledAppointments } from '../../state/appointments';
 import { useAppSelector, useIsCacheLoaded } from '../../state/hooks';
@@ -10,8 +11,7 @@ import { selectRow } from '../../state/selectors';
 import { useSignOutCleanup } from '../../state/useSession';
 import { useFormat, useNow } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
-import { usePermission } from '../permissions/usePermission';
-import { joinDetails } from './appointmentText';
+import { usePermission } from '../common/usePermission';
 
 const NOTICE_MIN = 30;
 /** iOS keeps only the next 64 notifications. Later visits are scheduled as earlier ones pass. */
@@ -24,7 +24,7 @@ export function useAppointmentNotifications(): void {
   const format = useFormat();
   const isCacheLoaded = useIsCacheLoaded();
   const isPermitted = usePermission('notifications').status === 'granted';
-  const now = useNow(60 * MINUTE_MS);
+  const now = useNow(HOUR_MS);
   const scheduledAppointments = useAppSelector(selectScheduledAppointments);
   const appointments = useMemo(
     () => scheduledAppointments.filter(({ startAt }) => Date.parse(startAt) > now).slice(0, MAX_NOTIFICATION_COUNT),

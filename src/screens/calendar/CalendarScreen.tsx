@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 
 import { findVisitsBetween } from '../../domain/appointments';
 import { findVisitsOnDay, getDay, shiftDay, type Day } from '../../domain/calendar';
+import { joinDetails } from '../../domain/text';
 import { selectBookedAppointments } from '../../state/appointments';
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
 import {
@@ -21,7 +22,6 @@ import {
   useFormat,
   useNow,
 } from '../../ui';
-import { joinDetails } from '../appointments/appointmentText';
 import { DayGrid } from './DayGrid';
 import { Swipeable } from './Swipeable';
 import { WeekAgenda } from './WeekAgenda';

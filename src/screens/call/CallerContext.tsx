@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinDetails } from '../../domain/text';
 
 import { selectNextAppointment } from '../../state/appointments';
 import { selectLastSummarizedCall } from '../../state/calls/selectors';
@@ -24,7 +25,7 @@ export function CallerContext({ clientId }: { clientId: string }) {
 
   const lines: { icon: IconName; text: string }[] = [];
   if (appointment) {
-    const text = [format.relativeDayTime(appointment.startAt), appointment.address].filter(Boolean).join(' · ');
+    const text = joinDetails(format.relativeDayTime(appointment.startAt), appointment.address);
     lines.push({ icon: 'appointment', text });
   }
   if (quote) {

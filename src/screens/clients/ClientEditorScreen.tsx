@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Client } from '../../state/clients';
 import { useEditedRow } from '../../state/useEditedRow';
 import { Button, Card, FormScreen, goBack, haptics, Screen, Text, useUnsavedChangesGuard } from '../../ui';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { ClientActions } from './ClientActions';
 import { ClientFields } from './ClientFields';
 import { getClientDisplayName } from './getClientDisplayName';
-import { MissingRowScreen } from './MissingRowScreen';
 import { useClientForm, type ClientPrefill } from './useClientForm';
 
 /** Also closes the deleted client's thread, which lies under the editor. */

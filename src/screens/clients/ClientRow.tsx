@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import { joinDetails } from '../../domain/text';
 import type { Client } from '../../state/clients';
 import { useIsPending } from '../../state/hooks';
 import { Avatar, ListRow } from '../../ui';
@@ -25,7 +26,7 @@ export const ClientRow = memo(function ClientRow({ client, onPress }: ClientRowP
   return (
     <ListRow
       title={getClientDisplayName(client)}
-      subtitle={status?.label ?? (details.filter(Boolean).join(' · ') || t('noPhone'))}
+      subtitle={status?.label ?? (joinDetails(...details) || t('noPhone'))}
       subtitleIcon={status?.icon}
       subtitleColor={status?.color}
       leading={<Avatar name={client.name} />}

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { collapseWhitespace, emailSchema, parsePhoneNumbers, type ClientDetails } from '../../domain/clientDetails';
+import { emailSchema, parsePhoneNumbers, type ClientDetails } from '../../domain/clientDetails';
 import { formatPhoneNumber, parsePhoneNumber } from '../../domain/phoneNumbers';
+import { collapseWhitespace } from '../../domain/text';
 
 type ClientFormSchema = ReturnType<typeof createClientFormSchema>;
 export type ClientFormValues = z.input<ClientFormSchema>;

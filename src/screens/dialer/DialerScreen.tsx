@@ -9,7 +9,7 @@ import { useAccount } from '../../state/hooks';
 import { Banner, Screen } from '../../ui';
 import { useStartCall } from '../call/useStartCall';
 import { ClientPicker } from '../clients/ClientPicker';
-import { usePermission } from '../permissions/usePermission';
+import { usePermission } from '../common/usePermission';
 import { MatchingClients, RecentCalls } from './DialerSuggestions';
 import { DialPad } from './DialPad';
 

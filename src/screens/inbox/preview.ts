@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { Row } from '../../api/types';
 import type { Format } from '../../i18n/format';
+import type { Client } from '../../state/clients';
 import type { ColorName, IconName } from '../../ui';
 
-type Client = Row<'clients'>;
 type PreviewKind = Exclude<Client['previewKind'], ''>;
 
 interface PreviewStyle {

@@ -8,7 +8,7 @@ import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { splitLinks } from '../../domain/textLinks';
 import { showToast, useDialogs } from '../../ui';
 import { useStartCall } from '../call/useStartCall';
-import { useCopyText } from './useCopyText';
+import { useCopyText } from '../common/useCopyText';
 
 type LinkProps = { text: string; target: string; onLongPress: () => void };
 

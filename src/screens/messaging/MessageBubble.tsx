@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
+import { joinDetails } from '../../domain/text';
 import { translateErrorCode } from '../../i18n';
 import { useIsOnline } from '../../state/hooks';
 import { useCommand } from '../../state/useCommand';
 import { Bubble, Button, showToast, Text, useDialogs, useFormat, type IconName } from '../../ui';
+import { useCopyText } from '../common/useCopyText';
 import { LinkedText } from './LinkedText';
-import { useCopyText } from './useCopyText';
 
 type Message = Row<'messages'>;
 
@@ -37,7 +38,7 @@ export function MessageBubble({ message }: { message: Message }) {
     <Bubble
       direction={message.direction}
       text={<LinkedText text={message.body} onLongPress={copyBody} />}
-      meta={details.filter(Boolean).join(' · ')}
+      meta={joinDetails(...details)}
       metaIcon={isOutgoingSms ? statusIcons[message.status] : undefined}
       failed={message.status === 'failed'}
       onLongPress={copyBody}

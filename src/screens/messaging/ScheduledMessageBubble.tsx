@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
 import { Bubble, Text, useFormat } from '../../ui';
-import { useCopyText } from './useCopyText';
+import { useCopyText } from '../common/useCopyText';
 
 export function ScheduledMessageBubble({ scheduledMessage }: { scheduledMessage: Row<'scheduledMessages'> }) {
   const { t } = useTranslation(['scheduled', 'messaging']);

@@ -6,7 +6,7 @@ import type { Client } from '../../state/clients';
 import { useEditedRow } from '../../state/useEditedRow';
 import { Button, Card, FormScreen, FieldError, haptics, TextField, useDialogs, useUnsavedChangesGuard } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { NotePhotoButtons } from './NotePhotoButtons';
 import { useNoteDraft } from './useNoteDraft';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PermissionName } from '../../services/permissions';
 import { Button, EmptyState } from '../../ui';
-import { usePermission } from '../permissions/usePermission';
+import { usePermission } from '../common/usePermission';
 import { StepScreen, type Step } from './StepScreen';
 
 type PermissionStepProps = { name: PermissionName; steps?: readonly Step[]; onDone: () => void };

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { computeLineAmounts } from '../../domain/quoteTotals';
 import type { QuoteLine } from '../../state/quotes';
 import { Button, FormTextField, IconButton, Row, Sheet, useDialogs, useFormat } from '../../ui';
+import { PresetField } from '../common/PresetField';
 import { DecimalField } from './DecimalField';
 import { LineSuggestions } from './LineSuggestions';
-import { PresetField } from './PresetField';
 import {
   createLineSchema,
   MAX_DESCRIPTION_LENGTH,

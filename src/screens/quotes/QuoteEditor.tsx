@@ -20,7 +20,7 @@ import {
   useDialogs,
   useUnsavedChangesGuard,
 } from '../../ui';
-import { PresetField } from './PresetField';
+import { PresetField } from '../common/PresetField';
 import { createQuoteSchema, DEFAULT_VALID_DAYS, MAX_NOTES_LENGTH, type QuoteContent } from './quoteForms';
 import { QuoteLinesCard } from './QuoteLinesCard';
 import { QuoteTotals } from './QuoteTotals';

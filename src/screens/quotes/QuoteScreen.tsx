@@ -10,7 +10,7 @@ import { entryDiscarded } from '../../state/sync/outboxSlice';
 import { useOutbox } from '../../state/useOutbox';
 import { goBack } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { QuoteDetails } from './QuoteDetails';
 import { QuoteEditor } from './QuoteEditor';
 import type { QuoteContent } from './quoteForms';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '../../state/hooks';
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { ScheduledMessageForm } from './ScheduledMessageForm';
 
 /** Starts from the client's draft. The text is no route parameter, because the router would decode `%20` in its links. */

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Row } from '../../api/types';
+import { joinDetails } from '../../domain/text';
 import { useAppSelector, useIsCacheLoaded, useRefresh, useRow } from '../../state/hooks';
 import { selectScheduledMessages } from '../../state/messaging';
 import {
@@ -86,7 +87,7 @@ const ScheduledMessageRow = memo(function ScheduledMessageRow({ scheduledMessage
     <ListRow
       leading={<IconTile {...appearances[status]} />}
       title={getClientDisplayName(client)}
-      overline={details.filter(Boolean).join(' · ')}
+      overline={joinDetails(...details)}
       overlineColor={appearances[status].tone}
       subtitle={body}
       subtitleLines={2}

@@ -5,7 +5,7 @@ import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { useServices } from '../../services/context';
 import { useAccount } from '../../state/hooks';
 import { Button, Card, IconTile, Row, spacing, Text } from '../../ui';
-import { useCopyText } from '../messaging/useCopyText';
+import { useCopyText } from '../common/useCopyText';
 
 export function BusinessNumberCard() {
   const { t } = useTranslation(['settings', 'common']);

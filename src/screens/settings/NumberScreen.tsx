@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../state/hooks';
 import { Icon, MenuGroup, MenuItem, Screen, spacing } from '../../ui';
+import { useCopyText } from '../common/useCopyText';
 import { BusinessNumberCard } from './BusinessNumberCard';
-import { useCopyText } from '../messaging/useCopyText';
 
 /** Returns the call-forwarding service codes, in the order shown. A landline's keypad has no plus sign. */
 function getForwardingCodes(businessNumber: string) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../ui';
-import { usePermission } from '../permissions/usePermission';
+import { usePermission } from '../common/usePermission';
 
 export function PermissionBanner({ name }: { name: 'microphone' | 'notifications' }) {
   const { t } = useTranslation('settings');

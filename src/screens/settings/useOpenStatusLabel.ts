@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../../domain/timeUnits';
 
 import { getOpenStatus } from '../../domain/workingHours';
 import { useAccount } from '../../state/hooks';
 import { useFormat, useNow } from '../../ui';
-
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Returns a label such as "Open until 17:00", which follows the clock. */
 export function useOpenStatusLabel(): string {
@@ -15,7 +14,7 @@ export function useOpenStatusLabel(): string {
   const now = useNow();
   const status = useMemo(() => getOpenStatus(account, now), [account, now]);
   const formatBoundary = (instant: number): string =>
-    format.pattern(instant, instant - now < MILLISECONDS_PER_DAY ? 'HH:mm' : 'EEE HH:mm');
+    format.pattern(instant, instant - now < DAY_MS ? 'HH:mm' : 'EEE HH:mm');
 
   switch (status.kind) {
     case 'timeOff':

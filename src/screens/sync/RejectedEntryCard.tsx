@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CollectionName } from '../../api/types';
+import { joinDetails } from '../../domain/text';
 import { listTypedTexts } from '../../domain/typedTexts';
 import { translateErrorCode, type Namespace } from '../../i18n';
 import { useServices } from '../../services/context';
@@ -29,7 +30,6 @@ import {
   useFormat,
   type IconName,
 } from '../../ui';
-import { joinDetails } from '../appointments/appointmentText';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
 
 const COLLECTIONS = {

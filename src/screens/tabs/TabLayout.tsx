@@ -1,18 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { getUnreadCount } from '../../domain/clients';
 import { useAppSelector } from '../../state/hooks';
-import type { RootState } from '../../state/rootReducer';
-import { selectRows } from '../../state/selectors';
+import { selectUnreadThreadCount } from '../../state/inbox';
 import { selectOpenTaskCount } from '../../state/tasks';
 import { Icon, TabBar } from '../../ui';
-
-const selectUnreadThreadCount = createSelector(
-  (state: RootState) => selectRows(state, 'clients'),
-  (clients) => clients.filter((client) => getUnreadCount(client) > 0).length,
-);
 
 export function TabLayout() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { pickChangedFields } from '../../domain/changedFields';
-import { collapseWhitespace } from '../../domain/clientDetails';
+import { collapseWhitespace } from '../../domain/text';
 import { buildNewTask, type Task } from '../../state/tasks';
 import { useEditedRow } from '../../state/useEditedRow';
 import { useOutbox } from '../../state/useOutbox';
@@ -21,7 +21,7 @@ import {
   useUnsavedChangesGuard,
 } from '../../ui';
 import { ClientPickerField } from '../clients/ClientPickerField';
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { DueDateField } from './DueDateField';
 import { TASK_TITLE_MAX_LENGTH } from './useCallTasks';
 

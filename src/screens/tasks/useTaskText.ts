@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../domain/text';
 
 import type { Client } from '../../state/clients';
 import { useIsPending } from '../../state/hooks';
@@ -38,7 +39,7 @@ export function useTaskText(task: Task, client: Client | undefined, now: number)
   const status = getStatus();
   return {
     title: isCallback ? clientName : task.title,
-    subtitle: [!isCallback && clientName, status.text].filter(Boolean).join(' · '),
+    subtitle: joinDetails(!isCallback && clientName, status.text),
     subtitleColor: status.color,
   };
 }

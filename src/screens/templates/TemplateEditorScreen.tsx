@@ -24,7 +24,7 @@ import {
   useDialogs,
   useUnsavedChangesGuard,
 } from '../../ui';
-import { MissingRowScreen } from '../clients/MissingRowScreen';
+import { MissingRowScreen } from '../common/MissingRowScreen';
 import { TemplatePreview } from './TemplatePreview';
 
 const MAX_TITLE_LENGTH = 60;

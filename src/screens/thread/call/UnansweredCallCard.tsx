@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../../api/types';
 import { formatPhoneNumber } from '../../../domain/phoneNumbers';
+import { getClientNumber } from '../../../state/calls/selectors';
 import { Button, CardBubble, useFormat } from '../../../ui';
 import { useCallBlocker, useStartCall } from '../../call/useStartCall';
 import { useCallbackReminder } from '../../tasks/useCallTasks';
@@ -28,7 +29,7 @@ export function UnansweredCallCard({ call }: { call: Call }) {
   const startCall = useStartCall();
   const callBlocker = useCallBlocker();
   const isIncoming = call.direction === 'in';
-  const phoneNumber = isIncoming ? call.fromNumber : call.toNumber;
+  const phoneNumber = getClientNumber(call);
   const detailKey = getDetailKey(call);
 
   return (
