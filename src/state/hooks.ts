@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { Api } from '../api/client';
-import type { Account, CollectionName, Row, ServerEvent } from '../api/types';
+import type { Account, CollectionName, Row } from '../api/types';
 import { useServices } from '../services/context';
 import type { RootState } from './rootReducer';
 import { useRuntime } from './RuntimeProvider';
@@ -79,12 +79,4 @@ export function useRefresh(): { isRefreshing: boolean; refresh: () => Promise<vo
   }
 
   return { isRefreshing, refresh };
-}
-
-export function useServerEvent(type: ServerEvent['type'], listener: (event: ServerEvent) => void): void {
-  const runtime = useRuntime();
-  const handleEvent = useEffectEvent((event: ServerEvent) => {
-    if (event.type === type) listener(event);
-  });
-  useEffect(() => runtime.onServerEvent((event) => handleEvent(event)), [runtime]);
 }

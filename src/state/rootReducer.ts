@@ -2,11 +2,18 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { activeCallSlice } from './calls/activeCallSlice';
 import { photoUploadsSlice } from './photoUploads';
+import { repliesSlice } from './repliesSlice';
 import { sessionSlice } from './sessionSlice';
 import { cacheSlice } from './sync/cacheSlice';
 import { outboxSlice } from './sync/outboxSlice';
 
-/** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
-export const rootReducer = combineSlices(sessionSlice, cacheSlice, outboxSlice, activeCallSlice, photoUploadsSlice);
+export const rootReducer = combineSlices(
+  sessionSlice,
+  cacheSlice,
+  outboxSlice,
+  activeCallSlice,
+  photoUploadsSlice,
+  repliesSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,6 +1,5 @@
 import { createApi, readData, type Api } from '../api/client';
 import { requireApiError, type ApiError } from '../api/errors';
-import type { ServerEvent } from '../api/types';
 import type { Services } from '../services/context';
 import type { Credentials } from '../services/tokenStore';
 import { createCallController, type CallController } from './calls/callController';
@@ -27,14 +26,8 @@ export interface Runtime {
   signIn(credentials: Credentials): Promise<void>;
   /** Revokes the token and erases everything that the app stored. */
   signOut(): Promise<void>;
-  onServerEvent(listener: (event: ServerEvent) => void): Unsubscribe;
   /** Registers the removal of cached data outside the key-value storage. It also runs when the token is revoked. */
   onSignOut(cleanup: Cleanup): Unsubscribe;
-}
-
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
 }
 
 async function runCleanup(cleanup: Cleanup): Promise<void> {
@@ -48,7 +41,6 @@ async function runCleanup(cleanup: Cleanup): Promise<void> {
 export function createRuntime(services: Services): Runtime {
   const { network, permissions, softphone, storage, systemCallUi, tokenStore, uploadFiles } = services;
   const store = createStore();
-  const eventListeners = new Set<(event: ServerEvent) => void>();
   const cleanups = new Set<Cleanup>();
   let engine: SyncEngine | null = null;
 
@@ -63,8 +55,7 @@ export function createRuntime(services: Services): Runtime {
 
   function startSession(credentials: Credentials): void {
     store.dispatch(sessionStarted(credentials));
-    const onEvent = (event: ServerEvent) => eventListeners.forEach((listener) => listener(event));
-    engine = startSyncEngine({ store, storage, network, credentials, getApi, onEvent });
+    engine = startSyncEngine({ store, storage, network, credentials, getApi });
   }
 
   async function endSession(eraseData: () => Promise<void>): Promise<void> {
@@ -121,7 +112,9 @@ export function createRuntime(services: Services): Runtime {
         await eraseCachedData();
         await removeKeys(storage, await storage.getAllKeys());
       }),
-    onServerEvent: (listener) => addListener(eventListeners, listener),
-    onSignOut: (cleanup) => addListener(cleanups, cleanup),
+    onSignOut(cleanup) {
+      cleanups.add(cleanup);
+      return () => void cleanups.delete(cleanup);
+    },
   };
 }

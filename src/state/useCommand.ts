@@ -10,7 +10,6 @@ export interface Command<Arguments extends unknown[], Data> {
   run(...commandArguments: Arguments): Promise<CommandResult<Data>>;
   isRunning: boolean;
   error: ApiError | null;
-  reset(): void;
 }
 
 /** An online-only write. `request` must take everything that can differ between two runs as its arguments. */
@@ -37,5 +36,5 @@ export function useCommand<Arguments extends unknown[], Data>(
     return result;
   }
 
-  return { run, isRunning: runningCount > 0, error, reset: () => setError(null) };
+  return { run, isRunning: runningCount > 0, error };
 }

@@ -7,7 +7,6 @@ import { useApi } from './hooks';
 export interface Query<Data> {
   data: Data | undefined;
   error: ApiError | null;
-  isLoading: boolean;
   refetch(): void;
 }
 
@@ -18,15 +17,14 @@ interface Outcome<Data> {
   error?: ApiError;
 }
 
-/** Reads something that is not synced. It fetches again when `key` changes, and not at all while `key` is null. */
-export function useQuery<Data>(key: string | null, request: (api: Api) => Promise<ApiReply<Data>>): Query<Data> {
+/** Reads something that is not synced. It fetches again when `key` changes. */
+export function useQuery<Data>(key: string, request: (api: Api) => Promise<ApiReply<Data>>): Query<Data> {
   const api = useApi();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Data>>();
   const fetchData = useEffectEvent(() => readData(request(api)));
 
   useEffect(() => {
-    if (key === null) return;
     let isCurrent = true;
     fetchData().then(
       (data) => isCurrent && setOutcome({ key, attempt, data }),
@@ -41,7 +39,6 @@ export function useQuery<Data>(key: string | null, request: (api: Api) => Promis
   return {
     data: outcome?.key === key ? outcome.data : undefined,
     error: (isSettled && outcome.error) || null,
-    isLoading: key !== null && !isSettled,
     refetch: () => setAttempt((count) => count + 1),
   };
 }

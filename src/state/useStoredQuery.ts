@@ -1,35 +1,14 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { ApiError, requireApiError } from '../api/errors';
 import { useServices } from '../services/context';
 import { useAccount, useAppSelector, useAppStore, useIsOnline } from './hooks';
-import { rootReducer, type RootState } from './rootReducer';
+import { replyFetched, replyRestored, type StoredReply } from './repliesSlice';
 import { selectOptionalAccount } from './selectors';
 import { getStorageLayout } from './sync/storageLayout';
 
-type StoredReply<Data = unknown> = { data: Data; fetchedAt: number };
-type ReplyAction = PayloadAction<{ key: string; reply: StoredReply }>;
-
 const OFFLINE_ERROR = new ApiError(0, 'offline');
-
-const repliesSlice = createSlice({
-  name: 'replies',
-  initialState: {} as Record<string, StoredReply>,
-  reducers: {
-    replyFetched(state, { payload }: ReplyAction) {
-      state[payload.key] = payload.reply;
-    },
-    replyRestored(state, { payload }: ReplyAction) {
-      state[payload.key] ??= payload.reply;
-    },
-  },
-}).injectInto(rootReducer);
-
-function selectReply(state: RootState & { replies?: Record<string, StoredReply> }, key: string) {
-  return repliesSlice.selectSlice(state)[key];
-}
 
 export interface StoredQuery<Data> {
   data: Data | undefined;
@@ -50,13 +29,12 @@ export function useStoredQuery<Data>(key: string, fetchData: () => Promise<Data>
   const accountId = useAccount().id;
   const isOnline = useIsOnline();
   const storageKey = getStorageLayout(accountId).replyPrefix + key;
-  const reply = useAppSelector((state) => selectReply(state, storageKey)) as StoredReply<Data> | undefined;
+  const reply = useAppSelector((state) => state.replies[storageKey]) as StoredReply<Data> | undefined;
   const [errorsByKey, setErrorsByKey] = useState<Record<string, ApiError | undefined>>({});
 
   useEffect(() => {
     void storage.multiGet([storageKey]).then(([pair]) => {
-      if (pair?.[1])
-        store.dispatch(repliesSlice.actions.replyRestored({ key: storageKey, reply: JSON.parse(pair[1]) }));
+      if (pair?.[1]) store.dispatch(replyRestored({ key: storageKey, reply: JSON.parse(pair[1]) }));
     });
   }, [storage, storageKey, store]);
 
@@ -65,7 +43,7 @@ export function useStoredQuery<Data>(key: string, fetchData: () => Promise<Data>
       // A reply that arrives after sign-out must not be written to the erased storage.
       if (selectOptionalAccount(store.getState())?.id !== accountId) return;
       const fetchedReply = { data, fetchedAt: Date.now() };
-      store.dispatch(repliesSlice.actions.replyFetched({ key: storageKey, reply: fetchedReply }));
+      store.dispatch(replyFetched({ key: storageKey, reply: fetchedReply }));
       setErrorsByKey((errors) => ({ ...errors, [key]: undefined }));
       await storage.multiSet([[storageKey, JSON.stringify(fetchedReply)]]);
     },

@@ -18,7 +18,6 @@ type BubbleProps = {
   meta?: string;
   metaIcon?: IconName;
   failed?: boolean;
-  highlighted?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Rendered under the bubble. */
@@ -32,7 +31,6 @@ export function Bubble({
   meta,
   metaIcon,
   failed,
-  highlighted,
   onPress,
   onLongPress,
   children,
@@ -47,7 +45,6 @@ export function Bubble({
     isOnPrimary && styles.primary,
     variant === 'scheduled' && styles.scheduled,
     failed && styles.failed,
-    highlighted && styles.highlighted,
   ];
   const content = (
     <>
@@ -84,7 +81,6 @@ type CardBubbleProps = {
   titleColor?: ColorName;
   subtitle?: string;
   trailing?: ReactNode;
-  highlighted?: boolean;
   /** Applies to the icon and titles only, so `trailing` and `children` may hold controls. */
   onPress?: () => void;
   children?: ReactNode;
@@ -98,7 +94,6 @@ export function CardBubble({
   titleColor,
   subtitle,
   trailing,
-  highlighted,
   onPress,
   children,
 }: CardBubbleProps) {
@@ -120,7 +115,7 @@ export function CardBubble({
   );
   return (
     <View style={[styles.line, styles[direction]]}>
-      <View style={[styles.bubble, styles.card, styles[`${direction}Corner`], highlighted && styles.highlighted]}>
+      <View style={[styles.bubble, styles.card, styles[`${direction}Corner`]]}>
         <Row>
           {onPress ? (
             <Touchable hitSlop={spacing.sm} onPress={() => onPress()} style={styles.heading}>
@@ -170,7 +165,6 @@ const useStyles = createStyles((colors) => ({
     boxShadow: 'none',
   },
   failed: { backgroundColor: colors.errorContainer },
-  highlighted: { boxShadow: `0 0 0 2px ${colors.warning}` },
   card: { width: '90%', maxWidth: 380, gap: spacing.sm + 2, paddingVertical: spacing.md },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },

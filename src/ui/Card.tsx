@@ -5,21 +5,18 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, shadows, spacing } from './tokens';
-import { Touchable } from './Touchable';
 
 type CardProps = {
   title?: string;
   trailing?: ReactNode;
-  label?: string;
-  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
-export function Card({ title, trailing, label, onPress, style, children }: CardProps) {
+export function Card({ title, trailing, style, children }: CardProps) {
   const styles = useStyles();
-  const content = (
-    <>
+  return (
+    <View style={[styles.card, style]}>
       {!!title && (
         <Row justify="space-between" wrap>
           <Text role="heading" variant="heading" color="accent" style={styles.title}>
@@ -29,14 +26,7 @@ export function Card({ title, trailing, label, onPress, style, children }: CardP
         </Row>
       )}
       {children}
-    </>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress} style={[styles.card, style]}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={[styles.card, style]}>{content}</View>
+    </View>
   );
 }
 

@@ -73,17 +73,13 @@ export function ValueBox({ value, placeholder, icon = 'expand', invalid }: Value
 }
 
 type SelectFieldProps = Omit<FieldProps, 'children'> &
-  Omit<ValueBoxProps, 'invalid'> & { disabled?: boolean; onPress: () => void };
+  Pick<ValueBoxProps, 'value' | 'placeholder'> & { onPress: () => void };
 
-export function SelectField({ value, placeholder, icon, disabled, onPress, ...fieldProps }: SelectFieldProps) {
+export function SelectField({ value, placeholder, onPress, ...fieldProps }: SelectFieldProps) {
   return (
     <Field {...fieldProps}>
-      <Touchable
-        label={[fieldProps.label, value || placeholder].filter(Boolean).join(': ')}
-        disabled={disabled}
-        onPress={() => onPress()}
-      >
-        <ValueBox value={value} placeholder={placeholder} icon={icon} invalid={!!fieldProps.error} />
+      <Touchable label={[fieldProps.label, value || placeholder].filter(Boolean).join(': ')} onPress={() => onPress()}>
+        <ValueBox value={value} placeholder={placeholder} invalid={!!fieldProps.error} />
       </Touchable>
     </Field>
   );

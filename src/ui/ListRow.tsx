@@ -28,12 +28,10 @@ type ListRowProps = {
   /** Rendered outside the row's touch target, so it may be a control. */
   trailing?: ReactNode;
   emphasized?: boolean;
-  titleLines?: number;
   subtitleLines?: number;
   /** Must contain `title`, `meta` and `subtitle` in that order, so that voice control finds the row. */
   label?: string;
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function ListRow({
@@ -49,11 +47,9 @@ export function ListRow({
   badgeCount = 0,
   trailing,
   emphasized,
-  titleLines = 1,
   subtitleLines = 1,
   label,
   onPress,
-  onLongPress,
 }: ListRowProps) {
   const styles = useStyles();
   const contentStyle = [styles.content, !!leading && styles.indented];
@@ -65,7 +61,7 @@ export function ListRow({
         </Text>
       )}
       <Row>
-        <Text variant="headline" numberOfLines={titleLines} style={[styles.fill, emphasized && styles.emphasized]}>
+        <Text variant="headline" numberOfLines={1} style={[styles.fill, emphasized && styles.emphasized]}>
           {title}
         </Text>
         {!!meta && (
@@ -88,8 +84,8 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {!!leading && <View style={styles.leading}>{leading}</View>}
-      {onPress || onLongPress ? (
-        <Touchable label={label} onPress={onPress} onLongPress={onLongPress} style={contentStyle}>
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
@@ -100,14 +96,13 @@ export function ListRow({
   );
 }
 
-export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
+export function SectionHeader({ title }: { title: string }) {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.sectionHeader]}>
       <Text role="heading" variant="heading" color="accent" style={styles.fill}>
         {title}
       </Text>
-      {trailing}
     </View>
   );
 }

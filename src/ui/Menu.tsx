@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from './Badge';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { SectionHeader } from './ListRow';
@@ -30,7 +29,6 @@ type MenuItemProps = {
   label: string;
   description?: string;
   value?: string;
-  badgeCount?: number;
   destructive?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -38,17 +36,7 @@ type MenuItemProps = {
   trailing?: ReactNode;
 };
 
-export function MenuItem({
-  icon,
-  label,
-  description,
-  value,
-  badgeCount = 0,
-  destructive,
-  disabled,
-  onPress,
-  trailing,
-}: MenuItemProps) {
+export function MenuItem({ icon, label, description, value, destructive, disabled, onPress, trailing }: MenuItemProps) {
   const styles = useStyles();
   const hasChevron = onPress && !destructive && trailing === undefined;
   const content = (
@@ -69,7 +57,6 @@ export function MenuItem({
           {value}
         </Text>
       )}
-      <Badge count={badgeCount} />
       {hasChevron ? <Icon name="next" size={18} color="outline" /> : trailing}
     </>
   );
@@ -77,7 +64,7 @@ export function MenuItem({
     <View style={styles.surface}>
       {onPress ? (
         <Touchable
-          label={[label, description, value, badgeCount].filter(Boolean).join(', ')}
+          label={[label, description, value].filter(Boolean).join(', ')}
           disabled={disabled}
           onPress={() => onPress()}
           style={styles.item}

@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
-export function Spinner({ color = 'accent', size = 'small' }: { color?: ColorName; size?: 'small' | 'large' }) {
+export function Spinner({ color = 'accent' }: { color?: ColorName }) {
   const { t } = useTranslation();
   const colors = useColors();
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={size} />;
+  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
 }

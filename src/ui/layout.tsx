@@ -26,9 +26,9 @@ export function Column({ gap = 'md', style, children }: ColumnProps) {
   return <View style={[{ gap: spacing[gap] }, style]}>{children}</View>;
 }
 
-export function Divider({ inset }: { inset?: number | boolean }) {
+export function Divider() {
   const styles = useStyles();
-  return <View style={[styles.divider, { marginLeft: inset === true ? spacing.lg : inset || 0 }]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -2,7 +2,6 @@ import { AppState } from 'react-native';
 
 import type { Api } from '../../api/client';
 import { createEventSocket } from '../../api/eventSocket';
-import type { ServerEvent } from '../../api/types';
 import type { Network } from '../../services/network';
 import type { Storage } from '../../services/storage';
 import type { Credentials } from '../../services/tokenStore';
@@ -26,12 +25,10 @@ interface SyncEngineOptions {
   network: Network;
   credentials: Credentials;
   getApi: (idempotencyKey?: string) => Api;
-  onEvent: (event: ServerEvent) => void;
 }
 
 /** Keeps the store, the storage and the server in step for the length of one session. */
-export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { store, storage, network, credentials, getApi } = options;
+export function startSyncEngine({ store, storage, network, credentials, getApi }: SyncEngineOptions): SyncEngine {
   const abortController = new AbortController();
   const { signal } = abortController;
   const persistence = startPersistence(store, storage, credentials.accountId);
@@ -49,7 +46,6 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     onEvent(event) {
       // A version below the cached one means that the server was restored from a backup.
       if (event.version !== store.getState().cache.checkpoint.version) void pull();
-      options.onEvent(event);
     },
     onDisconnect: () => store.dispatch(connectionChanged('offline')),
     // The pull's 401 says whether the token expired or was revoked.
