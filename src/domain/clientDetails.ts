@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { parsePhoneNumber } from './phoneNumbers';
 
-export const CLIENT_FIELD_MAX_LENGTHS = { name: 120, salutation: 120, email: 254, address: 300, notes: 5000 };
+export const MAX_CLIENT_FIELD_LENGTHS = { name: 120, salutation: 120, email: 254, address: 300, notes: 5000 };
 
-export const emailSchema = z.email().max(CLIENT_FIELD_MAX_LENGTHS.email);
+export const emailSchema = z.email().max(MAX_CLIENT_FIELD_LENGTHS.email);
 
 export interface ClientDetails {
   name: string;

@@ -1,4 +1,4 @@
-import { CLIENT_FIELD_MAX_LENGTHS, type ClientDetails, emailSchema, parsePhoneNumbers } from './clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails, emailSchema, parsePhoneNumbers } from './clientDetails';
 import { MAX_PHONE_COUNT } from './clients';
 import { suggestSalutation } from './salutation';
 import { collapseWhitespace } from './text';
@@ -64,13 +64,13 @@ export function planImport(candidates: ImportCandidate[], clientPhones: Readonly
 }
 
 function buildClientDetails(candidate: ImportCandidate, phones: string[]): ClientDetails {
-  const name = truncateText(candidate.name, CLIENT_FIELD_MAX_LENGTHS.name);
+  const name = truncateText(candidate.name, MAX_CLIENT_FIELD_LENGTHS.name);
   return {
     name,
-    salutation: truncateText(suggestSalutation(name), CLIENT_FIELD_MAX_LENGTHS.salutation),
+    salutation: truncateText(suggestSalutation(name), MAX_CLIENT_FIELD_LENGTHS.salutation),
     phones,
     email: emailSchema.safeParse(candidate.email.trim()).data ?? '',
-    address: truncateText(collapseWhitespace(candidate.address), CLIENT_FIELD_MAX_LENGTHS.address),
+    address: truncateText(collapseWhitespace(candidate.address), MAX_CLIENT_FIELD_LENGTHS.address),
     notes: '',
   };
 }

@@ -19,9 +19,9 @@ export const DEFAULT_TIME_ZONE = 'Europe/Athens';
 export type Instant = string | number | Date;
 export type Format = ReturnType<typeof createFormat>;
 
-const dateLocales = { el, en: enGB };
-const weekdayWidths = { long: 'wide', short: 'abbreviated', narrow: 'short' } as const;
-const relativeDayKeys: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+const DATE_LOCALES = { el, en: enGB };
+const WEEKDAY_WIDTHS = { long: 'wide', short: 'abbreviated', narrow: 'short' } as const;
+const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
   0: 'today',
   1: 'tomorrow',
@@ -30,7 +30,7 @@ const relativeDayKeys: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
 /** Creates the formatters for `language`. Each one shows an instant as wall-clock time in `timeZone`. */
 export function createFormat(language: Language, timeZone: string) {
   const t = i18n.getFixedT(language, 'common');
-  const locale = dateLocales[language];
+  const locale = DATE_LOCALES[language];
   const currencyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
 
   const toZoned = (instant: Instant): TZDate => new TZDate(new Date(instant).getTime(), timeZone);
@@ -56,7 +56,7 @@ export function createFormat(language: Language, timeZone: string) {
   }
 
   function formatRelativeDay(instant: Instant, { inline = false } = {}): string {
-    const key = relativeDayKeys[countDaysFromToday(instant)];
+    const key = RELATIVE_DAY_KEYS[countDaysFromToday(instant)];
     if (!key) return formatWeekdayDate(instant);
     return inline ? t(key).toLowerCase() : t(key);
   }
@@ -102,8 +102,8 @@ export function createFormat(language: Language, timeZone: string) {
   }
 
   /** `weekday` 0 is Monday. */
-  function formatWeekday(weekday: number, width: keyof typeof weekdayWidths = 'long'): string {
-    return locale.localize.day(((weekday + 1) % 7) as Day, { width: weekdayWidths[width] });
+  function formatWeekday(weekday: number, width: keyof typeof WEEKDAY_WIDTHS = 'long'): string {
+    return locale.localize.day(((weekday + 1) % 7) as Day, { width: WEEKDAY_WIDTHS[width] });
   }
 
   /** Converts a wall-clock `date` (yyyy-MM-dd) and `time` (HH:mm) to an ISO 8601 timestamp in UTC. */

@@ -42,7 +42,7 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-const sharedErrorKeys: Record<string, keyof typeof el.errors> = {
+const SHARED_ERROR_KEYS: Record<string, keyof typeof el.errors> = {
   offline: 'network',
   network_error: 'network',
   required: 'required',
@@ -61,6 +61,6 @@ const sharedErrorKeys: Record<string, keyof typeof el.errors> = {
 
 /** Translates an API error code, preferring the `errors.<code>` key of `namespace` to the shared text. */
 export function translateErrorCode(code: string, namespace: Namespace = 'common'): string {
-  const sharedMessage = i18n.t(sharedErrorKeys[code] ?? 'generic', { ns: 'errors' });
+  const sharedMessage = i18n.t(SHARED_ERROR_KEYS[code] ?? 'generic', { ns: 'errors' });
   return i18n.t(`errors.${code}`, { ns: namespace, defaultValue: sharedMessage });
 }

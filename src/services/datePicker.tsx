@@ -26,13 +26,13 @@ export interface DatePicker {
   Trigger: ComponentType<DatePickerTriggerProps>;
 }
 
-const valuePatterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 // A day without a clock change, on which every wall-clock time exists.
 const REFERENCE_DATE = new Date(2027, 0, 15);
 
 function parseValue(value: string | undefined, mode: 'date' | 'time'): Date | undefined {
-  return value ? parse(value, valuePatterns[mode], REFERENCE_DATE) : undefined;
+  return value ? parse(value, VALUE_PATTERNS[mode], REFERENCE_DATE) : undefined;
 }
 
 function SystemPickerTrigger({
@@ -51,7 +51,7 @@ function SystemPickerTrigger({
 
   function commitValue(date: Date): void {
     setSheetValue(undefined);
-    onChange(format(date, valuePatterns[mode]));
+    onChange(format(date, VALUE_PATTERNS[mode]));
   }
 
   function openPicker(): void {

@@ -45,7 +45,7 @@ export function createDeviceSystemCallUi(): SystemCallUi {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Runs native events and app requests one at a time, so that each sees the sessions of those before it. */
-  function enqueue(operation: () => Promise<void> | void): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void> | void): Promise<void> {
     const result = lastOperation.then(operation);
     lastOperation = Promise.allSettled([result]);
     return result;
@@ -56,14 +56,14 @@ export function createDeviceSystemCallUi(): SystemCallUi {
   }
 
   function updateSession(callId: string, operation: (session: Session) => Promise<void>): Promise<void> {
-    return enqueue(() => {
+    return enqueueOperation(() => {
       const session = findSession(callId);
       return session && operation(session);
     });
   }
 
   function handleEvent(sessionId: string, handler: (session: Session) => Promise<void> | void): void {
-    void enqueue(() => {
+    void enqueueOperation(() => {
       const session = sessionsById.get(sessionId);
       return session && handler(session);
     });
@@ -101,10 +101,10 @@ export function createDeviceSystemCallUi(): SystemCallUi {
       emit = handler;
       // Before JavaScript runs, the library drops `SessionAdded` and queues only the last `IncomingCallReported`
       // and `CallAnswered`, which carry no call details.
-      void enqueue(addActiveSession);
+      void enqueueOperation(addActiveSession);
       const subscriptions = [
-        Calls.addCallSessionAddedListener(({ session }) => void enqueue(() => addIncomingSession(session))),
-        Calls.addIncomingCallReportedListener(() => void enqueue(addActiveSession)),
+        Calls.addCallSessionAddedListener(({ session }) => void enqueueOperation(() => addIncomingSession(session))),
+        Calls.addIncomingCallReportedListener(() => void enqueueOperation(addActiveSession)),
         Calls.addCallAnsweredListener(({ id, requestId }) =>
           handleEvent(id, (session) => {
             session.isAnswered = true;
@@ -158,7 +158,7 @@ export function createDeviceSystemCallUi(): SystemCallUi {
 
     async showIncomingCall(call) {
       if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, VOIP_PUSH_TIMEOUT_MS));
-      await enqueue(async () => {
+      await enqueueOperation(async () => {
         await addActiveSession();
         if (findSession(call.id) || endedCallIds.has(call.id)) return;
         await Calls.reportIncomingCall({
@@ -170,10 +170,10 @@ export function createDeviceSystemCallUi(): SystemCallUi {
       });
     },
 
-    showOutgoingCall: (call) => enqueue(() => startOutgoingSession(call)),
+    showOutgoingCall: (call) => enqueueOperation(() => startOutgoingSession(call)),
 
     answerCall: (call) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await addActiveSession();
         const session = findSession(call.id);
         // Audio runs only inside a system call. When none rang (the push is late, or Do Not Disturb refused it),

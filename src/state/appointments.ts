@@ -13,7 +13,7 @@ export const selectBookedAppointments = createSelector(
   (appointments) =>
     appointments
       .filter((appointment) => appointment.status !== 'cancelled')
-      .sort((left, right) => (left.startAt + left.id < right.startAt + right.id ? -1 : 1)),
+      .sort((first, second) => (first.startAt + first.id < second.startAt + second.id ? -1 : 1)),
 );
 
 export const selectScheduledAppointments = createSelector([selectBookedAppointments], (appointments) =>

@@ -1,7 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { activeCallSlice } from './calls/activeCallSlice';
-import { photoUploadsSlice } from './photoUploads';
+import { photoUploadsSlice } from './photoUploadsSlice';
 import { repliesSlice } from './repliesSlice';
 import { sessionSlice } from './sessionSlice';
 import { cacheSlice } from './sync/cacheSlice';

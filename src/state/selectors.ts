@@ -15,7 +15,7 @@ function hasSameElements(left: readonly unknown[], right: readonly unknown[]): b
 }
 
 /** Keeps the previous array while its elements are the same, so that dependent selectors do not run again. */
-const stableArrayOptions = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameElements } };
+const STABLE_ARRAY_OPTIONS = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameElements } };
 
 const selectEntries = (state: RootState) => state.outbox.entries;
 
@@ -32,7 +32,7 @@ const getTableSelector = weakMapMemoize((collection: string) => {
     [selectEntries, (state: RootState) => state.outbox.isEditingRejected],
     (entries, isEditingRejected) =>
       entries.filter((entry) => entry.collection === collection && isShown(entry, isEditingRejected)),
-    stableArrayOptions,
+    STABLE_ARRAY_OPTIONS,
   );
   const selectConfirmedTable = (state: RootState) => state.cache.tables[collection] ?? EMPTY_TABLE;
   return createSelector([selectConfirmedTable, selectShownEntries], applyEntries);
@@ -41,7 +41,7 @@ const getTableSelector = weakMapMemoize((collection: string) => {
 const selectClientIds = createSelector(
   [getTableSelector('clients')],
   (table) => Object.values(table).flatMap((bucket) => Object.keys(bucket)),
-  stableArrayOptions,
+  STABLE_ARRAY_OPTIONS,
 );
 const selectClientIdSet = createSelector([selectClientIds], (clientIds) => new Set(clientIds));
 
@@ -49,7 +49,7 @@ const getRowsSelector = weakMapMemoize((collection: string) =>
   createSelector(
     [getTableSelector(collection), selectClientIdSet],
     (table, clientIds) => listRows(table).filter((row) => !row.clientId || clientIds.has(row.clientId)),
-    stableArrayOptions,
+    STABLE_ARRAY_OPTIONS,
   ),
 );
 
@@ -110,7 +110,7 @@ export const selectUnsentEntries = createSelector([selectEntries], (entries) => 
 export const selectRejectedEntries = createSelector(
   [selectEntries],
   (entries) => entries.filter((entry) => entry.status === 'rejected'),
-  stableArrayOptions,
+  STABLE_ARRAY_OPTIONS,
 );
 
 const selectPendingRowIds = createSelector(

@@ -1,4 +1,4 @@
-import { selectPhotoUploads } from './photoUploads';
+import { selectPhotoUploads } from './photoUploadsSlice';
 import type { RootState } from './rootReducer';
 
 /** Counts the writes and photos that exist only on this phone. */

@@ -12,7 +12,7 @@ type ControlColors = { foreground: ColorName; container?: ColorName };
 
 const COMPACT_HEIGHT = 36;
 
-const buttonColors = {
+const BUTTON_COLORS = {
   primary: { foreground: 'onPrimary', container: 'primary' },
   tonal: getToneColors('accent'),
   text: { foreground: 'accent' },
@@ -20,12 +20,12 @@ const buttonColors = {
   destructive: getToneColors('error'),
 } satisfies Record<string, ControlColors>;
 
-const disabledColors = { foreground: 'onSurfaceVariant', container: 'divider' } as const;
+const DISABLED_COLORS = { foreground: 'onSurfaceVariant', container: 'divider' } as const;
 
 export type ButtonProps = {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof buttonColors;
+  variant?: keyof typeof BUTTON_COLORS;
   icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
@@ -50,7 +50,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const isGrey = disabled && variant !== 'text';
-  const { foreground, container }: ControlColors = isGrey ? disabledColors : buttonColors[variant];
+  const { foreground, container }: ControlColors = isGrey ? DISABLED_COLORS : BUTTON_COLORS[variant];
   return (
     <Touchable
       label={accessibilityLabel ?? label}
@@ -106,8 +106,8 @@ export function IconButton({
 }: IconButtonProps) {
   const colors = useColors();
   const isGrey = disabled && variant === 'primary';
-  const enabledColors = variant === 'primary' ? buttonColors.primary : getToneColors(tone);
-  const { foreground, container } = isGrey ? disabledColors : enabledColors;
+  const enabledColors = variant === 'primary' ? BUTTON_COLORS.primary : getToneColors(tone);
+  const { foreground, container } = isGrey ? DISABLED_COLORS : enabledColors;
   return (
     <Touchable
       label={label}

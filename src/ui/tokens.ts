@@ -56,7 +56,7 @@ export const darkColors: Colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
-const toneColors = {
+const TONE_COLORS = {
   accent: { foreground: 'accent', container: 'accentContainer' },
   success: { foreground: 'success', container: 'successContainer' },
   warning: { foreground: 'warning', container: 'warningContainer' },
@@ -64,10 +64,10 @@ const toneColors = {
   neutral: { foreground: 'onSurfaceVariant', container: 'background' },
 } as const;
 
-export type Tone = keyof typeof toneColors;
+export type Tone = keyof typeof TONE_COLORS;
 
 export function getToneColors(tone: Tone): { foreground: ColorName; container: ColorName } {
-  return toneColors[tone];
+  return TONE_COLORS[tone];
 }
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MIN_DURATION_MIN } from '../../domain/appointments';
 import { pickChangedFields } from '../../domain/changedFields';
-import { CLIENT_FIELD_MAX_LENGTHS } from '../../domain/clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS } from '../../domain/clientDetails';
 import type { Appointment } from '../../state/appointments';
 import { useAppStore, useRow } from '../../state/hooks';
 import { selectRow } from '../../state/selectors';
@@ -82,7 +82,7 @@ export function AppointmentEditor({ initial, appointment }: AppointmentEditorPro
     if (!isAddressTyped) setValue('address', selectRow(store.getState(), 'clients', id)?.address ?? '');
   }
 
-  function save({ durationMin, address, note }: AppointmentFormOutput): void {
+  function saveAppointment({ durationMin, address, note }: AppointmentFormOutput): void {
     const fields = { clientId, startAt, durationMin, address, note, ...plan };
     const id = appointment?.id ?? outbox.create('appointments', { ...fields, status: 'scheduled' });
     if (appointment) outbox.update('appointments', id, pickChangedFields(appointment, fields));
@@ -97,7 +97,7 @@ export function AppointmentEditor({ initial, appointment }: AppointmentEditorPro
   return (
     <FormScreen
       title={t(appointment ? 'editor.editTitle' : 'newAppointment')}
-      footer={<Button label={t('common:save')} onPress={handleSubmit(save)} />}
+      footer={<Button label={t('common:save')} onPress={handleSubmit(saveAppointment)} />}
     >
       <Card>
         <ClientPickerField
@@ -110,7 +110,7 @@ export function AppointmentEditor({ initial, appointment }: AppointmentEditorPro
           control={control}
           name="address"
           label={t('editor.address')}
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.address}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.address}
           autoCapitalize="words"
           autoComplete="off"
           returnKeyType="done"

@@ -16,7 +16,7 @@ export function ReminderStatus({ appointment }: { appointment: Appointment }) {
   const isPending = useIsPending(appointment.id);
   const reminder = useClientRows('scheduledMessages', appointment.clientId)
     .filter((message) => message.appointmentId === appointment.id)
-    .sort((left, right) => left.createdAt.localeCompare(right.createdAt))
+    .sort((first, second) => first.createdAt.localeCompare(second.createdAt))
     .at(-1);
 
   // The server sends the reminder as it stands until the change to the appointment reaches it.

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CLIENT_FIELD_MAX_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
 import { suggestSalutation } from '../../domain/salutation';
 import { Card, FormTextField } from '../../ui';
 import type { ClientFormValues } from './clientFormSchema';
@@ -33,7 +33,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.name}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.name}
           onChangeText={updateSalutation}
           onSubmitEditing={() => setFocus('salutation')}
         />
@@ -44,7 +44,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           hint={t('form.salutationHelp')}
           autoCapitalize="none"
           autoComplete="off"
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.salutation}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.salutation}
           onSubmitEditing={() => setFocus('phones.0.text')}
         />
         <PhoneFields form={form} />
@@ -56,7 +56,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           label={t('form.address')}
           autoCapitalize="words"
           autoComplete="off"
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.address}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.address}
           onSubmitEditing={() => setFocus('email')}
         />
         <FormTextField
@@ -67,7 +67,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.email}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.email}
           onChangeText={() => form.clearErrors('email')}
           onBlur={() => void form.trigger('email')}
           onSubmitEditing={() => setFocus('notes')}
@@ -78,7 +78,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           label={t('form.notes')}
           placeholder={t('form.notesPlaceholder')}
           multiline
-          maxLength={CLIENT_FIELD_MAX_LENGTHS.notes}
+          maxLength={MAX_CLIENT_FIELD_LENGTHS.notes}
         />
       </Card>
     </>

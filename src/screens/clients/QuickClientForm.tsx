@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CLIENT_FIELD_MAX_LENGTHS } from '../../domain/clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS } from '../../domain/clientDetails';
 import { suggestSalutation } from '../../domain/salutation';
 import { Button, FormTextField, Row, spacing, Text } from '../../ui';
 import { useClientForm, type ClientPrefill } from './useClientForm';
@@ -29,7 +29,7 @@ export function QuickClientForm({ prefill, onCreate, onCancel }: QuickClientForm
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        maxLength={CLIENT_FIELD_MAX_LENGTHS.name}
+        maxLength={MAX_CLIENT_FIELD_LENGTHS.name}
         onSubmitEditing={() => form.setFocus('phones.0.text')}
       />
       <FormTextField

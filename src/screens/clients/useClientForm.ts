@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CLIENT_FIELD_MAX_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
 import { pickChangedFields } from '../../domain/changedFields';
 import { MAX_PHONE_COUNT } from '../../domain/clients';
 import { parsePhoneNumber } from '../../domain/phoneNumbers';
@@ -25,13 +25,13 @@ function pickDetails({ name, salutation, phones, email, address, notes }: Client
 }
 
 function applyPrefill(details: ClientDetails, prefill: ClientPrefill): ClientDetails {
-  const name = prefill.name?.slice(0, CLIENT_FIELD_MAX_LENGTHS.name) || details.name;
+  const name = prefill.name?.slice(0, MAX_CLIENT_FIELD_LENGTHS.name) || details.name;
   const phones = prefill.phone ? [...details.phones, parsePhoneNumber(prefill.phone) ?? prefill.phone] : details.phones;
   return {
     ...details,
     name,
     salutation: details.salutation || suggestSalutation(name),
-    address: prefill.address?.slice(0, CLIENT_FIELD_MAX_LENGTHS.address) || details.address,
+    address: prefill.address?.slice(0, MAX_CLIENT_FIELD_LENGTHS.address) || details.address,
     phones: [...new Set(phones)].slice(0, MAX_PHONE_COUNT),
   };
 }

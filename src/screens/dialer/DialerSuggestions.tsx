@@ -28,7 +28,7 @@ type CallHandler = (phoneNumber: string) => void;
 const CALL_ICONS = { incoming: 'callIncoming', outgoing: 'callOutgoing', missed: 'callMissed' } as const;
 
 /** New first rows stay in view, and the last row scrolls clear of the dial pad's rounded corners. */
-const listProps = {
+const LIST_PROPS = {
   maintainVisibleContentPosition: { disabled: true },
   contentContainerStyle: { paddingBottom: radii.sheet },
 };
@@ -41,7 +41,7 @@ export function RecentCalls({ onCall }: { onCall: CallHandler }) {
   if (calls.length === 0) return <EmptyMessage message={t('dialer.noRecent')} />;
   return (
     <FlashList
-      {...listProps}
+      {...LIST_PROPS}
       data={calls}
       keyExtractor={(call) => call.id}
       ListHeaderComponent={<SectionHeader title={t('dialer.recent')} />}
@@ -93,7 +93,7 @@ export function MatchingClients({ dialString, onCall }: { dialString: string; on
   }
   return (
     <FlashList
-      {...listProps}
+      {...LIST_PROPS}
       data={matches}
       keyExtractor={({ phone }) => phone}
       ListHeaderComponent={<SectionHeader title={t('dialer.matches')} />}

@@ -11,7 +11,7 @@ import { LinkedText } from './LinkedText';
 
 type Message = Row<'messages'>;
 
-const statusIcons: Record<Message['status'], IconName> = {
+const STATUS_ICONS: Record<Message['status'], IconName> = {
   queued: 'pending',
   sent: 'sent',
   delivered: 'delivered',
@@ -39,7 +39,7 @@ export function MessageBubble({ message }: { message: Message }) {
       direction={message.direction}
       text={<LinkedText text={message.body} onLongPress={copyBody} />}
       meta={joinDetails(...details)}
-      metaIcon={isOutgoingSms ? statusIcons[message.status] : undefined}
+      metaIcon={isOutgoingSms ? STATUS_ICONS[message.status] : undefined}
       failed={message.status === 'failed'}
       onLongPress={copyBody}
     >

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useIsOnline, useIsPending } from '../../state/hooks';
-import { failedUploadsRetried } from '../../state/photoUploads';
+import { failedUploadsRetried } from '../../state/photoUploadsSlice';
 import { Banner, CardBubble, Icon, Row, Text, useFormat } from '../../ui';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { useNotePhotos, type Note } from './useNotePhotos';

@@ -12,7 +12,7 @@ import { NotePhotoButtons } from './NotePhotoButtons';
 import { useNoteDraft } from './useNoteDraft';
 import type { Note } from './useNotePhotos';
 
-const NOTE_MAX_LENGTH = 5000;
+const MAX_NOTE_LENGTH = 5000;
 
 export function NoteEditorScreen() {
   const { t } = useTranslation('notes');
@@ -70,7 +70,7 @@ function NoteEditor({ client, note }: { client: Client; note: Note | undefined }
           error={status === 'validating' && isEmpty ? t('emptyError') : undefined}
           value={draft.text}
           onChangeText={draft.setText}
-          maxLength={NOTE_MAX_LENGTH}
+          maxLength={MAX_NOTE_LENGTH}
           multiline
         />
       </Card>

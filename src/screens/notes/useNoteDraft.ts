@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../services/context';
 import { useAppDispatch } from '../../state/hooks';
-import { uploadsAdded } from '../../state/photoUploads';
+import { uploadsAdded } from '../../state/photoUploadsSlice';
 import { useOutbox } from '../../state/useOutbox';
 import { useNotePhotos, useRemoveUpload, type Note } from './useNotePhotos';
 

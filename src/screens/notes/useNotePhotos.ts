@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { Row } from '../../api/types';
 import { useServices } from '../../services/context';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectPhotoUploads, uploadRemoved, type PhotoUpload } from '../../state/photoUploads';
+import { selectPhotoUploads, uploadRemoved, type PhotoUpload } from '../../state/photoUploadsSlice';
 import type { PhotoSource } from '../photos/PhotoGrid';
 
 export type Note = Row<'notes'>;

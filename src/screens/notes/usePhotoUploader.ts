@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../services/context';
 import { useAppSelector, useAppStore, useIsOnline, useMediaSource } from '../../state/hooks';
-import { failedUploadsRetried, selectPhotoUploads, uploadFailed, type PhotoUpload } from '../../state/photoUploads';
+import {
+  failedUploadsRetried,
+  selectPhotoUploads,
+  uploadFailed,
+  type PhotoUpload,
+} from '../../state/photoUploadsSlice';
 import type { RootState } from '../../state/rootReducer';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { selectIsOnline, selectRow } from '../../state/selectors';

@@ -29,7 +29,7 @@ const LISTED_STATUSES = ['pending', 'sent', 'failed'] as const;
 
 type ListedStatus = (typeof LISTED_STATUSES)[number];
 
-const appearances: Record<ListedStatus, { icon: IconName; tone: Exclude<Tone, 'neutral'> }> = {
+const APPEARANCES: Record<ListedStatus, { icon: IconName; tone: Exclude<Tone, 'neutral'> }> = {
   pending: { icon: 'schedule', tone: 'accent' },
   sent: { icon: 'sent', tone: 'success' },
   failed: { icon: 'failed', tone: 'error' },
@@ -85,10 +85,10 @@ const ScheduledMessageRow = memo(function ScheduledMessageRow({ scheduledMessage
   const details = [format.relativeDayTime(sendAt), failureReason && t(`errors.${failureReason}`)];
   return (
     <ListRow
-      leading={<IconTile {...appearances[status]} />}
+      leading={<IconTile {...APPEARANCES[status]} />}
       title={getClientDisplayName(client)}
       overline={joinDetails(...details)}
-      overlineColor={appearances[status].tone}
+      overlineColor={APPEARANCES[status].tone}
       subtitle={body}
       subtitleLines={2}
       onPress={() => router.push(messageId ? `/thread/${client.id}?itemId=${messageId}` : `/scheduled-message/${id}`)}

@@ -10,7 +10,7 @@ import { Button, Card, FormScreen, showToast, Text, TextField, useFormat, useHar
 import { translateSignInError, useSendCode } from './useSendCode';
 
 const CODE_LENGTH = 6;
-const RESEND_DELAY_SECONDS = 30;
+const RESEND_DELAY_SEC = 30;
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const { t } = useTranslation('auth');
@@ -92,11 +92,11 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 function ResendButton({ sentAt, onPress }: { sentAt: number; onPress: () => void }) {
   const { t } = useTranslation('auth');
   const format = useFormat();
-  const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((useNow(1000) - sentAt) / 1000);
-  const isWaiting = remainingSeconds > 0;
+  const remainingSec = RESEND_DELAY_SEC - Math.round((useNow(1000) - sentAt) / 1000);
+  const isWaiting = remainingSec > 0;
   return (
     <Button
-      label={isWaiting ? t('code.resendIn', { time: format.clock(remainingSeconds) }) : t('code.resend')}
+      label={isWaiting ? t('code.resendIn', { time: format.clock(remainingSec) }) : t('code.resend')}
       variant="tonal"
       disabled={isWaiting}
       onPress={onPress}

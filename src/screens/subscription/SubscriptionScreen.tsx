@@ -24,7 +24,7 @@ import {
 import { PlanPicker } from './PlanPicker';
 import { useSubscription } from './useSubscription';
 
-const statusTones = { trial: 'accent', active: 'success', expired: 'error' } as const;
+const STATUS_TONES = { trial: 'accent', active: 'success', expired: 'error' } as const;
 
 export function SubscriptionScreen() {
   const { t } = useTranslation('subscription');
@@ -111,7 +111,7 @@ function StatusCard({ subscription: { status, planId, expiresAt } }: { subscript
     <Card>
       <Row wrap justify="space-between">
         <Text variant="title">{planId ? `Oriste · ${t(`plans.${planId}`)}` : 'Oriste'}</Text>
-        <StatusChip tone={statusTones[status]} label={t(`status.${status}`)} />
+        <StatusChip tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
       </Row>
       <Text color="onSurfaceVariant">{t(status === 'expired' ? 'expiredOn' : 'validUntil', { date })}</Text>
     </Card>

@@ -23,7 +23,7 @@ import {
 import { ClientPickerField } from '../clients/ClientPickerField';
 import { MissingRowScreen } from '../common/MissingRowScreen';
 import { DueDateField } from './DueDateField';
-import { TASK_TITLE_MAX_LENGTH } from './useCallTasks';
+import { MAX_TASK_TITLE_LENGTH } from './useCallTasks';
 
 // A due date has no time. Noon stays on the same date if the account's zone changes.
 const DUE_TIME = '12:00';
@@ -85,7 +85,7 @@ function TaskEditor({ task }: { task: Task | undefined }) {
           label={t('form.title')}
           placeholder={t('form.titlePlaceholder')}
           autoFocus={!task}
-          maxLength={TASK_TITLE_MAX_LENGTH}
+          maxLength={MAX_TASK_TITLE_LENGTH}
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"

@@ -4,7 +4,7 @@ import { buildNewTask, selectHasNextStepTask, selectOpenCallback, type Task } fr
 import { useOutbox } from '../../state/useOutbox';
 import { haptics } from '../../ui';
 
-export const TASK_TITLE_MAX_LENGTH = 500;
+export const MAX_TASK_TITLE_LENGTH = 500;
 
 type CallTask = { isAdded: boolean; addTask: () => void };
 type CallReference = { callId: string; clientId: string };
@@ -31,7 +31,7 @@ export function useNextStepTask(step: CallReference & { stepIndex: number; title
     clientId,
     sourceCallId: callId,
     stepIndex,
-    title: title.slice(0, TASK_TITLE_MAX_LENGTH),
+    title: title.slice(0, MAX_TASK_TITLE_LENGTH),
   });
 }
 

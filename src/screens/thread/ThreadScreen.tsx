@@ -8,9 +8,9 @@ import type { Row } from '../../api/types';
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { useIsCacheLoaded, useRefresh, useRow } from '../../state/hooks';
 import { EmptyState, Screen, SkeletonList, type HeaderAction } from '../../ui';
-import { AddNameBanner } from '../clients/AddNameBanner';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { useCallBlocker, useStartCall } from '../call/useStartCall';
+import { ClientStatusBanner } from '../clients/ClientStatusBanner';
 import { Composer } from '../messaging/Composer';
 import { PlaybackProvider } from './call/PlaybackProvider';
 import { Timeline } from './Timeline';
@@ -46,7 +46,7 @@ function Thread({ client, targetItemId }: { client: Row<'clients'>; targetItemId
         actions={client.phones.length > 0 ? [callAction, editAction] : [editAction]}
         onTitlePress={editClient}
       >
-        <AddNameBanner client={client} />
+        <ClientStatusBanner client={client} />
         <PlaybackProvider>
           {isCacheLoaded ? (
             <Timeline key={targetItemId} clientId={client.id} targetItemId={targetItemId} />

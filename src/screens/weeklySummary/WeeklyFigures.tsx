@@ -6,7 +6,7 @@ import { Card, Column, EmptyState, IconTile, Row, spacing, Text, useFormat } fro
 import { CallChart } from './CallChart';
 import { ChangeChip } from './ChangeChip';
 
-const countTiles = [
+const COUNT_TILES = [
   { name: 'missedCallCount', icon: 'callMissed', tone: 'error' },
   { name: 'callbackCount', icon: 'callBack', tone: 'success' },
   { name: 'newClientCount', icon: 'addPerson', tone: 'accent' },
@@ -49,7 +49,7 @@ export function WeeklyFigures({ report: { days, totals, previousTotals } }: { re
         <CallChart days={days} />
       </Card>
       <Row wrap gap="md" align="stretch">
-        {countTiles.map(({ name, icon, tone }) => (
+        {COUNT_TILES.map(({ name, icon, tone }) => (
           <Card key={name} style={styles.tile}>
             <Row wrap gap="xs">
               <Row style={styles.count}>

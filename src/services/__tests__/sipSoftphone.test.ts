@@ -57,7 +57,7 @@ async function receiveMessage(lines, body = '') {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-function respond(method, status, body) {
+function sendResponse(method, status, body) {
   const request = findSent(method);
   const headers = ['Via', 'From', 'Call-ID', 'CSeq', 'Contact'].map((name) => `${name}: ${readHeader(request, name)}`);
   return receiveMessage([`SIP/2.0 ${status}`, ...headers, `To: ${readHeader(request, 'To')};tag=pbx`], body);
@@ -89,7 +89,7 @@ function startRegistration() {
 
 async function openSession() {
   const { registration, events } = startRegistration();
-  await respond('REGISTER', '200 OK');
+  await sendResponse('REGISTER', '200 OK');
   return { session: await registration, events };
 }
 
@@ -114,7 +114,7 @@ beforeEach(() => {
 
 test('a refused registration rejects', async () => {
   const rejection = expect(startRegistration().registration).rejects.toThrow('SIP registration failed');
-  await respond('REGISTER', '403 Forbidden');
+  await sendResponse('REGISTER', '403 Forbidden');
   await rejection;
 });
 
@@ -170,28 +170,28 @@ test.each([
   ['503 Service Unavailable', 'failed'],
 ])('%s ends the call as %s', async (status, reason) => {
   const { events } = await dialNumber();
-  await respond('INVITE', '180 Ringing');
-  await respond('INVITE', status);
+  await sendResponse('INVITE', '180 Ringing');
+  await sendResponse('INVITE', status);
   expect(events).toEqual([{ type: 'ringing' }, { type: 'ended', reason }]);
 });
 
 test('mute set while ringing applies when the call connects', async () => {
   const { session } = await dialNumber();
   session.setMuted(true);
-  await respond('INVITE', '200 OK', SDP);
+  await sendResponse('INVITE', '200 OK', SDP);
   expect(track.enabled).toBe(false);
 });
 
 test('a keypad tone is sent as SIP INFO', async () => {
   const { session } = await dialNumber();
-  await respond('INVITE', '200 OK', SDP);
+  await sendResponse('INVITE', '200 OK', SDP);
   session.sendTone('5');
   expect(findSent('INFO')).toContain('Signal=5');
 });
 
 test('close hangs up and unregisters without an event', async () => {
   const { session, events } = await dialNumber();
-  await respond('INVITE', '200 OK', SDP);
+  await sendResponse('INVITE', '200 OK', SDP);
   session.close();
   expect(findSent('BYE')).toBeDefined();
   expect(readHeader(findSent('REGISTER'), 'Expires')).toBe('0');

@@ -10,7 +10,7 @@ import { listTypedTexts } from '../../domain/typedTexts';
 const MAX_BACKOFF_MS = 30_000;
 const INVALID_EMAIL = 'invalid';
 
-const sortById = (rows) => [...rows].sort((left, right) => left.id.localeCompare(right.id));
+const sortById = (rows) => [...rows].sort((first, second) => first.id.localeCompare(second.id));
 
 /** An edit that follows a merge is appended to the surviving client's text, so the typed text is the last line. */
 const listLastLines = (fields) => listTypedTexts(fields).map((text) => text.split('\n').at(-1));
@@ -108,7 +108,7 @@ async function runSteps(server, phones, steps) {
   const typings = [];
   for (const [index, { action, phoneIndex, choice, delayMs }] of steps.entries()) {
     const phone = phones[phoneIndex];
-    const clients = [...phone.app.getRows('clients')].sort((left, right) => left.name.localeCompare(right.name));
+    const clients = [...phone.app.getRows('clients')].sort((first, second) => first.name.localeCompare(second.name));
     const client = clients[choice % clients.length] ?? buildClient();
     const step = { server, phone, choice, client, text: `typed ${index}` };
     if (action in OTHER_ACTIONS) await OTHER_ACTIONS[action](step);

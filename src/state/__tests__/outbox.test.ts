@@ -13,7 +13,7 @@ async function startOfflinePhone(...clients) {
   return { server, phone };
 }
 
-async function reconnect(server) {
+async function restoreConnection(server) {
   server.setOnline(true);
   await advanceTime();
 }
@@ -36,7 +36,7 @@ test('queued writes replay in order and then leave the outbox', async () => {
   phone.outbox.update('clients', clientId, { notes: 'Υπόγειο' });
   phone.outbox.remove('tasks', taskId);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.requests.map(({ method, path }) => `${method} ${path}`)).toEqual([
     'POST /clients',
@@ -52,7 +52,7 @@ test('an update sends only the fields that changed', async () => {
   const { server, phone } = await startOfflinePhone(client);
 
   phone.outbox.update('clients', client.id, { ...client, address: 'Αιόλου 12' });
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.requests.map(({ body }) => body)).toEqual([{ address: 'Αιόλου 12' }]);
 });
@@ -62,7 +62,7 @@ test('consecutive unsent patches of a row become one request', async () => {
   const { server, phone } = await startOfflinePhone(client);
 
   for (const messageDraft of ['Κ', 'Καλη', 'Καλημέρα']) phone.outbox.update('clients', client.id, { messageDraft });
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.requests.map(({ body }) => body)).toEqual([{ messageDraft: 'Καλημέρα' }]);
 });
@@ -116,7 +116,7 @@ test('an invalid client and its task go to Not saved while a later client syncs'
   phone.outbox.create('tasks', buildTask({ clientId, title: 'Task for A' }));
   phone.outbox.create('clients', buildClient({ name: 'B' }));
 
-  await reconnect(server);
+  await restoreConnection(server);
   const restarted = await restartPhone(phone, server.network);
 
   expect(server.getRows('clients')).toMatchObject([{ name: 'B' }]);
@@ -132,7 +132,7 @@ test('an edit of a row that another phone deleted is reported with its text', as
   phone.outbox.update('clients', client.id, { notes: 'Κουδούνι 3' });
   server.deleteRow('clients', client.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(phone.getRows('clients')).toEqual([]);
   expect(phone.getRejectedEntries()).toMatchObject([{ fields: { notes: 'Κουδούνι 3' } }]);
@@ -144,7 +144,7 @@ test('a write with no text to a deleted row is dropped', async () => {
   phone.outbox.update('clients', client.id, { readCount: 3 });
   server.deleteRow('clients', client.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(phone.getState().outbox.entries).toEqual([]);
 });
@@ -154,7 +154,7 @@ test('checking off a task that another phone deleted is not reported', async () 
   const task = buildTask();
   phone.outbox.update('tasks', task.id, { done: true, completedAt: '2027-01-11T09:00:00.000Z' });
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(phone.getState().outbox.entries).toEqual([]);
 });
@@ -165,7 +165,7 @@ test('a 404 from a proxy does not drop a delete', async () => {
   server.setRoute('DELETE /clients/:id', () => ({ status: 404 }));
   phone.outbox.remove('clients', client.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(phone.getRejectedEntries()).toMatchObject([{ operation: 'delete' }]);
 });
@@ -175,7 +175,7 @@ test('discarding a refused client gives its task a reason of its own', async () 
   server.setRoute('POST /clients', () => buildErrorReply(400, 'invalid'));
   const clientId = phone.outbox.create('clients', buildClient());
   phone.outbox.create('tasks', buildTask({ clientId }));
-  await reconnect(server);
+  await restoreConnection(server);
 
   phone.store.dispatch(entryDiscarded(phone.getRejectedEntries()[0].id));
   await advanceTime();
@@ -191,7 +191,7 @@ test('an edit that follows a merge keeps the notes and phones of the surviving c
   server.putRow('clients', named);
   server.deleteRow('clients', unnamed.id, named.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.getRows('clients')).toMatchObject([
     { notes: 'Κουδούνι 3\nΣκύλος', phones: ['+302100000101', '+306940000101', '+306940000102'] },
@@ -205,7 +205,7 @@ test('a queued draft and task follow a merged client', async () => {
   phone.outbox.create('tasks', buildTask({ clientId: unnamed.id }));
   server.deleteRow('clients', unnamed.id, named.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.getRows('clients')).toMatchObject([{ id: named.id, messageDraft: 'Έρχομαι' }]);
   expect(server.getRows('tasks')).toMatchObject([{ clientId: named.id }]);
@@ -217,7 +217,7 @@ test('a queued delete does not follow a merged client', async () => {
   phone.outbox.remove('clients', unnamed.id);
   server.deleteRow('clients', unnamed.id, named.id);
 
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(phone.getRows('clients')).toEqual([named]);
 });
@@ -229,7 +229,7 @@ test('450 imported clients leave in three requests', async () => {
     'clients',
     Array.from({ length: 450 }, () => buildClient()),
   );
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.requests.map(({ body }) => body.rows.length)).toEqual([200, 200, 50]);
 });
@@ -243,7 +243,7 @@ test('only the invalid row of a refused batch goes to Not saved', async () => {
     'clients',
     ['A', 'B', 'C'].map((name) => buildClient({ name })),
   );
-  await reconnect(server);
+  await restoreConnection(server);
 
   expect(server.getRows('clients')).toMatchObject([{ name: 'A' }, { name: 'C' }]);
   expect(phone.getRejectedEntries()).toMatchObject([{ fields: { name: 'B' } }]);

@@ -3,7 +3,7 @@ import { buildClient } from '../../../dev/testing/factories/clients';
 import { buildMessage } from '../../../dev/testing/factories/messaging';
 import { buildTask } from '../../../dev/testing/factories/tasks';
 import { advanceTime, createAccountServer, restartPhone, startPhone } from '../../../dev/testing/testPhone';
-import { selectPhotoUploads, uploadsAdded } from '../photoUploads';
+import { selectPhotoUploads, uploadsAdded } from '../photoUploadsSlice';
 import { selectSessionStage } from '../sessionStage';
 
 const LONG_TEXT = 'Στάζει ο θερμοσίφωνας από χθες και πέφτει η ασφάλεια. ';

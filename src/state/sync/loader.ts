@@ -1,5 +1,5 @@
 import type { Storage } from '../../services/storage';
-import { uploadsLoaded, type PhotoUpload } from '../photoUploads';
+import { uploadsLoaded, type PhotoUpload } from '../photoUploadsSlice';
 import type { AppStore } from '../store';
 import { cacheLoaded, INITIAL_CHECKPOINT, type Checkpoint } from './cacheSlice';
 import { outboxLoaded, type OutboxEntry } from './outboxSlice';
@@ -67,7 +67,7 @@ export async function loadStoredState({
 
   const entries = await readOutboxValues<OutboxEntry>(layout.entryPrefix);
   const uploads = (await readOutboxValues<PhotoUpload[]>(layout.uploadsKey)).flat();
-  store.dispatch(outboxLoaded(entries.sort((left, right) => left.sequence - right.sequence)));
+  store.dispatch(outboxLoaded(entries.sort((first, second) => first.sequence - second.sequence)));
   store.dispatch(uploadsLoaded(uploads));
   onOutboxLoaded();
 

@@ -18,7 +18,7 @@ function renderCalendar(options = {}) {
   return renderApp({ element: <CalendarScreen />, now: '2027-01-11T11:15+02:00', rows, ...options });
 }
 
-async function swipe(testId, translationX) {
+async function fireSwipe(testId, translationX) {
   await act(async () => {
     const events = [{ state: State.BEGAN }, { state: State.ACTIVE, translationX }, { state: State.END, translationX }];
     fireGestureHandler(getByGestureTestId(testId), events);
@@ -46,7 +46,7 @@ test('a day of the week strip shows its visits and no now line', async () => {
 test('a swipe on the grid moves one day', async () => {
   await renderCalendar();
 
-  await swipe('calendar-page', -120);
+  await fireSwipe('calendar-page', -120);
 
   expect(screen.getByText('Tuesday 12 · no appointments')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('a swipe on the grid moves one day', async () => {
 test('a swipe on the week strip moves one week', async () => {
   await renderCalendar();
 
-  await swipe('week-strip', 120);
+  await fireSwipe('week-strip', 120);
 
   expect(screen.getByText('Monday 4 · no appointments')).toBeOnTheScreen();
 });

@@ -3,14 +3,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildTask } from '../../../../dev/testing/factories/tasks';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { AddNameBanner } from '../AddNameBanner';
 import { BlockedNumbersScreen } from '../BlockedNumbersScreen';
+import { ClientStatusBanner } from '../ClientStatusBanner';
 
 const pressLastButton = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 test('an unnamed thread offers Add name', async () => {
   const client = buildClient({ name: '' });
-  const app = await renderApp({ element: <AddNameBanner client={client} /> });
+  const app = await renderApp({ element: <ClientStatusBanner client={client} /> });
 
   await pressLastButton('Add name');
 
@@ -20,7 +20,7 @@ test('an unnamed thread offers Add name', async () => {
 test('blocking a caller also removes its callback task', async () => {
   const client = buildClient({ name: '' });
   const rows = { clients: [client], tasks: [buildTask({ kind: 'callback', clientId: client.id })] };
-  const { server } = await renderApp({ element: <AddNameBanner client={client} />, rows });
+  const { server } = await renderApp({ element: <ClientStatusBanner client={client} />, rows });
 
   await pressLastButton('Block');
   await pressLastButton('Block');

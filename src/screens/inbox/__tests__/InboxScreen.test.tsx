@@ -42,7 +42,7 @@ function getRowLabels(): string[] {
   return screen.queryAllByRole('button', { name: /, / }).map((row) => row.props.accessibilityLabel);
 }
 
-function search(query: string) {
+function typeSearchQuery(query: string) {
   return fireEvent.changeText(screen.getByLabelText('Name, phone or note'), query);
 }
 
@@ -134,7 +134,7 @@ describe('search', () => {
   test.each(['ΜΑΡΙΑ', 'papadaki', '000 0101', 'θυρωρο'])('"%s" finds the client', async (query) => {
     await renderInbox({ rows });
 
-    await search(query);
+    await typeSearchQuery(query);
 
     await waitFor(() => expect(getRowLabels()).toEqual([expect.stringContaining('Μαρία Παπαδάκη')]));
   });
@@ -146,7 +146,7 @@ describe('search', () => {
     ['υπογειο λεβητας', /λέβητας/, note.id],
   ])('"%s" finds an item offline and opens the thread at it', async (query, snippet, itemId) => {
     const { getPathname, getSearchParams } = await renderInbox({ rows, isOnline: false });
-    await search(query);
+    await typeSearchQuery(query);
 
     await fireEvent.press(await screen.findByText(snippet));
 
@@ -157,7 +157,7 @@ describe('search', () => {
   test('a query without matches says so', async () => {
     await renderInbox({ rows });
 
-    await search('ξυλόσομπα');
+    await typeSearchQuery('ξυλόσομπα');
 
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { createFakeUploadFiles } from '../../../../dev/services/uploadFiles';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildNote } from '../../../../dev/testing/factories/notes';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { uploadsAdded } from '../../../state/photoUploads';
+import { uploadsAdded } from '../../../state/photoUploadsSlice';
 import { NoteBubble } from '../NoteBubble';
 
 const client = buildClient();

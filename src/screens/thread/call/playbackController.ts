@@ -30,13 +30,13 @@ export function createPlaybackController(audioPlayer: AudioPlayer) {
   }
 
   /** Releases the audio but keeps the position, from which `play` opens it again. */
-  function suspend({ callId, status }: Session, phase: 'paused' | 'failed') {
+  function suspendSession({ callId, status }: Session, phase: 'paused' | 'failed') {
     replaceSession({ callId, status: { phase, positionSec: status.positionSec } });
   }
 
   function handleStatus(session: Session, status: PlaybackStatus) {
     if (session !== current) return;
-    if (status.phase === 'failed') return suspend(session, 'failed');
+    if (status.phase === 'failed') return suspendSession(session, 'failed');
     if (status.phase === 'finished') return replaceSession(undefined);
     const { startSec, playback } = session;
     if (!startSec) {
@@ -48,7 +48,7 @@ export function createPlaybackController(audioPlayer: AudioPlayer) {
     }
   }
 
-  async function open(callId: string, source: AudioSource, startSec: number) {
+  async function openRecording(callId: string, source: AudioSource, startSec: number) {
     const session: Session = { callId, startSec, status: { phase: 'loading', positionSec: startSec } };
     replaceSession(session);
     try {
@@ -78,12 +78,12 @@ export function createPlaybackController(audioPlayer: AudioPlayer) {
     async play(callId: string, source: AudioSource, positionSec?: number) {
       const status = getStatus(callId);
       const playback = current?.callId === callId && status.phase !== 'loading' ? current.playback : undefined;
-      if (!playback) return open(callId, source, positionSec ?? status.positionSec);
+      if (!playback) return openRecording(callId, source, positionSec ?? status.positionSec);
       playback.play();
       if (positionSec !== undefined) await playback.seekTo(positionSec);
     },
     pause() {
-      if (current?.status.phase === 'loading') suspend(current, 'paused');
+      if (current?.status.phase === 'loading') suspendSession(current, 'paused');
       else current?.playback?.pause();
     },
     cycleRate() {

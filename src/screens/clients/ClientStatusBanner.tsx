@@ -7,7 +7,7 @@ import { Banner, Chip, createStyles, Row, spacing } from '../../ui';
 import { useClientBlocking } from './useClientBlocking';
 
 /** The strip at the top of a thread: it offers to name or block an unknown caller, or to unblock a blocked one. */
-export function AddNameBanner({ client }: { client: Client }) {
+export function ClientStatusBanner({ client }: { client: Client }) {
   const { t } = useTranslation('clients');
   const styles = useStyles();
   const { confirmBlock, unblockClient } = useClientBlocking();
