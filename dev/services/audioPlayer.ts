@@ -1,6 +1,6 @@
 import type { AudioPlayer, AudioSource, PlaybackStatus } from '../../src/services/audioPlayer';
 
-export interface FakePlayback extends PlaybackStatus {
+interface FakePlayback extends PlaybackStatus {
   source: AudioSource;
   rate: number;
   isReleased: boolean;
@@ -8,7 +8,7 @@ export interface FakePlayback extends PlaybackStatus {
   emitStatus(status: Partial<PlaybackStatus>): void;
 }
 
-export interface FakeAudioPlayer extends AudioPlayer {
+interface FakeAudioPlayer extends AudioPlayer {
   /** Everything that was opened, oldest first. */
   playbacks: FakePlayback[];
 }

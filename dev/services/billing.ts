@@ -7,7 +7,7 @@ import type { Billing, Subscription } from '../../src/services/billing';
 
 type Outcome = 'granted' | 'refused' | 'pending' | 'unreachable';
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Decides every later purchase; `unreachable` also fails the other methods. */
   setOutcome(outcome: Outcome): void;
   expire(): void;

@@ -1,6 +1,6 @@
 import type { Clipboard } from '../../src/services/clipboard';
 
-export interface FakeClipboard extends Clipboard {
+interface FakeClipboard extends Clipboard {
   copiedTexts: string[];
 }
 

@@ -1,7 +1,7 @@
 import type { DeviceContact } from '../../src/domain/contactImport';
 import type { Contacts } from '../../src/services/contacts';
 
-export interface FakeContacts extends Contacts {
+interface FakeContacts extends Contacts {
   contacts: DeviceContact[];
   access: 'granted' | 'denied' | 'refusedAtPrompt';
 }

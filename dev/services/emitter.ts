@@ -1,4 +1,4 @@
-export interface Emitter<Event> {
+interface Emitter<Event> {
   subscribe(handler: (event: Event) => void): () => void;
   emit(event: Event): void;
 }

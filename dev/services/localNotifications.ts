@@ -1,6 +1,6 @@
 import type { LocalNotification, LocalNotifications } from '../../src/services/localNotifications';
 
-export interface FakeLocalNotifications extends LocalNotifications {
+interface FakeLocalNotifications extends LocalNotifications {
   scheduled: readonly LocalNotification[];
   dismissCount: number;
 }

@@ -1,6 +1,6 @@
 import type { Storage } from '../../src/services/storage';
 
-export interface MemoryStorage extends Storage {
+interface MemoryStorage extends Storage {
   values: Map<string, string>;
 }
 

@@ -1,6 +1,6 @@
 import type { PermissionName, Permissions, PermissionStatus } from '../../src/services/permissions';
 
-export interface FakePermissions extends Permissions {
+interface FakePermissions extends Permissions {
   statuses: Record<PermissionName, PermissionStatus>;
   /** What the user answers to the system prompt of an undetermined permission. */
   promptResult: 'granted' | 'denied';

@@ -1,6 +1,6 @@
 import type { PhotoCache, RemotePhoto } from '../../src/services/photoCache';
 
-export interface FakePhotoCache extends PhotoCache {
+interface FakePhotoCache extends PhotoCache {
   cachedPhotos: Map<string, { path: string; localUri: string }>;
   sharedUris: string[];
 }

@@ -1,6 +1,6 @@
 import type { PhotoPicker } from '../../src/services/photoPicker';
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** What the user picks; null stands for refused camera access. */
   pickedUris: string[] | null;
 }

@@ -1,7 +1,7 @@
 import type { Push, PushService } from '../../src/services/push';
 import { createEmitter } from './emitter';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   isRegistered: boolean;
   receivedPushes: Push[];
   receivePush(push: Push): void;

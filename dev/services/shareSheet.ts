@@ -1,6 +1,6 @@
 import type { ShareResult, ShareSheet } from '../../src/services/shareSheet';
 
-export interface FakeShareSheet extends ShareSheet {
+interface FakeShareSheet extends ShareSheet {
   sharedTexts: string[];
 }
 

@@ -3,7 +3,7 @@ import { createEmitter } from './emitter';
 
 type SystemCallStatus = 'ringing' | 'connecting' | 'connected' | SystemEndReason;
 
-export interface FakeSystemCallUi extends SystemCallUi {
+interface FakeSystemCallUi extends SystemCallUi {
   /** What the system's call screen would show for each call ID. */
   statusByCallId: Map<string, SystemCallStatus>;
   isSpeakerOn: boolean;

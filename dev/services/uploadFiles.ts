@@ -1,6 +1,6 @@
 import type { UploadFiles } from '../../src/services/uploadFiles';
 
-export interface FakeUploadFiles extends UploadFiles {
+interface FakeUploadFiles extends UploadFiles {
   fileKeys: Set<string>;
   uploadedUris: string[];
   replyStatus: number;

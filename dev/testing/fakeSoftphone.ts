@@ -1,6 +1,6 @@
 import type { Softphone, SoftphoneEvent } from '../../src/services/softphone';
 
-export interface FakeSoftphoneSession {
+interface FakeSoftphoneSession {
   callId: string;
   isAnswered: boolean;
   dialedNumber: string | null;
@@ -10,7 +10,7 @@ export interface FakeSoftphoneSession {
   emitEvent(event: SoftphoneEvent): void;
 }
 
-export interface FakeSoftphone extends Softphone {
+interface FakeSoftphone extends Softphone {
   sessions: FakeSoftphoneSession[];
   /** Replace it to delay or refuse the registration. */
   register(): Promise<void>;

@@ -3,7 +3,7 @@ import { createMemoryStorage } from '../services/memoryStorage';
 import { buildErrorReply, type InMemoryServer } from './inMemoryServer';
 import { startPhone, type TestPhone } from './testPhone';
 
-export interface Faults {
+interface Faults {
   isOffline: boolean;
   lostReplyCount: number;
   isStorageFull: boolean;
@@ -21,7 +21,7 @@ export const NO_FAULTS: Faults = {
   writeCountBeforeCrash: Infinity,
 };
 
-export interface FaultyPhone {
+interface FaultyPhone {
   app: TestPhone;
   faults: Faults;
   restart(): Promise<void>;

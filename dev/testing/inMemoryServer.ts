@@ -1,5 +1,5 @@
 import type { Socket } from '../../src/api/eventSocket';
-import type { CollectionName, ServerEvent } from '../../src/api/types';
+import type { CollectionName, Row, ServerEvent } from '../../src/api/types';
 import type { Network } from '../../src/services/network';
 import { createInMemoryDatabase, type InMemoryDatabase } from './inMemoryDatabase';
 
@@ -8,9 +8,11 @@ export interface Reply {
   body?: unknown;
 }
 
+/** A request's JSON, with the fields that the default routes read. */
+type RequestBody = Record<string, unknown> & { id?: string; clientId?: string; rows?: RequestBody[] };
+
 export interface RouteRequest {
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- a handler knows its own route's body
-  body: any;
+  body: RequestBody;
   params: Record<string, string>;
   query: Record<string, string>;
   server: InMemoryServer;
@@ -38,27 +40,27 @@ function parseCollectionName(pathSegment = ''): CollectionName {
 }
 
 function createRow({ body, params, server }: RouteRequest): Reply {
-  const existing = server.findRecord(body.id);
+  const existing = server.findRecord(body.id ?? '');
   if (existing) return existing.row ? buildErrorReply(400, 'unique', 'id') : buildErrorReply(404, 'not_found');
   if (body.clientId && !server.findRecord(body.clientId)?.row)
     return buildErrorReply(400, 'does_not_exist', 'clientId');
   const row = { id: crypto.randomUUID(), createdAt: new Date().toISOString(), ...body };
-  server.putRow(parseCollectionName(params.collection), row);
+  server.putRow(parseCollectionName(params.collection), row as Row<CollectionName>);
   return { status: 201, body: row };
 }
 
-function updateRow(server: InMemoryServer, id: string | undefined, changes: RouteRequest['body']): Reply {
+function updateRow(server: InMemoryServer, id: string | undefined, changes: RequestBody): Reply {
   const record = server.findRecord(id ?? '');
   if (!record?.row) return buildErrorReply(404, 'not_found');
   const row = { ...record.row, ...changes };
-  server.putRow(record.collection, row);
+  server.putRow(record.collection, row as Row<CollectionName>);
   return { status: 200, body: row };
 }
 
 const DEFAULT_ROUTES: Record<string, RouteHandler> = {
   'POST /:collection': createRow,
   'POST /:collection/batch': (request) => {
-    for (const body of request.body.rows) createRow({ ...request, body });
+    for (const body of request.body.rows ?? []) createRow({ ...request, body });
     return { status: 204 };
   },
   'GET /:collection/:id': ({ params, server }) => {
@@ -109,7 +111,7 @@ export function createInMemoryServer(): InMemoryServer {
     return socket;
   }
 
-  async function dispatchRequest(method: string, url: URL, body: unknown): Promise<Reply> {
+  async function dispatchRequest(method: string, url: URL, body: RequestBody): Promise<Reply> {
     for (const { pattern, handler } of routes) {
       const match = pattern.exec(`${method} ${url.pathname}`);
       const query = Object.fromEntries(url.searchParams);
@@ -122,7 +124,7 @@ export function createInMemoryServer(): InMemoryServer {
   async function fetch(request: Request): Promise<Response> {
     if (!isOnline) throw new TypeError('Network request failed');
     const url = new URL(request.url);
-    const body: unknown = JSON.parse((await request.text()) || 'null');
+    const body: RequestBody = JSON.parse((await request.text()) || 'null');
     if (url.pathname !== '/sync') server.requests.push({ method: request.method, path: url.pathname, body });
     const key = request.headers.get('Idempotency-Key');
     const replayedVersion = versionsByIdempotencyKey.get(key);

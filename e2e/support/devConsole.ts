@@ -1,6 +1,6 @@
 import { expect, type APIRequestContext } from '@playwright/test';
 
-export interface SentMessages {
+interface SentMessages {
   emails: { to: string; subject: string; body: string }[];
   sms: { to: string; body: string }[];
   pushes: { token: string; title: string; body: string; data: { path: string } }[];

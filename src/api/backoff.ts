@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 500;
 const MAX_DELAY_MS = 30_000;
 
-export interface Backoff {
+interface Backoff {
   /** Calls `retry` after a delay that doubles with each call since the last `reset`. */
   schedule(retry: () => void): void;
   isScheduled(): boolean;

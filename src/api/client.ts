@@ -13,7 +13,7 @@ export interface ApiReply<Data> {
   response: Response;
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   apiUrl: string;
   fetch: (request: Request, init: RequestInit) => Promise<Response>;
   getToken: () => string | null;

@@ -1,6 +1,6 @@
 import type { Schemas } from './types';
 
-export interface FieldError {
+interface FieldError {
   field: string;
   code: string;
 }

@@ -18,7 +18,7 @@ interface EventSocketOptions {
   onUnauthorized: () => void;
 }
 
-export interface EventSocket {
+interface EventSocket {
   /** Connects unless a socket is already open, and reconnects with backoff until `close`. */
   open(): void;
   close(): void;

@@ -34,7 +34,7 @@ export interface Day {
   timeZone: string;
 }
 
-export function createDay(date: string, timeZone: string): Day {
+function createDay(date: string, timeZone: string): Day {
   const [start, end] = [getInstant(date, 0, timeZone), getInstant(date, MINUTES_PER_DAY, timeZone)];
   return { date, weekday: getISODay(parseISO(date)) - 1, start, end, timeZone };
 }

@@ -2,7 +2,7 @@ import { createSearchKey, createSearchMatcher } from './search';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-export interface IndexedLine<Line> {
+interface IndexedLine<Line> {
   line: Line;
   searchKey: string;
 }

@@ -1,10 +1,10 @@
-export interface PricedLine {
+interface PricedLine {
   quantityMilli: number;
   unitPriceCents: number;
   vatRateBps: number;
 }
 
-export interface QuoteTotals {
+interface QuoteTotals {
   netTotalCents: number;
   vatTotalCents: number;
   grossTotalCents: number;

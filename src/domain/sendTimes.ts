@@ -8,7 +8,7 @@ import { set } from 'date-fns/set';
 
 const MORNING = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
-export type QuickPick = 'inOneHour' | 'tomorrowMorning' | 'nextMonday' | 'inOneMonth' | 'inSixMonths';
+type QuickPick = 'inOneHour' | 'tomorrowMorning' | 'nextMonday' | 'inOneMonth' | 'inSixMonths';
 
 export function getTomorrowMorning(now: Date): Date {
   return addDays(set(now, MORNING), 1);

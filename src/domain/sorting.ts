@@ -1,6 +1,6 @@
 import { createSearchKey } from './search';
 
-export const NON_LETTER_SECTION = '#';
+const NON_LETTER_SECTION = '#';
 
 /** Returns the unaccented capital initial of `name`, or "#" if it starts with neither a Greek nor a Latin letter. */
 export function getSectionLetter(name: string): string {

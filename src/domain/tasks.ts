@@ -7,7 +7,7 @@ interface SortableTask {
   createdAt: string;
 }
 
-export interface TaskGroups<Task> {
+interface TaskGroups<Task> {
   callbacks: Task[];
   nextSteps: Task[];
   completed: Task[];

@@ -1,7 +1,7 @@
 import { findPhoneNumbersInText } from 'libphonenumber-js/max';
 import { tokenize } from 'linkifyjs';
 
-export type TextPart = { type: 'text'; text: string } | { type: 'link' | 'phone'; text: string; target: string };
+type TextPart = { type: 'text'; text: string } | { type: 'link' | 'phone'; text: string; target: string };
 
 /** A client's text must not open files or another app's scheme. */
 const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;

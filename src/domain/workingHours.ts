@@ -26,7 +26,7 @@ export interface Schedule {
 }
 
 /** Instants are epoch milliseconds; `opensAt` is null when no opening falls within the next two weeks. */
-export type OpenStatus =
+type OpenStatus =
   | { kind: 'open'; closesAt: number }
   | { kind: 'closed'; opensAt: number | null }
   | { kind: 'timeOff'; lastDate: string };

@@ -6,7 +6,7 @@ import type { ApiError } from '../api/errors';
 import { runCommand, type CommandResult } from './commands';
 import { useRuntime } from './RuntimeProvider';
 
-export interface Command<Arguments extends unknown[], Data> {
+interface Command<Arguments extends unknown[], Data> {
   run(...commandArguments: Arguments): Promise<CommandResult<Data>>;
   isRunning: boolean;
   error: ApiError | null;

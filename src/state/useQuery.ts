@@ -4,7 +4,7 @@ import { readData, type Api, type ApiReply } from '../api/client';
 import { requireApiError, type ApiError } from '../api/errors';
 import { useApi } from './hooks';
 
-export interface Query<Data> {
+interface Query<Data> {
   data: Data | undefined;
   error: ApiError | null;
   refetch(): void;

@@ -10,7 +10,7 @@ import { getStorageLayout } from './sync/storageLayout';
 
 const OFFLINE_ERROR = new ApiError(0, 'offline');
 
-export interface StoredQuery<Data> {
+interface StoredQuery<Data> {
   data: Data | undefined;
   fetchedAt: number | undefined;
   /** Set while offline or when the latest fetch failed; `data` is then the last known reply. */

@@ -22,7 +22,7 @@ const BUTTON_COLORS = {
 
 const DISABLED_COLORS = { foreground: 'onSurfaceVariant', container: 'divider' } as const;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_COLORS;

@@ -71,7 +71,7 @@ export function Screen({
   );
 }
 
-export function Footer({ children }: { children: ReactNode }) {
+function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>{children}</View>;

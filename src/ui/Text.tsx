@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useColors } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

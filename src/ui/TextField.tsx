@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { createStyles, useColors } from './theme';
 import { spacing, TOUCH_TARGET } from './tokens';
 
-export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
   error?: string;
   hint?: string;

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { TOUCH_TARGET } from './tokens';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+type TouchableProps = Omit<PressableProps, 'style'> & {
   label?: string;
   /** Pass false when the control has colours of its own for the disabled state. */
   dimsWhenDisabled?: boolean;

@@ -1,7 +1,5 @@
-export type { Format, Instant } from '../i18n/format';
-export type { ActionOption } from './ActionSheet';
+export type { Format } from '../i18n/format';
 export { Avatar } from './Avatar';
-export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Bubble, CardBubble, DaySeparator } from './Bubble';
 export { Button, Fab, IconButton } from './Button';
@@ -11,14 +9,14 @@ export { DateField, TimeField } from './DateField';
 export { useDialogs } from './dialogs';
 export { FieldError, SelectField } from './Field';
 export { haptics } from './haptics';
-export { goBack, Header, type HeaderAction } from './Header';
+export { goBack, type HeaderAction } from './Header';
 export { Icon, IconTile } from './Icon';
 export { IconLine } from './IconLine';
 export type { IconName } from './icons';
 export { Column, Divider, Row } from './layout';
 export { ListRow, SectionHeader } from './ListRow';
 export { MenuGroup, MenuItem } from './Menu';
-export { Footer, FormScreen, Screen, ScreenBannerContext } from './Screen';
+export { FormScreen, Screen } from './Screen';
 export { SearchBar } from './SearchBar';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SheetTiles } from './Sheet';
@@ -37,9 +35,7 @@ export {
   shadows,
   spacing,
   TOUCH_TARGET,
-  typography,
   type ColorName,
-  type Colors,
   type Tone,
 } from './tokens';
 export { Touchable } from './Touchable';

@@ -12,7 +12,7 @@ import { useRuntime } from '../../state/RuntimeProvider';
 import { selectIsOnline, selectOptionalAccount, selectRow } from '../../state/selectors';
 import { haptics, showToast, useDialogs } from '../../ui';
 
-export type CallTarget = { clientId: string } | { phoneNumber: string };
+type CallTarget = { clientId: string } | { phoneNumber: string };
 
 function selectCallBlocker(state: RootState): 'inCall' | 'offline' | 'numberPending' | null {
   if (selectIsInCall(state)) return 'inCall';

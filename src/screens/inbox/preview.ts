@@ -36,7 +36,7 @@ const PREVIEW_STYLES: Record<PreviewKind, PreviewStyle> = {
   note: { icon: 'note', textPosition: 'alone' },
 };
 
-export interface Preview {
+interface Preview {
   text: string;
   icon?: IconName;
   color?: ColorName;

@@ -8,7 +8,7 @@ import { useOutbox } from '../../state/useOutbox';
 
 const SAVE_DELAY_MS = 800;
 
-export interface Draft {
+interface Draft {
   text: string;
   /** Stores the text after a pause in typing. */
   typeText(text: string): void;

@@ -7,7 +7,7 @@ import { useViberShare } from './useViberShare';
 
 export type Channel = Row<'messages'>['channel'];
 
-export interface MessageSender {
+interface MessageSender {
   isSending: boolean;
   errorMessage: string | null;
   clearError(): void;

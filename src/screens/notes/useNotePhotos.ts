@@ -7,7 +7,7 @@ import { selectPhotoUploads, uploadRemoved, type PhotoUpload } from '../../state
 import type { PhotoSource } from '../photos/PhotoGrid';
 
 export type Note = Row<'notes'>;
-export type NotePhoto = { id: string; source: PhotoSource };
+type NotePhoto = { id: string; source: PhotoSource };
 
 export function getNotePhotoPath(noteId: string, photoId: string): string {
   return `/notes/${noteId}/photos/${photoId}`;

@@ -7,7 +7,7 @@ import { loadStoredState } from './loader';
 import { createSerialJob } from './serialJob';
 import { getStorageLayout, removeKeys } from './storageLayout';
 
-export interface Persistence {
+interface Persistence {
   load: Promise<void>;
   /** Stores what has changed so far, and nothing after that. */
   stop(): Promise<void>;

@@ -60,9 +60,9 @@ function createAccountSchema(t: TFunction<['settings', 'errors']>, earliestDayOf
 }
 
 type AccountSchema = ReturnType<typeof createAccountSchema>;
-export type AccountFormValues = z.input<AccountSchema>;
+type AccountFormValues = z.input<AccountSchema>;
 export type AccountFields = z.output<AccountSchema>;
-export type AccountForm = UseFormReturn<AccountFormValues, unknown, AccountFields>;
+type AccountForm = UseFormReturn<AccountFormValues, unknown, AccountFields>;
 
 export function useAccountForm(): AccountForm {
   const { t } = useTranslation(['settings', 'errors']);
