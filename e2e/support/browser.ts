@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-
 import type { LaunchOptions } from '@playwright/test';
 
 /** The installed Chromium: Playwright's own download is never used. */

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { test as base, expect, type APIRequestContext, type Page } from '@playwright/test';
 
 import { createDevConsole, type DevConsole } from './devConsole';

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { startOfMinute } from 'date-fns/startOfMinute';
+
 import { MINUTE_MS } from './timeUnits';
 
 /** Messages to clients are in Greek, whatever the language of the app. */

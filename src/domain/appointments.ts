@@ -4,6 +4,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { isWeekend } from 'date-fns/isWeekend';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
+
 import { MINUTE_MS } from './timeUnits';
 
 export const MIN_DURATION_MIN = 15;

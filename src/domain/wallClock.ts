@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+
 import { DAY_MS, MINUTE_MS } from './timeUnits';
 
 // Every TZDate operation queries Intl several times, and Intl is a slow polyfill on Hermes.

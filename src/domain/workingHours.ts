@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { MINUTES_PER_DAY, parseMinuteOfDay } from './timeUnits';
 
+import { MINUTES_PER_DAY, parseMinuteOfDay } from './timeUnits';
 import { getInstant, getWallClock } from './wallClock';
 
 /** Times are HH:mm. An end before its start is on the next day. `weekday` 0 is Monday. */

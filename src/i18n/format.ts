@@ -8,8 +8,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { el } from 'date-fns/locale/el';
 import { enGB } from 'date-fns/locale/en-GB';
-import { parseMinuteOfDay } from '../domain/timeUnits';
 
+import { parseMinuteOfDay } from '../domain/timeUnits';
 import { getInstant, getWallClock } from '../domain/wallClock';
 import { i18n, type Language } from './index';
 

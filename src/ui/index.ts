@@ -35,6 +35,7 @@ export {
   shadows,
   spacing,
   TOUCH_TARGET,
+  typography,
   type ColorName,
   type Tone,
 } from './tokens';

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { expect, test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve('screenshots');

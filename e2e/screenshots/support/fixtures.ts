@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { APIRequestContext } from '@playwright/test';
 
 import { test as base, expect } from '../../support/fixtures';

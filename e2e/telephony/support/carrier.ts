@@ -2,7 +2,6 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { expect } from '@playwright/test';
 
 import { ASTERISK_SIP_PORT, CARRIER_SIP_PORT } from './asterisk';

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import { connect } from 'node:net';
 import path from 'node:path';
-
 import { expect } from '@playwright/test';
 
 /** Holds this run's configuration, media and logs. Created by run.sh. */

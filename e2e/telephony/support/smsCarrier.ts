@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-
 import { expect } from '@playwright/test';
 import smpp from 'smpp';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../domain/text';
 
+import { joinDetails } from '../../domain/text';
 import type { Appointment } from '../../state/appointments';
 import { useIsPending } from '../../state/hooks';
 import { CardBubble, Row, StatusChip, useFormat } from '../../ui';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { MissingRowScreen } from '../common/MissingRowScreen';
 
 export function MissingAppointmentScreen() {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { joinDetails } from '../../domain/text';
 
+import { joinDetails } from '../../domain/text';
 import type { Appointment } from '../../state/appointments';
 import { useIsPending } from '../../state/hooks';
 import { getToneColors, Icon, radii, Row, spacing, Text, Touchable, useColors, typography, useFormat } from '../../ui';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinDetails } from '../../domain/text';
 
+import { joinDetails } from '../../domain/text';
 import { selectNextAppointment } from '../../state/appointments';
 import { selectLastSummarizedCall } from '../../state/calls/selectors';
 import { useAppSelector, useClientRows } from '../../state/hooks';

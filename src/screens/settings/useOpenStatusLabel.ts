@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAY_MS } from '../../domain/timeUnits';
 
+import { DAY_MS } from '../../domain/timeUnits';
 import { getOpenStatus } from '../../domain/workingHours';
 import { useAccount } from '../../state/hooks';
 import { useFormat, useNow } from '../../ui';

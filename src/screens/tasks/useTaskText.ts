@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../domain/text';
 
+import { joinDetails } from '../../domain/text';
 import type { Client } from '../../state/clients';
 import { useIsPending } from '../../state/hooks';
 import type { Task } from '../../state/tasks';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PresetField } from '../../common/PresetField';
 
+import { PresetField } from '../../common/PresetField';
 import { VAT_PRESETS } from '../../quotes/quoteForms';
 import { useAccountFormContext } from './useAccountForm';
 
