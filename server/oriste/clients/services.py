@@ -5,7 +5,7 @@ from oriste.accounts.models import Account
 from oriste.clients.activity import get_latest_instant
 from oriste.clients.merging import merge_clients
 from oriste.clients.models import MAX_PHONE_COUNT, Client, ClientPhone
-from oriste.clients.signals import client_phones_saved
+from oriste.clients.signals import client_blocked, client_phones_saved
 from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction
 
@@ -90,6 +90,8 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
         else:
             validate_identity(client)
             client.save()
+        if changes.get("is_blocked"):
+            client_blocked.send(Client, client=client)
 
 
 def create_phone_entries(clients: list[Client]) -> None:

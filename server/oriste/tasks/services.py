@@ -44,6 +44,11 @@ def complete_callback_task(client: Client, *, contacted_at: datetime) -> None:
             task.save()
 
 
+def delete_open_callback(client: Client, **kwargs: Any) -> None:
+    """Deletes the task instead of completing it, because a completed callback counts in the weekly summary."""
+    filter_open_callbacks(client.id).delete()
+
+
 def create_follow_up_task(client: Client, *, quote_id: UUID, title: str, message_draft: str) -> Task:
     with account_transaction(client.account_id):
         task, _ = Task.objects.get_or_create(

@@ -22,10 +22,10 @@ export function useClientBlocking() {
       destructive: true,
     });
     if (!isConfirmed) return false;
-    outbox.update('clients', client.id, { isBlocked: true });
-    // Deleted and not checked off, because a completed callback counts in the weekly summary.
+    // The server deletes the callback on blocking; deleting it here too updates the list while offline.
     const callback = selectOpenCallback(store.getState(), client.id);
     if (callback) outbox.remove('tasks', callback.id);
+    outbox.update('clients', client.id, { isBlocked: true });
     return true;
   }
 

@@ -107,3 +107,13 @@ def test_reminder_to_call_again_joins_the_open_task(api, client):
     api.post("/tasks", {"kind": "callback", "clientId": client.id})
 
     assert client.tasks.get().missed_count == 1
+
+
+def test_blocking_deletes_only_the_open_callback(api, client):
+    completed_task = record_missed_call(client)
+    complete_callback_task(client, contacted_at=NOON + HOUR)
+    record_missed_call(client, NOON + 2 * HOUR)
+
+    api.patch(f"/clients/{client.id}", {"isBlocked": True})
+
+    assert list(client.tasks.all()) == [completed_task]
