@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildCall } from '../../../../dev/testing/factories/calls';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildTask } from '../../../../dev/testing/factories/tasks';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -15,6 +16,20 @@ test('an unnamed thread offers Add name', async () => {
   await pressLastButton('Add name');
 
   expect(app.getPathname()).toBe(`/client/${client.id}`);
+});
+
+test('Add name starts from the name in the latest call summary', async () => {
+  const client = buildClient({ name: '' });
+  const calls = [
+    buildCall({ clientId: client.id, startedAt: '2027-01-04T10:00:00Z', suggestedName: 'Γιώργος' }),
+    buildCall({ clientId: client.id, startedAt: '2027-01-05T10:00:00Z', suggestedName: 'Γιώργος Αντωνίου' }),
+    buildCall({ clientId: client.id, startedAt: '2027-01-06T10:00:00Z', suggestedName: '' }),
+  ];
+  await renderApp({ url: `/thread/${client.id}`, rows: { clients: [client], calls } });
+
+  await pressLastButton('Add name');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Γιώργος Αντωνίου');
 });
 
 test('blocking a caller also removes its callback task', async () => {
