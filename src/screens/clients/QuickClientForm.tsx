@@ -1,20 +1,21 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MAX_CLIENT_FIELD_LENGTHS } from '../../domain/clientDetails';
-import { suggestSalutation } from '../../domain/salutation';
 import { Button, FormTextField, Row, spacing, Text } from '../../ui';
-import { useClientForm, type ClientPrefill } from './useClientForm';
+import type { useClientForm } from './useClientForm';
 
-type QuickClientFormProps = { prefill: ClientPrefill; onCreate: (clientId: string) => void; onCancel: () => void };
+type QuickClientFormProps = {
+  form: ReturnType<typeof useClientForm>['form'];
+  onSubmit: () => void;
+  onCancel: () => void;
+};
 
-/** Creates a client from a name and a phone, without leaving the picker. */
-export function QuickClientForm({ prefill, onCreate, onCancel }: QuickClientFormProps) {
+/** The name and phone of a new client, inside the picker. */
+export function QuickClientForm({ form, onSubmit, onCancel }: QuickClientFormProps) {
   const { t } = useTranslation(['clients', 'common']);
-  const { form, saveClient } = useClientForm(undefined, prefill);
-  const submit = form.handleSubmit((details) =>
-    onCreate(saveClient({ ...details, salutation: suggestSalutation(details.name) })),
-  );
+  const { isSubmitSuccessful } = useFormState({ control: form.control });
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -39,11 +40,11 @@ export function QuickClientForm({ prefill, onCreate, onCancel }: QuickClientForm
         keyboardType="phone-pad"
         autoComplete="off"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => onSubmit()}
       />
       <Row>
         <Button grow variant="tonal" label={t('common:cancel')} onPress={onCancel} />
-        <Button grow label={t('common:add')} loading={form.formState.isSubmitSuccessful} onPress={submit} />
+        <Button grow label={t('common:add')} loading={isSubmitSuccessful} onPress={onSubmit} />
       </Row>
     </ScrollView>
   );

@@ -61,5 +61,9 @@ export function useClientForm(client: Client | undefined, prefill: ClientPrefill
     return client.id;
   }
 
-  return { form, saveClient };
+  function resetForm(nextPrefill: ClientPrefill): void {
+    form.reset(convertToFormValues(applyPrefill(initialDetails, nextPrefill)));
+  }
+
+  return { form, saveClient, resetForm };
 }

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { ClientPicker } from '../ClientPicker';
 
@@ -28,4 +30,16 @@ test('creates and selects a new client, starting from the search text', async ()
   await fireEvent.press(screen.getByRole('button', { name: 'Add' }));
 
   expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ name: 'Σωτήρης', phones: ['+306950000201'] }));
+});
+
+test('a half-typed client is kept while another screen covers the picker', async () => {
+  await renderPicker([]);
+  await pressButton('New client');
+  await fillField('Name', 'Σωτήρης');
+
+  await act(async () => router.push('/tasks'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(async () => router.back());
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Σωτήρης');
 });
