@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { pickChangedFields } from '../../domain/changedFields';
 import { useIsOnline } from '../../state/hooks';
-import type { Quote } from '../../state/quotes';
+import type { Quote, QuoteLine } from '../../state/quotes';
 import { useOutbox } from '../../state/useOutbox';
 import {
   Banner,
@@ -36,7 +36,8 @@ interface QuoteEditorProps {
   isDraftGone: boolean;
   clientName: string;
   firstDescription?: string;
-  onDirtyChange: (isDirty: boolean) => void;
+  /** `isEditing` is true while there are unsaved edits or a line's sheet is open. */
+  onEditingChange: (isEditing: boolean) => void;
   onSave: (content: QuoteContent, changedContent: Partial<QuoteContent>) => void;
   onSend: () => void;
 }
@@ -52,7 +53,7 @@ export function QuoteEditor({
   isDraftGone,
   clientName,
   firstDescription,
-  onDirtyChange,
+  onEditingChange,
   onSave,
   onSend,
 }: QuoteEditorProps) {
@@ -61,21 +62,28 @@ export function QuoteEditor({
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const { confirm } = useDialogs();
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(createQuoteSchema(t)),
     defaultValues: toFormValues(draft ?? original),
   });
   const { field: linesField, fieldState: linesState } = useController({ control, name: 'lines' });
-  const { isDirty } = formState;
+  const { isDirty, isSubmitted } = formState;
+  const [editedLineIndex, setEditedLineIndex] = useState(firstDescription && linesField.value.length === 0 ? 0 : null);
+  const isEditing = isDirty || editedLineIndex !== null;
   const leave = useUnsavedChangesGuard(isDirty);
 
-  const reportDirtyChange = useEffectEvent(onDirtyChange);
-  useEffect(() => reportDirtyChange(isDirty), [isDirty]);
+  const reportEditingChange = useEffectEvent(onEditingChange);
+  useEffect(() => reportEditingChange(isEditing), [isEditing]);
 
   // Follows edits from another phone, so that the prices on screen are the ones that get sent.
   useEffect(() => {
-    if (draft && !isDirty) reset(toFormValues(draft));
-  }, [draft, isDirty, reset]);
+    if (draft && !isEditing) reset(toFormValues(draft));
+  }, [draft, isEditing, reset]);
+
+  // Unlike `linesField.onChange`, this sets `isDirty` before validation, so `isEditing` stays true as the sheet closes.
+  function changeLines(lines: QuoteLine[]): void {
+    setValue('lines', lines, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
 
   function saveContent(content: QuoteContent): void {
     const { defaultValues } = formState;
@@ -130,9 +138,11 @@ export function QuoteEditor({
       )}
       <QuoteLinesCard
         lines={linesField.value}
+        editedIndex={editedLineIndex}
         firstDescription={firstDescription}
         error={linesState.error?.message}
-        onChange={linesField.onChange}
+        onChange={changeLines}
+        onEditedIndexChange={setEditedLineIndex}
       />
       <Card>
         <PresetField

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,17 +10,25 @@ import { QuoteLineRow } from './QuoteLineRow';
 
 interface QuoteLinesCardProps {
   lines: QuoteLine[];
-  /** Opens the first line at once, with this description. */
+  /** The line whose sheet is open; `lines.length` is the index of a new line. */
+  editedIndex: number | null;
+  /** Prefills the first line. */
   firstDescription?: string;
   error?: string;
   onChange: (lines: QuoteLine[]) => void;
+  onEditedIndexChange: (index: number | null) => void;
 }
 
-export function QuoteLinesCard({ lines, firstDescription = '', error, onChange }: QuoteLinesCardProps) {
+export function QuoteLinesCard({
+  lines,
+  editedIndex,
+  firstDescription = '',
+  error,
+  onChange,
+  onEditedIndexChange,
+}: QuoteLinesCardProps) {
   const { t } = useTranslation(['quotes', 'common']);
   const { defaultVatRateBps } = useAccount();
-  // `lines.length` is the index of a new line.
-  const [editedIndex, setEditedIndex] = useState(firstDescription && lines.length === 0 ? 0 : null);
   const newLine = {
     description: lines.length === 0 ? firstDescription.slice(0, MAX_DESCRIPTION_LENGTH) : '',
     quantityMilli: 1000,
@@ -30,14 +37,14 @@ export function QuoteLinesCard({ lines, firstDescription = '', error, onChange }
 
   function replaceLine(index: number, ...replacement: QuoteLine[]): void {
     onChange([...lines.slice(0, index), ...replacement, ...lines.slice(index + 1)]);
-    setEditedIndex(null);
+    onEditedIndexChange(null);
   }
 
   return (
     <Card title={t('lines')} style={styles.card}>
       <View>
         {lines.map((line, index) => (
-          <QuoteLineRow key={index} line={line} onPress={() => setEditedIndex(index)} />
+          <QuoteLineRow key={index} line={line} onPress={() => onEditedIndexChange(index)} />
         ))}
         {lines.length === 0 && !error && (
           <Text color="onSurfaceVariant" style={styles.hint}>
@@ -52,7 +59,7 @@ export function QuoteLinesCard({ lines, firstDescription = '', error, onChange }
             label={t('common:add')}
             accessibilityLabel={t('editor.addLine')}
             style={styles.addButton}
-            onPress={() => setEditedIndex(lines.length)}
+            onPress={() => onEditedIndexChange(lines.length)}
           />
         ) : (
           <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
@@ -65,7 +72,7 @@ export function QuoteLinesCard({ lines, firstDescription = '', error, onChange }
           line={lines[editedIndex] ?? newLine}
           onSave={(line) => replaceLine(editedIndex, line)}
           onDelete={editedIndex < lines.length ? () => replaceLine(editedIndex) : undefined}
-          onClose={() => setEditedIndex(null)}
+          onClose={() => onEditedIndexChange(null)}
         />
       )}
     </Card>

@@ -95,7 +95,7 @@ export function QuoteScreen() {
           isDraftGone={hasUnsavedEdits && !draft}
           clientName={getClientDisplayName(client)}
           firstDescription={params.description}
-          onDirtyChange={(isDirty) => setEditedDraft(isDirty ? quote : undefined)}
+          onEditingChange={(isEditing) => setEditedDraft(isEditing ? quote : undefined)}
           onSave={saveDraft}
           onSend={() => setIsSending(true)}
         />

@@ -61,3 +61,34 @@ test('an edit that was refused because the quote is sent moves from "Not saved" 
   await waitFor(() => expect(getNewQuotes(server)).toMatchObject([{ notes, revisionOfId: draft.id }]));
   expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
 });
+
+async function fillNewLine() {
+  await pressButton('Add a line');
+  await fillField('Description', 'Valve');
+  await fillField('Price before VAT', '12');
+}
+
+test('a line that is being typed when another phone sends the draft is saved in its revision', async () => {
+  const { server } = await renderDraft();
+  await fillNewLine();
+  await act(async () => server.putRow('quotes', sentQuote));
+  await screen.findByText(/Another phone sent or deleted/);
+
+  await pressButton(/^Add ·/);
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getNewQuotes(server)).toMatchObject([{ lines: [...draft.lines, { description: 'Valve' }] }]),
+  );
+});
+
+test('a line that is added after a cancelled send stays in the draft', async () => {
+  await renderDraft();
+  await pressButton('Send');
+  await pressButton('Close');
+  await fillNewLine();
+
+  await pressButton(/^Add ·/);
+
+  expect(await screen.findByRole('button', { name: /Valve/ })).toBeOnTheScreen();
+});
