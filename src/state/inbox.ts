@@ -5,10 +5,17 @@ import { createSearchKey, createSearchMatcher } from '../domain/search';
 import type { Client } from './clients';
 import type { RootState } from './rootReducer';
 import { selectRows } from './selectors';
-import { compareItems, toCallItems, toMessageItems, toNoteItems, type TimelineItem } from './timeline';
+import {
+  compareItems,
+  toAppointmentItems,
+  toCallItems,
+  toMessageItems,
+  toNoteItems,
+  type TimelineItem,
+} from './timeline';
 
 export type InboxFilter = 'all' | 'unread' | 'missed';
-export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 'note' }>;
+export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 'appointment' | 'note' }>;
 
 /** A single letter occurs in nearly every item. */
 const MIN_ITEM_QUERY_LENGTH = 2;
@@ -43,9 +50,11 @@ export const selectUnreadThreadCount = createSelector(
 export function getItemText(item: SearchableItem): string {
   switch (item.type) {
     case 'call':
-      return [item.row.summary, ...item.row.nextSteps].join(' ');
+      return [item.row.summary, ...item.row.nextSteps].join(' · ');
     case 'message':
       return item.row.body;
+    case 'appointment':
+      return item.row.note;
     case 'note':
       return item.row.text;
   }
@@ -57,9 +66,15 @@ const selectSearchableItems = createSelector(
   [
     (state: RootState) => selectRows(state, 'calls'),
     (state: RootState) => selectRows(state, 'messages'),
+    (state: RootState) => selectRows(state, 'appointments'),
     (state: RootState) => selectRows(state, 'notes'),
   ],
-  (calls, messages, notes) => [...toCallItems(calls), ...toMessageItems(messages), ...toNoteItems(notes)],
+  (calls, messages, appointments, notes) => [
+    ...toCallItems(calls),
+    ...toMessageItems(messages),
+    ...toAppointmentItems(appointments),
+    ...toNoteItems(notes),
+  ],
 );
 
 /** Newest first. Computed once per change of the data, not once per keystroke. */

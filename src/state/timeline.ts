@@ -28,7 +28,7 @@ export const toCallItems = createItemMapper('call', (call) => call.startedAt);
 export const toMessageItems = createItemMapper('message', (message) => message.createdAt);
 export const toNoteItems = createItemMapper('note', (note) => note.createdAt);
 const toScheduledItems = createItemMapper('scheduledMessage', (scheduledMessage) => scheduledMessage.sendAt);
-const toAppointmentItems = createItemMapper('appointment', (appointment) => appointment.createdAt);
+export const toAppointmentItems = createItemMapper('appointment', (appointment) => appointment.createdAt);
 const toQuoteItems = createItemMapper('quote', (quote) => quote.createdAt);
 const toRequestItems = createItemMapper('request', (request) => request.createdAt);
 

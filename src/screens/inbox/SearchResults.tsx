@@ -15,7 +15,7 @@ import { ThreadRow } from './ThreadRow';
 type Result =
   { type: 'heading'; section: 'clients' | 'items' } | { type: 'client'; row: Row<'clients'> } | SearchableItem;
 
-const ITEM_ICONS = { call: 'summary', message: 'message', note: 'note' } as const;
+const ITEM_ICONS = { call: 'summary', message: 'message', appointment: 'calendar', note: 'note' } as const;
 
 function buildSection(section: 'clients' | 'items', results: Result[]): Result[] {
   return results.length > 0 ? [{ type: 'heading', section }, ...results] : [];

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
 import { getUnreadCount } from '../../domain/clients';
+import { useAppSelector } from '../../state/hooks';
+import { selectAccount } from '../../state/selectors';
 import { Avatar, ListRow, useFormat } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { buildPreview } from './preview';
@@ -11,8 +13,9 @@ import { buildPreview } from './preview';
 export const ThreadRow = memo(function ThreadRow({ client }: { client: Row<'clients'> }) {
   const { t } = useTranslation('inbox');
   const format = useFormat();
+  const businessName = useAppSelector((state) => selectAccount(state).businessName);
   const title = getClientDisplayName(client);
-  const preview = buildPreview(client, t, format);
+  const preview = buildPreview(client, businessName, t, format);
   const time = client.lastActivityAt ? format.listTime(client.lastActivityAt) : undefined;
   const unreadCount = getUnreadCount(client);
   const labelParts = [

@@ -42,20 +42,32 @@ interface Preview {
   color?: ColorName;
 }
 
-function describeLastItem(client: Client, kind: PreviewKind, t: TFunction<'inbox'>, format: Format): string {
+/** A generated SMS starts with the business name, which would take up most of a one-line preview. */
+function removeSenderPrefix(text: string, businessName: string): string {
+  const prefix = `${businessName}: `;
+  return text.startsWith(prefix) ? text.slice(prefix.length) : text;
+}
+
+function describeLastItem(
+  client: Client,
+  kind: PreviewKind,
+  businessName: string,
+  t: TFunction<'inbox'>,
+  format: Format,
+): string {
   const label = t(`previews.${kind}`, { count: client.previewCount ?? 1 });
   const { textPosition } = PREVIEW_STYLES[kind];
-  const text = client.previewText.replace(/\s+/g, ' ');
+  const text = removeSenderPrefix(client.previewText, businessName).replace(/\s+/g, ' ');
   if (text && textPosition) return textPosition === 'alone' ? text : `${label}: ${text}`;
   if (client.previewAmountCents !== null) return `${format.money(client.previewAmountCents)} · ${label}`;
   return kind === 'missed_call' && !client.name && !client.isHiddenNumber ? `${label} · ${t('newClient')}` : label;
 }
 
 /** The missed-call icon stays until the call is returned, also when a later item provides the text. */
-export function buildPreview(client: Client, t: TFunction<'inbox'>, format: Format): Preview {
+export function buildPreview(client: Client, businessName: string, t: TFunction<'inbox'>, format: Format): Preview {
   const kind = client.previewKind;
   if (!kind) return { text: client.address };
-  const text = describeLastItem(client, kind, t, format);
+  const text = describeLastItem(client, kind, businessName, t, format);
   const { icon, color } = PREVIEW_STYLES[kind];
   return client.hasMissedCall ? { text, icon: 'callMissed', color: 'error' } : { text, icon, color };
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeShareSheet } from '../../../../dev/services/shareSheet';
+import { buildAppointment } from '../../../../dev/testing/factories/appointments';
 import { buildCall } from '../../../../dev/testing/factories/calls';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildMessage } from '../../../../dev/testing/factories/messaging';
@@ -125,11 +126,24 @@ test.each([
   expect(getPathname()).toBe(expectedPath);
 });
 
+test('the preview of a sent message omits the leading business name', async () => {
+  const client = { ...maria, previewKind: 'outgoing_message', previewText: 'Υδραυλικά Νικολάου: Ερχόμαστε αύριο.' };
+
+  await renderInbox({ rows: { clients: [client] } });
+
+  expect(screen.getByText('You: Ερχόμαστε αύριο.')).toBeOnTheScreen();
+});
+
 describe('search', () => {
   const call = buildCall({ clientId: kostas.id, summary: 'Στάζει το καζανάκι.', nextSteps: ['Πάρε φλοτέρ'] });
   const message = buildMessage({ clientId: kostas.id, body: 'Το κουδούνι δεν χτυπά' });
   const note = buildNote({ clientId: kostas.id, text: 'Ο λέβητας είναι στο υπόγειο' });
-  const rows = { clients, calls: [call], messages: [message], notes: [note] };
+  const appointment = buildAppointment({
+    clientId: kostas.id,
+    startAt: '2027-01-12T08:00:00Z',
+    note: 'Απόφραξη νεροχύτη',
+  });
+  const rows = { clients, calls: [call], messages: [message], appointments: [appointment], notes: [note] };
 
   test.each(['ΜΑΡΙΑ', 'papadaki', '000 0101', 'θυρωρο'])('"%s" finds the client', async (query) => {
     await renderInbox({ rows });
@@ -141,8 +155,9 @@ describe('search', () => {
 
   test.each([
     ['kazanaki', /καζανάκι/, call.id],
-    ['φλοτερ', /φλοτέρ/, call.id],
+    ['φλοτερ', /· Πάρε φλοτέρ/, call.id],
     ['κουδουνι', /κουδούνι/, message.id],
+    ['αποφραξη', /νεροχύτη/, appointment.id],
     ['υπογειο λεβητας', /λέβητας/, note.id],
   ])('"%s" finds an item offline and opens the thread at it', async (query, snippet, itemId) => {
     const { getPathname, getSearchParams } = await renderInbox({ rows, isOnline: false });
