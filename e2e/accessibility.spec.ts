@@ -3,6 +3,8 @@ import { expect, test } from './support/links';
 import { signIn } from './support/signIn';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
+// Two of these tests sign in to the demo account, and a new sign-in code replaces the previous one.
+test.describe.configure({ mode: 'default' });
 
 test('the tabs of the demo account have no accessibility violation', async ({ page, devConsole }) => {
   await signIn(page, devConsole, 'demo@example.com');
