@@ -58,7 +58,7 @@ function renderCall({ id, direction, phase, fromNumber, toNumber }) {
 }
 
 async function refreshLists() {
-  const [{ emails, sms, pushes }, { calls }] = await Promise.all([get('sent-messages'), get('calls')]);
+  const [{ emails, sms, pushes }, calls] = await Promise.all([get('sent-messages'), get('calls')]);
   renderList('emails', emails, ({ to, subject }) => [subject, to]);
   renderList('sms', sms, ({ to, body }) => [to, ...linkify(body)]);
   renderList('pushes', pushes, ({ title, body }) => [title, body]);
