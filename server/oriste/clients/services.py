@@ -52,6 +52,8 @@ def save_client(client: Client) -> None:
         client.phone_entries.all().delete()
         create_phone_entries([client])
         client_phones_saved.send(Client, client=client)
+        if client.is_blocked:
+            client_blocked.send(Client, client=client)
 
 
 def create_clients(account_id: UUID, clients: list[Client]) -> None:
@@ -90,8 +92,8 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
         else:
             validate_identity(client)
             client.save()
-        if changes.get("is_blocked"):
-            client_blocked.send(Client, client=client)
+            if changes.get("is_blocked"):
+                client_blocked.send(Client, client=client)
 
 
 def create_phone_entries(clients: list[Client]) -> None:

@@ -117,3 +117,12 @@ def test_blocking_deletes_only_the_open_callback(api, client):
     api.patch(f"/clients/{client.id}", {"isBlocked": True})
 
     assert list(client.tasks.all()) == [completed_task]
+
+
+def test_blocking_a_number_deletes_the_callback_of_the_thread_that_it_merges(api, account):
+    unnamed_client = ClientFactory(account=account, name="")
+    record_missed_call(unnamed_client)
+
+    api.post("/clients", {"phones": unnamed_client.phones, "isBlocked": True})
+
+    assert not Task.objects.exists()
