@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsPending } from '../../state/hooks';
+import { useClientRows, useIsPending } from '../../state/hooks';
 import type { Quote } from '../../state/quotes';
 import { CardBubble, spacing, Text, Touchable, useFormat } from '../../ui';
 import { BookAppointmentButton } from './BookAppointmentButton';
@@ -13,6 +13,9 @@ export function QuoteBubble({ quote }: { quote: Quote }) {
   const format = useFormat();
   const dateLabel = useQuoteDateLabel(quote);
   const isPending = useIsPending(quote.id);
+  const isBooked = useClientRows('appointments', quote.clientId).some(
+    ({ createdAt, status }) => status !== 'cancelled' && quote.decidedAt !== null && createdAt > quote.decidedAt,
+  );
   const openQuote = () => router.push(`/quote/${quote.id}`);
   return (
     <CardBubble
@@ -30,7 +33,7 @@ export function QuoteBubble({ quote }: { quote: Quote }) {
           {format.money(quote.grossTotalCents)}
         </Text>
       </Touchable>
-      {quote.status === 'accepted' && <BookAppointmentButton quote={quote} variant="tonal" />}
+      {quote.status === 'accepted' && !isBooked && <BookAppointmentButton quote={quote} variant="tonal" />}
     </CardBubble>
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildAppointment } from '../../../../dev/testing/factories/appointments';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildQuote } from '../../../../dev/testing/factories/quotes';
 import { pressButton } from '../../../../dev/testing/interactions';
@@ -65,6 +66,21 @@ test('the bubble of an accepted quote opens the appointment form for its client'
 
   expect(app.getPathname()).toBe('/appointment/new');
   expect(app.getSearchParams()).toMatchObject({ clientId: client.id, note: 'Q-2027-002 · Heating element' });
+});
+
+test('the bubble stops offering an appointment once one is booked after the acceptance', async () => {
+  const quote = { ...acceptedQuote, decidedAt: '2027-01-08T10:00:00.000Z' };
+  const { server } = await renderApp({ element: <QuoteBubble quote={quote} />, rows });
+  const appointment = buildAppointment({
+    clientId: client.id,
+    startAt: '2027-01-12T08:00:00.000Z',
+    createdAt: '2027-01-08T10:05:00.000Z',
+  });
+  expect(screen.getByRole('button', { name: 'Book appointment' })).toBeOnTheScreen();
+
+  await act(async () => server.putRow('appointments', appointment));
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Book appointment' })).toBeNull());
 });
 
 test('the list filters by status', async () => {
