@@ -6,7 +6,6 @@ import type { CollectionName } from '../../api/types';
 import { joinDetails } from '../../domain/text';
 import { listTypedTexts } from '../../domain/typedTexts';
 import { translateErrorCode, type Namespace } from '../../i18n';
-import { useServices } from '../../services/context';
 import { useAppDispatch, useRow } from '../../state/hooks';
 import {
   DEPENDENCY_REJECTED,
@@ -23,7 +22,6 @@ import {
   IconButton,
   IconTile,
   Row,
-  showToast,
   spacing,
   Text,
   useDialogs,
@@ -31,6 +29,7 @@ import {
   type IconName,
 } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
+import { useCopyText } from '../common/useCopyText';
 
 const COLLECTIONS = {
   appointments: { icon: 'appointment', editorPath: '/appointment/:id/edit', namespace: 'calendar' },
@@ -45,7 +44,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation(['sync', 'common']);
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const row = useRow(entry.collection as CollectionName, entry.rowId);
   const { clientId, startAt }: OutboxEntry['fields'] = { ...row, ...entry.fields };
   const client = useRow('clients', typeof clientId === 'string' ? clientId : null);
@@ -72,11 +71,6 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
     router.push(editorPath.replace(':id', entry.rowId));
   }
 
-  async function copyText(): Promise<void> {
-    await clipboard.copyText(text);
-    showToast({ message: t('common:copied') });
-  }
-
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('notSaved.discardTitle'),
@@ -99,7 +93,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
             </Text>
           )}
         </Column>
-        {!!text && <IconButton icon="copy" color="accent" label={t('common:copy')} onPress={copyText} />}
+        {!!text && <IconButton icon="copy" color="accent" label={t('common:copy')} onPress={() => copyText(text)} />}
         <IconButton icon="delete" color="error" label={t('common:discard')} onPress={discardEntry} />
       </Row>
       {!!text && <Text selectable>{text}</Text>}

@@ -5,6 +5,7 @@ import { buildTask } from '../../../../dev/testing/factories/tasks';
 import { buildErrorReply } from '../../../../dev/testing/inMemoryServer';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createOutbox } from '../../../state/outbox';
+import { haptics } from '../../../ui';
 
 /** Queues a client that the server refuses once, and a task for it, then opens the list from the banner. */
 async function openNotSaved() {
@@ -68,4 +69,14 @@ test('Copy puts the text on the clipboard', async () => {
   await pressFirst('Copy');
 
   expect(services.clipboard.copiedTexts).toEqual(['Ήρα\n694 000 0101\nΚουδούνι 3']);
+});
+
+test('Copy gives the same haptic feedback as on other screens', async () => {
+  await openNotSaved();
+  const tap = jest.spyOn(haptics, 'tap');
+
+  await pressFirst('Copy');
+
+  expect(tap).toHaveBeenCalledTimes(1);
+  tap.mockRestore();
 });
