@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
+import { fillTemplate } from '../../domain/templates';
 import { selectNextAppointment } from '../../state/appointments';
 import { useAccount, useAppSelector } from '../../state/hooks';
 import { selectSortedTemplates } from '../../state/messaging';
 import { Button, EmptyState, ListRow, Sheet, useNow } from '../../ui';
+import { usePlaceholderLabels } from '../templates/usePlaceholderLabels';
 import { fillForClient } from './placeholderValues';
 
 type TemplateSheetProps = { client: Row<'clients'>; onSelect: (text: string) => void; onClose: () => void };
@@ -17,6 +19,7 @@ export function TemplateSheet({ client, onSelect, onClose }: TemplateSheetProps)
   const now = useNow();
   const templates = useAppSelector(selectSortedTemplates);
   const nextAppointment = useAppSelector((state) => selectNextAppointment(state, client.id, now));
+  const labels = usePlaceholderLabels();
   const isEmpty = templates.length === 0;
 
   function openTemplates() {
@@ -39,7 +42,7 @@ export function TemplateSheet({ client, onSelect, onClose }: TemplateSheetProps)
           <ListRow
             key={template.id}
             title={template.title}
-            subtitle={text}
+            subtitle={fillTemplate(text, labels)}
             subtitleLines={2}
             onPress={() => {
               onClose();
