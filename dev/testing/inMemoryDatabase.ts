@@ -30,12 +30,14 @@ export function createInMemoryDatabase(onChange: () => void) {
     writeRecord({ collection, id: row.id, row, mergedInto: null });
   }
 
-  /** Also deletes the rows of a client, or moves them to `mergedInto`. */
+  /** Also deletes the rows of a client, or moves them to `mergedInto`, whose row gets a new version. */
   function deleteRow(collection: CollectionName, id: string, mergedInto: string | null = null): void {
     for (const record of [...records.values()].filter(({ row }) => row?.clientId === id)) {
       writeRecord({ ...record, row: mergedInto ? { ...record.row, id: record.id, clientId: mergedInto } : null });
     }
     writeRecord({ collection, id, row: null, mergedInto });
+    const survivor = records.get(mergedInto ?? '');
+    if (survivor) writeRecord(survivor);
   }
 
   function getRows<Name extends CollectionName>(collection: Name): Row<Name>[] {

@@ -2,9 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { CollectionName, Row } from '../api/types';
 import { pickChangedFields } from '../domain/changedFields';
+import { pickBaseFields } from '../domain/clientMerge';
 import { selectCurrentId, selectRow } from './selectors';
 import type { AppStore } from './store';
-import { entriesAdded, type NewEntry } from './sync/outboxSlice';
+import { canOverwriteMerge, entriesAdded, type NewEntry } from './sync/outboxSlice';
 
 /** The server's limit for the rows of one batch request. */
 const BATCH_SIZE = 200;
@@ -56,8 +57,10 @@ export function createOutbox(store: AppStore): Outbox {
       store.dispatch(entriesAdded(entries));
     },
     update(collection, rowId, changes) {
-      const changedFields = pickChangedFields<object>(selectRow(store.getState(), collection, rowId) ?? {}, changes);
-      store.dispatch(entriesAdded([buildEntry('update', collection, getCurrentId(rowId), changedFields)]));
+      const row: object = selectRow(store.getState(), collection, rowId) ?? {};
+      const entry = buildEntry('update', collection, getCurrentId(rowId), pickChangedFields<object>(row, changes));
+      if (canOverwriteMerge(entry)) entry.baseFields = pickBaseFields(row, entry.fields);
+      store.dispatch(entriesAdded([entry]));
     },
     remove(collection, rowId) {
       store.dispatch(entriesAdded([buildEntry('delete', collection, getCurrentId(rowId), {})]));

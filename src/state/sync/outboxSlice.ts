@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RowWrite } from '../../api/rowWrites';
-import type { SyncPage, Tombstone } from '../../api/types';
-import { rebaseClientChanges } from '../../domain/clientMerge';
+import type { Row, Tombstone } from '../../api/types';
+import {
+  hasMergeableFields,
+  pickBaseFields,
+  rebaseClientChanges,
+  type MergeableFields,
+} from '../../domain/clientMerge';
 import { pageReceived } from './cacheSlice';
 
 export interface Rejection {
@@ -15,6 +20,8 @@ export interface NewEntry extends RowWrite {
   id: string;
   /** Creates that share a `batchId` leave in one request, with it as the Idempotency-Key. */
   batchId?: string;
+  /** The values that a client update replaces. They distinguish what the user removed from what a merge added. */
+  baseFields?: MergeableFields;
 }
 
 export interface OutboxEntry extends NewEntry {
@@ -24,6 +31,8 @@ export interface OutboxEntry extends NewEntry {
   /** The sync version of the write, once it is accepted. */
   version?: number;
   rejection?: Rejection;
+  /** True from the tombstone of a merge until the surviving client's row, which may come on a later page. */
+  needsRebase?: boolean;
 }
 
 interface OutboxState {
@@ -38,6 +47,16 @@ const initialState: OutboxState = { entries: [], isEditingRejected: false };
 
 export function isUnsent(entry: OutboxEntry): boolean {
   return entry.status === 'queued' || entry.status === 'attempted';
+}
+
+/** Whether `entry` replaces a value to which a merge of two clients adds. */
+export function canOverwriteMerge(entry: NewEntry): boolean {
+  return entry.collection === 'clients' && entry.operation === 'update' && hasMergeableFields(entry.fields);
+}
+
+function absorbEntry(entry: OutboxEntry, laterEntry: NewEntry): void {
+  Object.assign(entry.fields, laterEntry.fields);
+  if (canOverwriteMerge(entry)) entry.baseFields = { ...laterEntry.baseFields, ...entry.baseFields };
 }
 
 function findEntries(state: OutboxState, entryIds: string[]): OutboxEntry[] {
@@ -60,7 +79,7 @@ function correctRejectedRow(state: OutboxState, correction: NewEntry): boolean {
     (entry) => entry.status === 'rejected' && entry.rowId === correction.rowId && entry.operation !== 'delete',
   );
   if (!first) return false;
-  Object.assign(first.fields, ...later.map((entry) => entry.fields), correction.fields);
+  for (const entry of [...later, correction]) absorbEntry(first, entry);
   first.id = correction.id;
   state.entries = state.entries.filter((entry) => !later.includes(entry));
   requeueEntry(state, first.id);
@@ -77,23 +96,38 @@ function addEntry(state: OutboxState, entry: NewEntry): void {
     if (Object.keys(entry.fields).length === 0) return;
     // Only the last entry can absorb a patch: an earlier one would overtake a row that the patch refers to.
     if (last?.status === 'queued' && last.rowId === entry.rowId && last.operation !== 'delete') {
-      Object.assign(last.fields, entry.fields);
+      absorbEntry(last, entry);
       return;
     }
   }
   state.entries.push({ ...entry, sequence: (last?.sequence ?? 0) + 1, status: 'queued' });
 }
 
-function followMerge(state: OutboxState, { id, mergedInto }: Tombstone, page: SyncPage): void {
+function followMerge(state: OutboxState, { id, mergedInto }: Tombstone): void {
   if (!mergedInto) return;
-  const targetClient = page.clients?.find((client) => client.id === mergedInto);
   for (const entry of state.entries) {
     // A delete does not follow, because the user never asked to delete the row that absorbed this one.
     if (entry.rowId === id && entry.operation === 'update') {
       entry.rowId = mergedInto;
-      if (targetClient) entry.fields = rebaseClientChanges(entry.fields, targetClient);
+      // An edit of the absorbed client must not remove a phone from the surviving one.
+      delete entry.baseFields?.phones;
     }
+    if (entry.rowId === mergedInto && canOverwriteMerge(entry)) entry.needsRebase = true;
     if (entry.fields.clientId === id) entry.fields.clientId = mergedInto;
+  }
+}
+
+/** Rebases each waiting entry on its row in `clients`, as the entries before it will leave that row. */
+function rebaseEntries(state: OutboxState, clients: Row<'clients'>[]): void {
+  const waitingEntries = state.entries.filter((entry) => entry.needsRebase);
+  for (const client of clients) {
+    let merged: MergeableFields = client;
+    for (const entry of waitingEntries.filter(({ rowId }) => rowId === client.id)) {
+      entry.fields = { ...rebaseClientChanges(entry.fields, entry.baseFields ?? {}, merged) };
+      entry.baseFields = pickBaseFields(merged, entry.fields);
+      delete entry.needsRebase;
+      if (entry.status !== 'rejected') merged = { ...merged, ...entry.fields };
+    }
   }
 }
 
@@ -146,7 +180,8 @@ export const outboxSlice = createSlice({
       }
       const isCached = (entry: OutboxEntry) => entry.status === 'accepted' && (entry.version ?? 0) <= page.version;
       if (state.entries.some(isCached)) state.entries = state.entries.filter((entry) => !isCached(entry));
-      for (const tombstone of page.tombstones) followMerge(state, tombstone, page);
+      for (const tombstone of page.tombstones) followMerge(state, tombstone);
+      rebaseEntries(state, page.clients ?? []);
     });
   },
 });

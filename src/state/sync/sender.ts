@@ -7,6 +7,7 @@ import { selectRejectedEntries, selectUnsentEntries } from '../selectors';
 import type { AppStore } from '../store';
 import {
   batchSplit,
+  canOverwriteMerge,
   DEPENDENCY_REJECTED,
   entriesAccepted,
   entriesAttempted,
@@ -87,8 +88,12 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
     if (entries.some(isUnsent) && entries.some((entry) => entry.status === 'accepted')) await pullOrThrow();
 
     while (!signal.aborted) {
+      // The server would accept a write over a merge that this phone has not seen. The pull rebases the entry.
+      const [nextEntry] = selectUnsentEntries(store.getState());
+      if (nextEntry && canOverwriteMerge(nextEntry)) await pullOrThrow();
+
       const [entry, ...laterEntries] = selectUnsentEntries(store.getState());
-      if (!entry) return;
+      if (!entry || signal.aborted) return;
       if (selectRejectedEntries(store.getState()).some((rejected) => dependsOn(entry, rejected))) {
         store.dispatch(entryRejected({ entryId: entry.id, rejection: { code: DEPENDENCY_REJECTED, field: null } }));
       } else {
