@@ -4,6 +4,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface PhotoUpload {
   id: string;
   noteId: string;
+  /** Identifies the client once the note is deleted. The uploads that 0.1.0 stored have none. */
+  clientId?: string;
   fileKey: string;
   hasFailed: boolean;
 }
@@ -26,6 +28,13 @@ export const photoUploadsSlice = createSlice({
     failedUploadsRetried(state) {
       for (const upload of state.uploads) upload.hasFailed = false;
     },
+    uploadsMoved(state, { payload }: PayloadAction<{ fromNoteId: string; toNoteId: string; clientId: string }>) {
+      for (const upload of state.uploads.filter(({ noteId }) => noteId === payload.fromNoteId)) {
+        upload.noteId = payload.toNoteId;
+        upload.clientId = payload.clientId;
+        upload.hasFailed = false;
+      }
+    },
     uploadRemoved(state, { payload: uploadId }: PayloadAction<string>) {
       state.uploads = state.uploads.filter((upload) => upload.id !== uploadId);
     },
@@ -35,7 +44,7 @@ export const photoUploadsSlice = createSlice({
   },
 });
 
-export const { uploadsLoaded, uploadsAdded, uploadFailed, failedUploadsRetried, uploadRemoved } =
+export const { uploadsLoaded, uploadsAdded, uploadFailed, failedUploadsRetried, uploadsMoved, uploadRemoved } =
   photoUploadsSlice.actions;
 
 export const { selectPhotoUploads } = photoUploadsSlice.selectors;

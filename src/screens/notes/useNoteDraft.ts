@@ -38,7 +38,7 @@ export function useNoteDraft(clientId: string, note: Note | undefined) {
     const noteId = note?.id ?? randomUUID();
     const newUploads = await Promise.all(
       pickedPhotos.map(async ({ id, source }) => {
-        return { id, noteId, fileKey: await uploadFiles.storeFile(source.uri), hasFailed: false };
+        return { id, noteId, clientId, fileKey: await uploadFiles.storeFile(source.uri), hasFailed: false };
       }),
     );
     if (note) {

@@ -13,13 +13,17 @@ export function getNotePhotoPath(noteId: string, photoId: string): string {
   return `/notes/${noteId}/photos/${photoId}`;
 }
 
+export function useNoteUploads(noteId: string | undefined): PhotoUpload[] {
+  return useAppSelector(
+    (state) => selectPhotoUploads(state).filter((upload) => upload.noteId === noteId),
+    shallowEqual,
+  );
+}
+
 /** Returns the note's photos on the server followed by those that wait in `uploads`. */
 export function useNotePhotos(note: Note | undefined): { photos: NotePhoto[]; uploads: PhotoUpload[] } {
   const { uploadFiles } = useServices();
-  const uploads = useAppSelector(
-    (state) => selectPhotoUploads(state).filter((upload) => upload.noteId === note?.id),
-    shallowEqual,
-  );
+  const uploads = useNoteUploads(note?.id);
   if (!note) return { photos: [], uploads };
 
   const photos = [

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../services/context';
@@ -14,14 +13,16 @@ import { useRuntime } from '../../state/RuntimeProvider';
 import { selectIsOnline, selectRow } from '../../state/selectors';
 import { getNotePhotoPath, useRemoveUpload } from './useNotePhotos';
 
-/** The upload to send now. It waits for every write of its note, because the server may not have the note yet. */
-const selectNextUpload = createSelector(
-  [selectPhotoUploads, selectIsOnline, (state: RootState) => state.outbox.entries],
-  (uploads, isOnline, entries) =>
-    isOnline
-      ? uploads.find((upload) => !upload.hasFailed && !entries.some((entry) => entry.rowId === upload.noteId))
-      : undefined,
-);
+/** Whether the server has the note `noteId`, with every write that this phone made to it. */
+function isNoteSynced(state: RootState, noteId: string): boolean {
+  const hasEntries = state.outbox.entries.some((entry) => entry.rowId === noteId);
+  return !hasEntries && selectRow(state, 'notes', noteId) !== undefined;
+}
+
+function selectNextUpload(state: RootState): PhotoUpload | undefined {
+  if (!selectIsOnline(state)) return undefined;
+  return selectPhotoUploads(state).find((upload) => !upload.hasFailed && isNoteSynced(state, upload.noteId));
+}
 
 /** Sends the photos of job notes one at a time. Mount it once for the whole session. */
 export function usePhotoUploader(): void {
@@ -35,8 +36,7 @@ export function usePhotoUploader(): void {
 
   const sendUpload = useEffectEvent(async (upload: PhotoUpload) => {
     const status = await uploadFiles.uploadFile(upload.fileKey, target).catch(() => null);
-    const isNoteDeleted = status === 404 && !selectRow(store.getState(), 'notes', upload.noteId);
-    if (status !== 204 && !isNoteDeleted) {
+    if (status !== 204) {
       store.dispatch(uploadFailed(upload.id));
       return;
     }

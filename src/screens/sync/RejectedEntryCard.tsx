@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { CollectionName } from '../../api/types';
 import { joinDetails } from '../../domain/text';
@@ -14,22 +13,10 @@ import {
   rejectedEditingChanged,
   type OutboxEntry,
 } from '../../state/sync/outboxSlice';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  IconButton,
-  IconTile,
-  Row,
-  spacing,
-  Text,
-  useDialogs,
-  useFormat,
-  type IconName,
-} from '../../ui';
+import { Banner, Button, IconButton, Row, Text, useDialogs, useFormat, type IconName } from '../../ui';
 import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { useCopyText } from '../common/useCopyText';
+import { NotSavedCard } from './NotSavedCard';
 
 const COLLECTIONS = {
   appointments: { icon: 'appointment', editorPath: '/appointment/:id/edit', namespace: 'calendar' },
@@ -82,20 +69,17 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Row gap="md">
-        <IconTile icon={icon} />
-        <Column gap="xs" style={styles.fill}>
-          <Text variant="bodyStrong">{t(`notSaved.${collection}.${entry.operation}`)}</Text>
-          {!!subject && (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-              {subject}
-            </Text>
-          )}
-        </Column>
-        {!!text && <IconButton icon="copy" color="accent" label={t('common:copy')} onPress={() => copyText(text)} />}
-        <IconButton icon="delete" color="error" label={t('common:discard')} onPress={discardEntry} />
-      </Row>
+    <NotSavedCard
+      icon={icon}
+      title={t(`notSaved.${collection}.${entry.operation}`)}
+      subject={subject}
+      actions={
+        <>
+          {!!text && <IconButton icon="copy" color="accent" label={t('common:copy')} onPress={() => copyText(text)} />}
+          <IconButton icon="delete" color="error" label={t('common:discard')} onPress={discardEntry} />
+        </>
+      }
+    >
       {!!text && <Text selectable>{text}</Text>}
       <Banner rounded tone="error" icon="error" message={describeRejection()} />
       <Row wrap>
@@ -108,11 +92,6 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
           onPress={() => void dispatch(entryRetried(entry.id))}
         />
       </Row>
-    </Card>
+    </NotSavedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginTop: spacing.md, marginHorizontal: spacing.md },
-  fill: { flex: 1 },
-});

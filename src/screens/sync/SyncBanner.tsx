@@ -2,7 +2,8 @@ import { router, useRoute } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector, useIsOnline } from '../../state/hooks';
-import { selectRejectedEntries, selectUnsentEntries } from '../../state/selectors';
+import { selectUnsentEntries } from '../../state/selectors';
+import { selectNotSavedCount } from '../../state/unsyncedWork';
 import { Banner } from '../../ui';
 
 function OfflineBanner() {
@@ -22,13 +23,11 @@ export function SyncBanner() {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
   const hasStorageFailed = useAppSelector((state) => state.session.hasStorageFailed);
-  const rejectedCount = useAppSelector((state) =>
-    state.outbox.isEditingRejected ? 0 : selectRejectedEntries(state).length,
-  );
+  const notSavedCount = useAppSelector((state) => (state.outbox.isEditingRejected ? 0 : selectNotSavedCount(state)));
   return (
     <>
       {!isOnline && <OfflineBanner />}
-      {rejectedCount > 0 && <NotSavedBanner count={rejectedCount} />}
+      {notSavedCount > 0 && <NotSavedBanner count={notSavedCount} />}
       {hasStorageFailed && <Banner tone="error" icon="warning" message={t('banner.storageFailed')} />}
     </>
   );
