@@ -3,7 +3,7 @@ import { requireApiError, type ApiError } from '../api/errors';
 import type { Services } from '../services/context';
 import type { Credentials } from '../services/tokenStore';
 import { createCallController, type CallController } from './calls/callController';
-import { sessionEnded, sessionStarted } from './sessionSlice';
+import { sessionEnded, sessionExpired, sessionStarted } from './sessionSlice';
 import { createStore, type AppStore } from './store';
 import { eraseCache, removeKeys } from './sync/storageLayout';
 import { startSyncEngine, type SyncEngine } from './sync/syncEngine';
@@ -28,6 +28,8 @@ export interface Runtime {
   signOut(): Promise<void>;
   /** Registers the removal of cached data outside the key-value storage. It also runs when the token is revoked. */
   onSignOut(cleanup: Cleanup): Unsubscribe;
+  /** Until the returned function is called, an expired token does not end the session. A revoked token does. */
+  registerUnsavedInput(): Unsubscribe;
 }
 
 async function runCleanup(cleanup: Cleanup): Promise<void> {
@@ -42,6 +44,7 @@ export function createRuntime(services: Services): Runtime {
   const { network, permissions, softphone, storage, systemCallUi, tokenStore, uploadFiles } = services;
   const store = createStore();
   const cleanups = new Set<Cleanup>();
+  let unsavedInputCount = 0;
   let engine: SyncEngine | null = null;
 
   const getToken = () => store.getState().session.credentials?.token ?? null;
@@ -78,9 +81,23 @@ export function createRuntime(services: Services): Runtime {
     // Ending the session would drop writes that are only in memory. The retried request gets another 401 later.
     const state = store.getState();
     if (state.session.hasStorageFailed && selectUnsyncedCount(state) > 0) return;
+    const isExpired = error.code === 'token_expired';
+    if (isExpired && unsavedInputCount > 0) {
+      store.dispatch(sessionExpired());
+      return;
+    }
     void endSession(async () => {
-      if (error.code !== 'token_expired') await eraseCachedData();
+      if (!isExpired) await eraseCachedData();
     });
+  }
+
+  function registerUnsavedInput(): Unsubscribe {
+    unsavedInputCount += 1;
+    return () => {
+      unsavedInputCount -= 1;
+      // The pull's 401 ends the session without waiting for the backoff.
+      if (store.getState().session.isExpired) void engine?.pull();
+    };
   }
 
   async function revokeToken(): Promise<void> {
@@ -101,6 +118,7 @@ export function createRuntime(services: Services): Runtime {
     sessionRestore,
     getApi,
     getSyncEngine: () => engine,
+    registerUnsavedInput,
     async signIn({ token, accountId }) {
       await tokenStore.save({ token, accountId });
       startSession({ token, accountId });

@@ -6,6 +6,8 @@ interface SessionState {
   /** False until the token store has been read. */
   isRestored: boolean;
   credentials: Credentials | null;
+  /** True while unsaved input keeps a session open whose token has expired. */
+  isExpired: boolean;
   connection: 'connecting' | 'online' | 'offline';
   hasPullFailed: boolean;
   hasStorageFailed: boolean;
@@ -14,6 +16,7 @@ interface SessionState {
 const initialState: SessionState = {
   isRestored: false,
   credentials: null,
+  isExpired: false,
   connection: 'connecting',
   hasPullFailed: false,
   hasStorageFailed: false,
@@ -26,6 +29,9 @@ export const sessionSlice = createSlice({
     sessionStarted(state, { payload }: PayloadAction<Credentials>) {
       state.isRestored = true;
       state.credentials = payload;
+    },
+    sessionExpired(state) {
+      state.isExpired = true;
     },
     /** The store also resets every other slice on this action. */
     sessionEnded(state) {
@@ -43,4 +49,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, connectionChanged, pullSettled, saveSettled } = sessionSlice.actions;
+export const { sessionStarted, sessionExpired, sessionEnded, connectionChanged, pullSettled, saveSettled } =
+  sessionSlice.actions;

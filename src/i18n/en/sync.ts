@@ -8,6 +8,7 @@ export default {
     notSaved_one: '1 change was not saved',
     notSaved_other: '{{count}} changes were not saved',
     review: 'Review',
+    sessionExpired: 'You need to sign in again. First save or copy what you typed.',
     storageFailed: 'This phone cannot store data. Free some space before you close the app.',
   },
   firstSync: {

@@ -3,8 +3,10 @@ import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../state/hooks';
+import { useRuntime } from '../../state/RuntimeProvider';
 import { selectSessionStage, type SessionStage } from '../../state/sessionStage';
 import { createStyles } from '../../ui';
+import { UnsavedInputContext } from '../../ui/useUnsavedInput';
 import { FirstSyncScreen } from '../sync/FirstSyncScreen';
 
 function getRedirectPath(stage: SessionStage, routeName: string): string | null {
@@ -19,6 +21,7 @@ export function RouteGuard({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const route = useRoute();
+  const { registerUnsavedInput } = useRuntime();
   const stage = useAppSelector(selectSessionStage);
   const redirectPath = getRedirectPath(stage, route.name);
 
@@ -32,7 +35,8 @@ export function RouteGuard({ children }: { children: ReactNode }) {
   );
 
   if (stage === 'firstSync') return <FirstSyncScreen />;
-  return stage === 'loading' || redirectPath ? <View style={styles.splash} /> : children;
+  if (stage === 'loading' || redirectPath) return <View style={styles.splash} />;
+  return <UnsavedInputContext value={registerUnsavedInput}>{children}</UnsavedInputContext>;
 }
 
 const useStyles = createStyles((colors) => ({ splash: { flex: 1, backgroundColor: colors.primary } }));

@@ -22,11 +22,13 @@ function NotSavedBanner({ count }: { count: number }) {
 export function SyncBanner() {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
+  const isExpired = useAppSelector((state) => state.session.isExpired);
   const hasStorageFailed = useAppSelector((state) => state.session.hasStorageFailed);
   const notSavedCount = useAppSelector((state) => (state.outbox.isEditingRejected ? 0 : selectNotSavedCount(state)));
   return (
     <>
-      {!isOnline && <OfflineBanner />}
+      {isExpired && <Banner icon="lock" message={t('banner.sessionExpired')} />}
+      {!isOnline && !isExpired && <OfflineBanner />}
       {notSavedCount > 0 && <NotSavedBanner count={notSavedCount} />}
       {hasStorageFailed && <Banner tone="error" icon="warning" message={t('banner.storageFailed')} />}
     </>
