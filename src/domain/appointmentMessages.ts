@@ -1,8 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { MINUTE_MS } from './timeUnits';
+import { getWallClock } from './wallClock';
 
 /** Messages to clients are in Greek, whatever the language of the app. */
 interface Sender {
@@ -15,8 +16,9 @@ const WEEKDAYS = ['την Κυριακή', 'τη Δευτέρα', 'την Τρί
 const ARRIVAL_STEP_MS = 5 * MINUTE_MS;
 
 function describeStart({ timezone }: Sender, startAt: string): string {
-  const start = new TZDate(Date.parse(startAt), timezone);
-  return `${WEEKDAYS[start.getDay()]} ${format(start, 'd/M')} στις ${format(start, 'HH:mm')}`;
+  const { date, time } = getWallClock(Date.parse(startAt), timezone);
+  const day = parseISO(date);
+  return `${WEEKDAYS[day.getDay()]} ${format(day, 'd/M')} στις ${time}`;
 }
 
 /** The preview of the text that the server sends. */
@@ -41,7 +43,7 @@ export function getArrivalTime(now: number, travelMin: number): number {
 export const ON_MY_WAY_PATTERN = /^.*: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις \d\d:\d\d\./m;
 
 export function buildOnMyWayText({ businessName, timezone }: Sender, arrivalTime: number): string {
-  const time = format(new TZDate(arrivalTime, timezone), 'HH:mm');
+  const { time } = getWallClock(arrivalTime, timezone);
   return `${businessName}: Είμαι στον δρόμο, θα είμαι εκεί γύρω στις ${time}.`;
 }
 

@@ -1,11 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { isWeekend } from 'date-fns/isWeekend';
-import { set } from 'date-fns/set';
-import { subDays } from 'date-fns/subDays';
+import { parseISO } from 'date-fns/parseISO';
 
-import { MINUTE_MS } from './timeUnits';
+import { MINUTE_MS, parseMinuteOfDay } from './timeUnits';
+import { getInstant, getWallClock, shiftDate } from './wallClock';
 
 export const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 480;
@@ -15,7 +12,7 @@ export const DAY_OFFSET_MIN = 1440;
 /** The server refuses a scheduled message that is nearer or further than these limits. */
 const MIN_SCHEDULE_DELAY_MS = 5 * MINUTE_MS;
 const MAX_SCHEDULE_DAY_COUNT = 364;
-const SERVICE_REMINDER_HOUR = 10;
+const SERVICE_REMINDER_MIN = 10 * 60;
 
 export type ReminderOffset = typeof HOUR_OFFSET_MIN | typeof DAY_OFFSET_MIN;
 
@@ -36,9 +33,9 @@ export function findVisitsBetween<Item extends Visit>(visits: readonly Item[], s
 /** A 24-hour reminder keeps the visit's wall-clock time, so across a clock change it is 23 or 25 hours earlier. */
 export function getReminderTime(startAt: string, offsetMin: ReminderOffset, timeZone: string): number {
   const startTime = Date.parse(startAt);
-  return offsetMin === DAY_OFFSET_MIN
-    ? subDays(new TZDate(startTime, timeZone), 1).getTime()
-    : startTime - offsetMin * MINUTE_MS;
+  if (offsetMin !== DAY_OFFSET_MIN) return startTime - offsetMin * MINUTE_MS;
+  const { date, time } = getWallClock(startTime, timeZone);
+  return getInstant(date, parseMinuteOfDay(time) - DAY_OFFSET_MIN, timeZone) + (startTime % MINUTE_MS);
 }
 
 /** Returns the offsets whose reminder can still be scheduled at `now`, the longest first. */
@@ -49,14 +46,9 @@ export function getAvailableOffsets(startAt: string, timeZone: string, now: numb
 
 /** Returns 10:00 on the last weekday that is at most `monthCount` months after `now` and within the server's limit. */
 export function getServiceReminderTime(now: number, monthCount: number, timeZone: string): number {
-  const today = set(new TZDate(now, timeZone), {
-    hours: SERVICE_REMINDER_HOUR,
-    minutes: 0,
-    seconds: 0,
-    milliseconds: 0,
-  });
-  const latestDate = addDays(today, MAX_SCHEDULE_DAY_COUNT);
-  let date = addMonths(today, monthCount);
-  while (date > latestDate || isWeekend(date)) date = subDays(date, 1);
-  return date.getTime();
+  const today = getWallClock(now, timeZone).date;
+  const latestDate = shiftDate(today, { days: MAX_SCHEDULE_DAY_COUNT });
+  let date = shiftDate(today, { months: monthCount });
+  while (date > latestDate || isWeekend(parseISO(date))) date = shiftDate(date, { days: -1 });
+  return getInstant(date, SERVICE_REMINDER_MIN, timeZone);
 }

@@ -1,29 +1,30 @@
-import { addDays } from 'date-fns/addDays';
-import { addHours } from 'date-fns/addHours';
-import { addMonths } from 'date-fns/addMonths';
-import { isSunday } from 'date-fns/isSunday';
-import { nextMonday } from 'date-fns/nextMonday';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { set } from 'date-fns/set';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
-const MORNING = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
+import { HOUR_MS, MINUTE_MS } from './timeUnits';
+import { getInstant, getWallClock, shiftDate } from './wallClock';
+
+const MORNING_MIN = 9 * 60;
+const SEND_TIME_STEP_MS = 5 * MINUTE_MS;
 
 type QuickPick = 'inOneHour' | 'tomorrowMorning' | 'nextMonday' | 'inOneMonth' | 'inSixMonths';
 
-export function getTomorrowMorning(now: Date): Date {
-  return addDays(set(now, MORNING), 1);
+export function getTomorrowMorning(now: number, timeZone: string): number {
+  return getInstant(shiftDate(getWallClock(now, timeZone).date, { days: 1 }), MORNING_MIN, timeZone);
 }
 
-/** Returns the times that the editor offers, as wall-clock times in the zone of `now` (a TZDate). */
-export function getQuickPicks(now: Date): { name: QuickPick; sendAt: Date }[] {
-  const morning = set(now, MORNING);
-  const picks: { name: QuickPick; sendAt: Date }[] = [
-    { name: 'inOneHour', sendAt: roundToNearestMinutes(addHours(now, 1), { nearestTo: 5, roundingMethod: 'ceil' }) },
-    { name: 'tomorrowMorning', sendAt: getTomorrowMorning(now) },
-    { name: 'nextMonday', sendAt: nextMonday(morning) },
-    { name: 'inOneMonth', sendAt: addMonths(morning, 1) },
-    { name: 'inSixMonths', sendAt: addMonths(morning, 6) },
+/** Returns the times that the editor offers, in epoch milliseconds. */
+export function getQuickPicks(now: number, timeZone: string): { name: QuickPick; sendAt: number }[] {
+  const today = getWallClock(now, timeZone).date;
+  const daysUntilMonday = 8 - getISODay(parseISO(today));
+  const getMorning = (date: string): number => getInstant(date, MORNING_MIN, timeZone);
+  const picks: { name: QuickPick; sendAt: number }[] = [
+    { name: 'inOneHour', sendAt: Math.ceil((now + HOUR_MS) / SEND_TIME_STEP_MS) * SEND_TIME_STEP_MS },
+    { name: 'tomorrowMorning', sendAt: getTomorrowMorning(now, timeZone) },
+    { name: 'nextMonday', sendAt: getMorning(shiftDate(today, { days: daysUntilMonday })) },
+    { name: 'inOneMonth', sendAt: getMorning(shiftDate(today, { months: 1 })) },
+    { name: 'inSixMonths', sendAt: getMorning(shiftDate(today, { months: 6 })) },
   ];
   // On a Sunday, Monday is tomorrow.
-  return picks.filter(({ name }) => name !== 'nextMonday' || !isSunday(now));
+  return picks.filter(({ name }) => name !== 'nextMonday' || daysUntilMonday > 1);
 }

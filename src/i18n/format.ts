@@ -34,10 +34,9 @@ export function createFormat(language: Language, timeZone: string) {
   const currencyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
 
   const toZoned = (instant: Instant): TZDate => new TZDate(new Date(instant).getTime(), timeZone);
-  const formatPattern = (instant: Instant, pattern: string): string => format(toZoned(instant), pattern, { locale });
   const toDateValue = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).date;
   const formatTime = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).time;
-  // A plain Date whose calendar fields are those of `instant` in `timeZone`; it is much cheaper than a TZDate.
+  // A plain Date whose calendar fields are those of `instant` in `timeZone`.
   const toDay = (instant: Instant): Date => parseISO(toDateValue(instant));
   const formatDay = (instant: Instant, pattern: string): string => format(toDay(instant), pattern, { locale });
   const isThisYear = (instant: Instant): boolean => isSameYear(toDay(instant), toDay(Date.now()));
@@ -132,7 +131,8 @@ export function createFormat(language: Language, timeZone: string) {
     clock: formatClock,
     duration: formatDuration,
     dateRange: formatDateRange,
-    pattern: formatPattern,
+    /** Formats the day of an instant with date-fns's date tokens. The time of day needs `time`. */
+    pattern: formatDay,
     toDateValue,
     toInstant,
     toZoned,

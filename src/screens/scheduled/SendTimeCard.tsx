@@ -1,8 +1,8 @@
-import { addYears } from 'date-fns/addYears';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getQuickPicks } from '../../domain/sendTimes';
+import { shiftDate } from '../../domain/wallClock';
 import { Card, Chip, DateField, Row, TimeField, useFormat, useNow } from '../../ui';
 
 type SendTimeCardProps = {
@@ -14,19 +14,20 @@ type SendTimeCardProps = {
 export function SendTimeCard({ value, onChange }: SendTimeCardProps) {
   const { t } = useTranslation('scheduled');
   const format = useFormat();
-  const now = format.toZoned(useNow());
+  const now = useNow();
+  const today = format.toDateValue(now);
   const date = format.toDateValue(value);
   const time = format.time(value);
 
   return (
     <Card title={t('when')}>
       <Row wrap>
-        {getQuickPicks(now).map(({ name, sendAt }) => (
+        {getQuickPicks(now, format.timeZone).map(({ name, sendAt }) => (
           <Chip
             key={name}
             label={t(`quickPicks.${name}`)}
-            tone={sendAt.getTime() === Date.parse(value) ? 'accent' : 'neutral'}
-            onPress={() => onChange(new Date(sendAt.getTime()).toISOString())}
+            tone={sendAt === Date.parse(value) ? 'accent' : 'neutral'}
+            onPress={() => onChange(new Date(sendAt).toISOString())}
           />
         ))}
       </Row>
@@ -34,8 +35,8 @@ export function SendTimeCard({ value, onChange }: SendTimeCardProps) {
         <DateField
           label={t('fields.date')}
           value={date}
-          minimumDate={format.toDateValue(now)}
-          maximumDate={format.toDateValue(addYears(now, 1))}
+          minimumDate={today}
+          maximumDate={shiftDate(today, { years: 1 })}
           onChange={(newDate) => onChange(format.toInstant(newDate, time))}
           style={styles.date}
         />

@@ -30,7 +30,7 @@ export function useScheduledMessageForm(prefill: Prefill, scheduledMessage?: Row
   const { confirm } = useDialogs();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const prefilledTime = Date.parse(prefill.sendAt ?? '') || getTomorrowMorning(format.toZoned(now)).getTime();
+  const prefilledTime = Date.parse(prefill.sendAt ?? '') || getTomorrowMorning(now, format.timeZone);
   const form = useForm<FormValues>({
     resolver: zodResolver(
       z.object({

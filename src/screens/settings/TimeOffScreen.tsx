@@ -1,8 +1,8 @@
-import { addWeeks } from 'date-fns/addWeeks';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DateField, SwitchRow, useFormat, useToday } from '../../ui';
+import { shiftDate } from '../../domain/wallClock';
+import { Card, DateField, SwitchRow, useToday } from '../../ui';
 import { AccountFormScreen } from './form/AccountFormScreen';
 import { ReplyField } from './form/ReplyField';
 import { useAccountFormContext } from './form/useAccountForm';
@@ -18,13 +18,12 @@ export function TimeOffScreen() {
 
 function TimeOffFields() {
   const { t } = useTranslation('settings');
-  const format = useFormat();
   const today = useToday();
   const { control, resetField } = useAccountFormContext();
   const { field, fieldState } = useController({ control, name: 'timeOffUntil' });
 
   function toggleTimeOff(isOn: boolean): void {
-    field.onChange(isOn ? format.toDateValue(addWeeks(format.toZoned(Date.now()), 1)) : null);
+    field.onChange(isOn ? shiftDate(today, { weeks: 1 }) : null);
     // A hidden field must not block saving with an error that cannot be seen.
     if (!isOn) resetField('timeOffReply');
   }

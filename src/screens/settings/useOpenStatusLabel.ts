@@ -14,7 +14,7 @@ export function useOpenStatusLabel(): string {
   const now = useNow();
   const status = useMemo(() => getOpenStatus(account, now), [account, now]);
   const formatBoundary = (instant: number): string =>
-    format.pattern(instant, instant - now < DAY_MS ? 'HH:mm' : 'EEE HH:mm');
+    instant - now < DAY_MS ? format.time(instant) : `${format.pattern(instant, 'EEE')} ${format.time(instant)}`;
 
   switch (status.kind) {
     case 'timeOff':

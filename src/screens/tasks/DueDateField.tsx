@@ -1,21 +1,19 @@
-import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, DateField, useFormat, useNow } from '../../ui';
+import { shiftDate } from '../../domain/wallClock';
+import { ChipGroup, DateField, useToday } from '../../ui';
 
 const OTHER_DATE = 'other';
 
 /** `value` is a `yyyy-MM-dd` date in the account's zone, or empty for no due date. */
 export function DueDateField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
   const { t } = useTranslation(['tasks', 'common']);
-  const format = useFormat();
-  const now = useNow();
-  const getDateAfter = (dayCount: number) => format.toDateValue(addDays(format.toZoned(now), dayCount));
+  const today = useToday();
   const presets = [
     { value: '', label: t('form.noDueDate') },
-    { value: getDateAfter(0), label: t('common:today') },
-    { value: getDateAfter(1), label: t('common:tomorrow') },
+    { value: today, label: t('common:today') },
+    { value: shiftDate(today, { days: 1 }), label: t('common:tomorrow') },
   ];
   const [hasChosenOther, setHasChosenOther] = useState(false);
   const isOtherDate = hasChosenOther || !presets.some((preset) => preset.value === value);
@@ -23,7 +21,7 @@ export function DueDateField({ value, onChange }: { value: string; onChange: (va
   function selectOption(option: string) {
     setHasChosenOther(option === OTHER_DATE);
     if (option !== OTHER_DATE) onChange(option);
-    else if (!isOtherDate) onChange(getDateAfter(2));
+    else if (!isOtherDate) onChange(shiftDate(today, { days: 2 }));
   }
 
   return (

@@ -1,11 +1,10 @@
-import { addDays } from 'date-fns/addDays';
-import { set } from 'date-fns/set';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { fillTemplate, findPlaceholders } from '../../domain/templates';
+import { shiftDate } from '../../domain/wallClock';
 import { useAccount } from '../../state/hooks';
-import { Bubble, Card, spacing, Text, useFormat, useNow } from '../../ui';
+import { Bubble, Card, spacing, Text, useFormat, useToday } from '../../ui';
 import { getVisitValues } from '../messaging/placeholderValues';
 import { SmsCounter } from '../messaging/SmsCounter';
 
@@ -14,9 +13,9 @@ export function TemplatePreview({ body }: { body: string }) {
   const { t } = useTranslation('templates');
   const account = useAccount();
   const format = useFormat();
-  const now = useNow();
+  const today = useToday();
 
-  const visitStartAt = set(addDays(format.toZoned(now), 1), { hours: 10, minutes: 0 });
+  const visitStartAt = format.toInstant(shiftDate(today, { days: 1 }), '10:00');
   const text = fillTemplate(body.trim(), {
     name: t('exampleName'),
     business: account.businessName,

@@ -1,12 +1,14 @@
-import { addDays } from 'date-fns/addDays';
-import { addWeeks } from 'date-fns/addWeeks';
-import { isMatch } from 'date-fns/isMatch';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '../../api/client';
+import { shiftDate } from '../../domain/wallClock';
 import { translateErrorCode } from '../../i18n';
 import { useApi } from '../../state/hooks';
 import { useStoredQuery } from '../../state/useStoredQuery';
@@ -27,10 +29,10 @@ export function WeeklySummaryScreen() {
   const format = useFormat();
   const today = useToday();
   const params = useLocalSearchParams<{ week?: string }>();
-  const dayOfWeek = params.week && isMatch(params.week, 'yyyy-MM-dd') ? params.week : today;
-  const monday = startOfISOWeek(format.toZoned(format.toInstant(dayOfWeek)));
-  const week = format.toDateValue(monday);
-  const getAdjacentWeek = (offset: number): string => format.toDateValue(addWeeks(monday, offset));
+  const linkedDay = parse(params.week ?? '', 'yyyy-MM-dd', parseISO(today));
+  const monday = startOfISOWeek(isValid(linkedDay) ? linkedDay : parseISO(today));
+  const week = formatISO(monday, { representation: 'date' });
+  const getAdjacentWeek = (offset: number): string => shiftDate(week, { weeks: offset });
 
   const { data: report, fetchedAt, error, refetch } = useWeeklyReport(week);
 
@@ -47,7 +49,7 @@ export function WeeklySummaryScreen() {
     <Screen
       scroll
       title={t('title')}
-      subtitle={format.dateRange(monday, addDays(monday, 6))}
+      subtitle={format.dateRange(format.toInstant(week), format.toInstant(shiftDate(week, { days: 6 })))}
       actions={actions}
       onRefresh={refetch}
     >
