@@ -1,10 +1,15 @@
-import { z } from 'zod';
-
 import { parsePhoneNumber } from './phoneNumbers';
 
 export const MAX_CLIENT_FIELD_LENGTHS = { name: 120, salutation: 120, email: 254, address: 300, notes: 5000 };
 
-export const emailSchema = z.email().max(MAX_CLIENT_FIELD_LENGTHS.email);
+/** Valibot's `email` action refuses apostrophes and punycode domains, and its `rfcEmail` accepts a domain with no dot. */
+const EMAIL_PATTERN = /^(?:[\w'+-]+\.)*[\w'+-]*[\w+-]@(?:[a-z\d][a-z\d-]*\.)+[a-z]{2,}$/i;
+
+export function isEmailAddress(text: string): boolean {
+  return text.length <= MAX_CLIENT_FIELD_LENGTHS.email && EMAIL_PATTERN.test(text);
+}
+
+export const emailSchema = { safeParse: (text: string) => ({ data: isEmailAddress(text) ? text : undefined }) };
 
 export interface ClientDetails {
   name: string;

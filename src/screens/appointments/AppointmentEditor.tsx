@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function AppointmentEditor({ initial, appointment }: AppointmentEditorPro
     unknown,
     AppointmentFormOutput
   >({
-    resolver: zodResolver(createAppointmentSchema(t)),
+    resolver: valibotResolver(createAppointmentSchema(t)),
     defaultValues: {
       clientId: initial.clientId,
       date: format.toDateValue(initial.startAt),

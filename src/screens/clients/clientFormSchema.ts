@@ -1,35 +1,40 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { emailSchema, parsePhoneNumbers, type ClientDetails } from '../../domain/clientDetails';
+import { isEmailAddress, parsePhoneNumbers, type ClientDetails } from '../../domain/clientDetails';
 import { formatPhoneNumber, parsePhoneNumber } from '../../domain/phoneNumbers';
 import { collapseWhitespace } from '../../domain/text';
 
 type ClientFormSchema = ReturnType<typeof createClientFormSchema>;
-export type ClientFormValues = z.input<ClientFormSchema>;
+export type ClientFormValues = v.InferInput<ClientFormSchema>;
 
 /** `findHolderName` returns the name of another client that holds the E.164 number. */
 export function createClientFormSchema(t: TFunction<'clients'>, findHolderName: (phone: string) => string | undefined) {
-  const phoneText = z.string().superRefine((text, context) => {
-    if (text.trim() === '') return;
-    const phone = parsePhoneNumber(text);
-    const name = phone && findHolderName(phone);
-    if (!phone) context.addIssue(t('errors.invalid_phone'));
-    else if (name) context.addIssue(t('form.phoneTaken', { name }));
-  });
+  const phoneText = v.pipe(
+    v.string(),
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed || dataset.value.trim() === '') return;
+      const phone = parsePhoneNumber(dataset.value);
+      const name = phone && findHolderName(phone);
+      if (!phone) addIssue({ message: t('errors.invalid_phone') });
+      else if (name) addIssue({ message: t('form.phoneTaken', { name }) });
+    }),
+  );
 
-  return z.object({
-    name: z.string().transform(collapseWhitespace).refine(Boolean, t('form.nameRequired')),
-    salutation: z.string().transform(collapseWhitespace),
-    phones: z
-      .array(z.object({ text: phoneText }))
-      .transform((phones) => parsePhoneNumbers(phones.map((phone) => phone.text))),
-    email: z
-      .string()
-      .trim()
-      .refine((email) => email === '' || emailSchema.safeParse(email).success, t('form.invalidEmail')),
-    address: z.string().transform(collapseWhitespace),
-    notes: z.string().trim(),
+  return v.object({
+    name: v.pipe(v.string(), v.transform(collapseWhitespace), v.nonEmpty(t('form.nameRequired'))),
+    salutation: v.pipe(v.string(), v.transform(collapseWhitespace)),
+    phones: v.pipe(
+      v.array(v.object({ text: phoneText })),
+      v.transform((phones) => parsePhoneNumbers(phones.map((phone) => phone.text))),
+    ),
+    email: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check((email) => email === '' || isEmailAddress(email), t('form.invalidEmail')),
+    ),
+    address: v.pipe(v.string(), v.transform(collapseWhitespace)),
+    notes: v.pipe(v.string(), v.trim()),
   });
 }
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ export function useClientForm(client: Client | undefined, prefill: ClientPrefill
   }
 
   const form = useForm({
-    resolver: zodResolver(createClientFormSchema(t, findHolderName)),
+    resolver: valibotResolver(createClientFormSchema(t, findHolderName)),
     defaultValues,
   });
 

@@ -1,7 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { computeLineAmounts } from '../../domain/quoteTotals';
 import type { QuoteLine } from '../../state/quotes';
@@ -34,14 +35,15 @@ export function LineSheet({ line, onSave, onDelete, onClose }: LineSheetProps) {
   const { confirm } = useDialogs();
   const schema = createLineSchema(t, format);
   const { control, formState, handleSubmit, setFocus, setValue } = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: toLineFormValues(line, format),
   });
   const values = useWatch({ control });
   const [isSuggesting, setIsSuggesting] = useState(!line.description);
   const [isVisible, setIsVisible] = useState(true);
   const { isDirty } = formState;
-  const validLine = schema.safeParse(values).data;
+  const parseResult = v.safeParse(schema, values);
+  const validLine = parseResult.success ? parseResult.output : undefined;
   const saveLine = handleSubmit(onSave);
 
   function applySuggestion(suggestion: QuoteLine): void {

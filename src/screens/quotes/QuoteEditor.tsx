@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +63,7 @@ export function QuoteEditor({
   const isOnline = useIsOnline();
   const { confirm } = useDialogs();
   const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
-    resolver: zodResolver(createQuoteSchema(t)),
+    resolver: valibotResolver(createQuoteSchema(t)),
     defaultValues: toFormValues(draft ?? original),
   });
   const { field: linesField, fieldState: linesState } = useController({ control, name: 'lines' });

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { formatDecimalInput, parseDecimalInput, type DecimalParseResult } from '../../domain/decimalInput';
 import type { QuoteLine } from '../../state/quotes';
@@ -53,41 +53,46 @@ export function formatDecimalField(value: number, rule: DecimalRule, format: For
 
 function createDecimalSchema(rule: DecimalRule, t: TFunction<'quotes'>, format: Format) {
   const { scale, min, max, formatValue } = rule;
-  return z.string().transform((text, context) => {
-    const result = parseDecimalField(text, rule, format);
-    switch (result.kind) {
-      case 'valid':
-        if (result.value >= min && result.value <= max) return result.value;
-        context.addIssue(t('number.outOfRange', { min: formatValue(min, format), max: formatValue(max, format) }));
-        break;
-      case 'ambiguous':
-        context.addIssue(
-          t('number.ambiguous', {
-            grouped: formatValue(result.groupedValue, format),
-            fractional: formatValue(result.fractionalValue, format),
-          }),
-        );
-        break;
-      case 'tooPrecise':
-        context.addIssue(t('number.tooPrecise', { scale }));
-        break;
-      case 'invalid':
-        context.addIssue(t('number.invalid'));
-    }
-    return z.NEVER;
-  });
+  return v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const result = parseDecimalField(dataset.value, rule, format);
+      switch (result.kind) {
+        case 'valid':
+          if (result.value >= min && result.value <= max) return result.value;
+          addIssue({
+            message: t('number.outOfRange', { min: formatValue(min, format), max: formatValue(max, format) }),
+          });
+          break;
+        case 'ambiguous':
+          addIssue({
+            message: t('number.ambiguous', {
+              grouped: formatValue(result.groupedValue, format),
+              fractional: formatValue(result.fractionalValue, format),
+            }),
+          });
+          break;
+        case 'tooPrecise':
+          addIssue({ message: t('number.tooPrecise', { scale }) });
+          break;
+        case 'invalid':
+          addIssue({ message: t('number.invalid') });
+      }
+      return NEVER;
+    }),
+  );
 }
 
 export function createLineSchema(t: TFunction<'quotes'>, format: Format) {
-  return z.object({
-    description: z.string().trim().min(1, t('line.descriptionRequired')),
+  return v.object({
+    description: v.pipe(v.string(), v.trim(), v.nonEmpty(t('line.descriptionRequired'))),
     quantityMilli: createDecimalSchema(QUANTITY_RULE, t, format),
     unitPriceCents: createDecimalSchema(PRICE_RULE, t, format),
     vatRateBps: createDecimalSchema(VAT_RATE_RULE, t, format),
   });
 }
 
-export type LineFormValues = z.input<ReturnType<typeof createLineSchema>>;
+export type LineFormValues = v.InferInput<ReturnType<typeof createLineSchema>>;
 
 /** A line whose price has not been entered yet. */
 export type PartialLine = Omit<QuoteLine, 'unitPriceCents'> & { unitPriceCents?: number };
@@ -104,11 +109,17 @@ export function toLineFormValues(line: PartialLine, format: Format): LineFormVal
 
 export function createQuoteSchema(t: TFunction<'quotes'>) {
   const validDaysError = t('editor.validDaysInvalid');
-  return z.object({
-    lines: z.array(z.custom<QuoteLine>()).min(1, t('editor.linesRequired')),
-    validDays: z.string().transform(Number).pipe(z.int(validDaysError).min(1, validDaysError).max(365, validDaysError)),
-    notes: z.string().trim(),
+  return v.object({
+    lines: v.pipe(v.array(v.custom<QuoteLine>(() => true)), v.nonEmpty(t('editor.linesRequired'))),
+    validDays: v.pipe(
+      v.string(),
+      v.transform(Number),
+      v.integer(validDaysError),
+      v.minValue(1, validDaysError),
+      v.maxValue(365, validDaysError),
+    ),
+    notes: v.pipe(v.string(), v.trim()),
   });
 }
 
-export type QuoteContent = z.output<ReturnType<typeof createQuoteSchema>>;
+export type QuoteContent = v.InferOutput<ReturnType<typeof createQuoteSchema>>;

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ApiError } from '../../api/errors';
 import type { Row } from '../../api/types';
@@ -32,11 +32,11 @@ export function useScheduledMessageForm(prefill: Prefill, scheduledMessage?: Row
 
   const prefilledTime = Date.parse(prefill.sendAt ?? '') || getTomorrowMorning(now, format.timeZone);
   const form = useForm<FormValues>({
-    resolver: zodResolver(
-      z.object({
-        clientId: z.string().min(1, t('errors:required')),
-        body: z.string().trim().min(1, t('errors:required')),
-        sendAt: z.string(),
+    resolver: valibotResolver(
+      v.object({
+        clientId: v.pipe(v.string(), v.nonEmpty(t('errors:required'))),
+        body: v.pipe(v.string(), v.trim(), v.nonEmpty(t('errors:required'))),
+        sendAt: v.string(),
       }),
     ),
     defaultValues: {

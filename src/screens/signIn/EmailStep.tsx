@@ -1,12 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Image } from 'expo-image';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { isEmailAddress } from '../../domain/clientDetails';
 import { Button, Column, createStyles, FormTextField, radii, spacing, Text } from '../../ui';
 import { translateSignInError, useSendCode } from './useSendCode';
 
@@ -18,15 +19,11 @@ export function EmailStep({ defaultEmail, onCodeSent }: { defaultEmail: string; 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sendCode = useSendCode();
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .pipe(z.email(t('email.invalid'))),
+  const schema = v.object({
+    email: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.check(isEmailAddress, t('email.invalid'))),
   });
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { email: defaultEmail },
   });
 

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { pickChangedFields } from '../../domain/changedFields';
 import { collapseWhitespace } from '../../domain/text';
@@ -47,12 +47,12 @@ function TaskEditor({ task }: { task: Task | undefined }) {
     clientId: task?.clientId ?? null,
     dueDate: task?.dueAt ? format.toDateValue(task.dueAt) : '',
   });
-  const schema = z.object({
-    title: z.string().transform(collapseWhitespace).refine(Boolean, t('form.titleRequired')),
-    clientId: z.string().nullable(),
-    dueDate: z.string(),
+  const schema = v.object({
+    title: v.pipe(v.string(), v.transform(collapseWhitespace), v.nonEmpty(t('form.titleRequired'))),
+    clientId: v.nullable(v.string()),
+    dueDate: v.string(),
   });
-  const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { control, formState, handleSubmit } = useForm({ resolver: valibotResolver(schema), defaultValues });
   const leave = useUnsavedChangesGuard(formState.isDirty);
 
   function convertToFields({ dueDate, ...fields }: typeof defaultValues) {

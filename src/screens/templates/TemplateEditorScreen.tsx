@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Row as StoredRow } from '../../api/types';
 import { pickChangedFields } from '../../domain/changedFields';
@@ -31,13 +31,16 @@ const MAX_TITLE_LENGTH = 60;
 
 function createSchema(t: TFunction<['templates', 'common', 'errors']>) {
   const buildText = (max: number) =>
-    z.string().trim().min(1, t('errors:required')).max(max, t('errors:tooLong', { max }));
-  return z.object({
+    v.pipe(v.string(), v.trim(), v.nonEmpty(t('errors:required')), v.maxCodePoints(max, t('errors:tooLong', { max })));
+  return v.object({
     title: buildText(MAX_TITLE_LENGTH),
-    body: buildText(MAX_SMS_LENGTH).superRefine((body, context) => {
-      const placeholders = findUnknownPlaceholders(body).join(', ');
-      if (placeholders) context.addIssue({ code: 'custom', message: t('unknownPlaceholders', { placeholders }) });
-    }),
+    body: v.pipe(
+      buildText(MAX_SMS_LENGTH),
+      v.check(
+        (body) => findUnknownPlaceholders(body).length === 0,
+        ({ input }) => t('unknownPlaceholders', { placeholders: findUnknownPlaceholders(input).join(', ') }),
+      ),
+    ),
   });
 }
 
@@ -58,7 +61,7 @@ function TemplateForm({ template }: { template?: StoredRow<'templates'> }) {
   const [initialValues] = useState({ title: template?.title ?? '', body: template?.body ?? '' });
   const { control, handleSubmit, setFocus, setValue, formState } = useForm({
     mode: 'onChange',
-    resolver: zodResolver(createSchema(t)),
+    resolver: valibotResolver(createSchema(t)),
     defaultValues: initialValues,
   });
   const leave = useUnsavedChangesGuard(formState.isDirty);

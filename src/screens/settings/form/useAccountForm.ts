@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ApiError } from '../../../api/errors';
 import type { Account } from '../../../api/types';
@@ -26,42 +26,42 @@ function parseVatRate(text: string): number | null {
 
 /** The schema's input is the form's values, and its output is the API's fields. */
 function createAccountSchema(t: TFunction<['settings', 'errors']>, earliestDayOff: string) {
-  const reply = z
-    .string()
-    .trim()
-    .min(1, t('errors:required'))
-    .max(MAX_REPLY_LENGTH, t('errors:tooLong', { max: MAX_REPLY_LENGTH }));
-  return z.object({
-    businessName: z
-      .string()
-      .trim()
-      .min(1, t('business.nameRequired'))
-      .max(MAX_NAME_LENGTH, t('errors:tooLong', { max: MAX_NAME_LENGTH })),
-    trade: z.enum(TRADES),
-    vatNumber: z
-      .string()
-      .trim()
-      .transform((text) => text && parseVatNumber(text))
-      .pipe(z.string(t('errors.invalid_vat_number'))),
-    defaultVatRateBps: z
-      .string()
-      .transform(parseVatRate)
-      .pipe(z.number(t('vat.invalid'))),
-    workingHours: z.custom<Account['workingHours']>(),
-    closedOnHolidays: z.boolean(),
-    timeOffUntil: z
-      .string()
-      .refine((date) => date >= earliestDayOff, t('timeOff.pastDate'))
-      .nullable(),
+  const reply = v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(t('errors:required')),
+    v.maxCodePoints(MAX_REPLY_LENGTH, t('errors:tooLong', { max: MAX_REPLY_LENGTH })),
+  );
+  return v.object({
+    businessName: v.pipe(
+      v.string(),
+      v.trim(),
+      v.nonEmpty(t('business.nameRequired')),
+      v.maxCodePoints(MAX_NAME_LENGTH, t('errors:tooLong', { max: MAX_NAME_LENGTH })),
+    ),
+    trade: v.picklist(TRADES),
+    vatNumber: v.pipe(
+      v.string(),
+      v.trim(),
+      v.transform((text) => text && parseVatNumber(text)),
+      v.string(t('errors.invalid_vat_number')),
+    ),
+    defaultVatRateBps: v.pipe(v.string(), v.transform(parseVatRate), v.number(t('vat.invalid'))),
+    workingHours: v.custom<Account['workingHours']>(() => true),
+    closedOnHolidays: v.boolean(),
+    timeOffUntil: v.nullable(v.pipe(v.string(), v.minValue(earliestDayOff, t('timeOff.pastDate')))),
     outOfHoursReply: reply,
-    missedCallReply: reply.nullable().transform((text) => text ?? ''),
+    missedCallReply: v.pipe(
+      v.nullable(reply),
+      v.transform((text) => text ?? ''),
+    ),
     timeOffReply: reply,
   });
 }
 
 type AccountSchema = ReturnType<typeof createAccountSchema>;
-type AccountFormValues = z.input<AccountSchema>;
-export type AccountFields = z.output<AccountSchema>;
+type AccountFormValues = v.InferInput<AccountSchema>;
+export type AccountFields = v.InferOutput<AccountSchema>;
 type AccountForm = UseFormReturn<AccountFormValues, unknown, AccountFields>;
 
 export function useAccountForm(): AccountForm {
@@ -70,7 +70,7 @@ export function useAccountForm(): AccountForm {
   // Fixed at mount: a stored last day off must not turn invalid at midnight, in a form that does not show it.
   const [today] = useState(useToday());
   return useForm({
-    resolver: zodResolver(createAccountSchema(t, today)),
+    resolver: valibotResolver(createAccountSchema(t, today)),
     mode: 'onTouched',
     defaultValues: {
       businessName: account.businessName,
