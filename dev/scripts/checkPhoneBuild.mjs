@@ -1,9 +1,10 @@
-// Exports the production bundles for Android and iOS, and fails if either holds a module of dev/.
+// Exports the production bundles for Android and iOS, and fails if either holds a module of dev/ or is too large.
 import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync, statSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = '.cache/phone-build';
 const PLATFORMS = ['android', 'ios'];
+const BUNDLE_SIZE_LIMIT_MB = 7;
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 execFileSync('expo', ['export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
@@ -22,5 +23,9 @@ for (const platform of PLATFORMS) {
   if (standIns.length > 0) {
     throw new Error(`The ${platform} bundle holds stand-ins: ${standIns.join(', ')}`);
   }
-  console.log(`${platform}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB, no module of dev/`);
+  const sizeMb = statSync(bundlePath).size / 1e6;
+  if (sizeMb >= BUNDLE_SIZE_LIMIT_MB) {
+    throw new Error(`The ${platform} bundle is ${sizeMb.toFixed(2)} MB and must be under ${BUNDLE_SIZE_LIMIT_MB} MB.`);
+  }
+  console.log(`${platform}: ${sizeMb.toFixed(2)} MB, no module of dev/`);
 }
