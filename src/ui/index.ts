@@ -44,3 +44,4 @@ export { UiProvider } from './UiProvider';
 export { useFormat, useNow, useToday } from './useFormat';
 export { useHardwareBack } from './useHardwareBack';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+export { UnsavedInputContext, useUnsavedInput } from './useUnsavedInput';

@@ -5,7 +5,7 @@ import { suggestSalutation } from '../../domain/salutation';
 import type { Client } from '../../state/clients';
 import { useAppStore } from '../../state/hooks';
 import { selectRow } from '../../state/selectors';
-import { Avatar, ListRow, SearchBar, Sheet } from '../../ui';
+import { Avatar, ListRow, SearchBar, Sheet, useUnsavedInput } from '../../ui';
 import { ClientResultList } from './ClientResultList';
 import { QuickClientForm } from './QuickClientForm';
 import { createPrefillFromQuery, useClientForm } from './useClientForm';
@@ -25,6 +25,7 @@ function OpenClientPicker({ onSelect, onClose }: Omit<ClientPickerProps, 'visibl
   const { matches, query, setQuery, isSearching } = useClientSearch();
   const { form, saveClient, resetForm } = useClientForm(undefined, {});
   const [isCreating, setIsCreating] = useState(false);
+  useUnsavedInput(isCreating);
 
   function selectClient(client: Client): void {
     onClose();

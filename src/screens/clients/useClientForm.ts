@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails } from '../../domain/clientDetails';
 import { pickChangedFields } from '../../domain/changedFields';
+import { rebaseClientChanges } from '../../domain/clientMerge';
 import { MAX_PHONE_COUNT } from '../../domain/clients';
 import { parsePhoneNumber } from '../../domain/phoneNumbers';
 import { suggestSalutation } from '../../domain/salutation';
@@ -57,7 +58,8 @@ export function useClientForm(client: Client | undefined, prefill: ClientPrefill
   /** Returns the client's ID. An update omits untouched fields, so it keeps what another phone changed meanwhile. */
   function saveClient(details: ClientDetails): string {
     if (!client) return outbox.create('clients', buildNewClient(details));
-    outbox.update('clients', client.id, pickChangedFields(initialDetails, details));
+    const changes = pickChangedFields(initialDetails, details);
+    outbox.update('clients', client.id, rebaseClientChanges(changes, initialDetails, client));
     return client.id;
   }
 

@@ -5,6 +5,7 @@ import type { Row } from '../../api/types';
 import { useAppStore } from '../../state/hooks';
 import { selectRow } from '../../state/selectors';
 import { useOutbox } from '../../state/useOutbox';
+import { useUnsavedInput } from '../../ui';
 
 const SAVE_DELAY_MS = 800;
 
@@ -30,6 +31,7 @@ export function useDraft(client: Row<'clients'>): Draft {
   const unsavedTextRef = useRef<string | null>(null);
   const [replacement, setReplacement] = useState<{ displacedText: string; insertedText: string } | null>(null);
   const clientId = client.id;
+  useUnsavedInput(unsavedText !== null);
 
   const typeText = useCallback((text: string | null) => {
     unsavedTextRef.current = text;

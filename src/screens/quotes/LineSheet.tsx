@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { computeLineAmounts } from '../../domain/quoteTotals';
 import type { QuoteLine } from '../../state/quotes';
-import { Button, FormTextField, IconButton, Row, Sheet, useDialogs, useFormat } from '../../ui';
+import { Button, FormTextField, IconButton, Row, Sheet, useDialogs, useFormat, useUnsavedInput } from '../../ui';
 import { PresetField } from '../common/PresetField';
 import { DecimalField } from './DecimalField';
 import { LineSuggestions } from './LineSuggestions';
@@ -42,6 +42,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: LineSheetProps) {
   const [isSuggesting, setIsSuggesting] = useState(!line.description);
   const [isVisible, setIsVisible] = useState(true);
   const { isDirty } = formState;
+  useUnsavedInput(isDirty);
   const parseResult = v.safeParse(schema, values);
   const validLine = parseResult.success ? parseResult.output : undefined;
   const saveLine = handleSubmit(onSave);

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { selectSessionStage, type SessionStage } from '../../state/sessionStage';
-import { createStyles } from '../../ui';
-import { UnsavedInputContext } from '../../ui/useUnsavedInput';
+import { createStyles, UnsavedInputContext } from '../../ui';
 import { FirstSyncScreen } from '../sync/FirstSyncScreen';
 
 function getRedirectPath(stage: SessionStage, routeName: string): string | null {

@@ -4,10 +4,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Row } from '../../api/types';
-import { fillTemplate, PLACEHOLDERS } from '../../domain/templates';
+import { fillTemplate } from '../../domain/templates';
 import { useAppSelector, useIsCacheLoaded, useIsPending, useRefresh } from '../../state/hooks';
 import { selectSortedTemplates } from '../../state/messaging';
 import { EmptyState, Fab, FAB_CLEARANCE, IconTile, ListRow, Screen, SkeletonList } from '../../ui';
+import { usePlaceholderLabels } from './usePlaceholderLabels';
 
 const openNewTemplate = () => router.push('/template/new');
 
@@ -50,16 +51,16 @@ export function TemplatesScreen() {
 }
 
 const TemplateRow = memo(function TemplateRow({ template }: { template: Row<'templates'> }) {
-  const { t } = useTranslation(['templates', 'common']);
+  const { t } = useTranslation();
   const isPending = useIsPending(template.id);
-  const labels = Object.fromEntries(PLACEHOLDERS.map((name) => [name, `[${t(`placeholders.${name}`)}]`]));
+  const labels = usePlaceholderLabels();
   return (
     <ListRow
       leading={<IconTile icon={isPending ? 'sync' : 'template'} tone={isPending ? 'warning' : 'accent'} />}
       title={template.title}
       subtitle={fillTemplate(template.body, labels)}
       subtitleLines={2}
-      meta={isPending ? t('common:pendingSync') : undefined}
+      meta={isPending ? t('pendingSync') : undefined}
       onPress={() => router.push(`/template/${template.id}`)}
     />
   );

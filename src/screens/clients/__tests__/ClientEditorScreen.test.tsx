@@ -136,3 +136,14 @@ test('the hidden number thread has no form', async () => {
   expect(screen.queryByLabelText('Name')).toBeNull();
   expect(screen.getByRole('button', { name: 'Delete client' })).toBeOnTheScreen();
 });
+
+test('saving keeps the notes that a merge added while the form was open', async () => {
+  const client = buildClient({ notes: 'Κουδούνι 3' });
+  const { server } = await renderEditor(client);
+  await fillField('Notes', 'Κουδούνι 4');
+  await act(async () => server.putRow('clients', { ...client, notes: 'Κουδούνι 3\nΣκύλος' }));
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRows('clients')).toMatchObject([{ notes: 'Σκύλος\nΚουδούνι 4' }]));
+});

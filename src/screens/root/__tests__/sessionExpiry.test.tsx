@@ -81,3 +81,18 @@ test.each([[['token_revoked']], [['token_expired', 'token_revoked']]])(
     expect(await services.storage.getAllKeys()).toEqual([]);
   },
 );
+
+test.each([
+  ['the composer', `/thread/${client.id}`, [], 'Message'],
+  ['a quote line', `/quote/new?clientId=${client.id}`, ['Add a line'], 'Description'],
+  ['the client picker', '/task/new', [/^Client/, 'New client'], 'Name'],
+])('an expired token keeps the text typed in %s', async (_name, url, buttonNames, label) => {
+  const { runtime, server } = await renderApp({ url, rows: { clients: [client] } });
+  for (const name of buttonNames) await pressButton(name);
+  await fillField(label, TYPED_TEXT);
+  server.setRoute('GET /sync', () => buildErrorReply(401, 'token_expired'));
+
+  await act(() => runtime.getSyncEngine().pull());
+
+  expect(screen.getByDisplayValue(TYPED_TEXT)).toBeOnTheScreen();
+});
