@@ -5,5 +5,3 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 require('@shopify/flash-list/jestSetup');
-// TZDate must extend the native Date, so it is loaded before any test installs fake timers.
-require('@date-fns/tz');

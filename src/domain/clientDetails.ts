@@ -9,8 +9,6 @@ export function isEmailAddress(text: string): boolean {
   return text.length <= MAX_CLIENT_FIELD_LENGTHS.email && EMAIL_PATTERN.test(text);
 }
 
-export const emailSchema = { safeParse: (text: string) => ({ data: isEmailAddress(text) ? text : undefined }) };
-
 export interface ClientDetails {
   name: string;
   salutation: string;

@@ -1,4 +1,4 @@
-import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails, emailSchema, parsePhoneNumbers } from './clientDetails';
+import { MAX_CLIENT_FIELD_LENGTHS, type ClientDetails, isEmailAddress, parsePhoneNumbers } from './clientDetails';
 import { MAX_PHONE_COUNT } from './clients';
 import { suggestSalutation } from './salutation';
 import { collapseWhitespace } from './text';
@@ -69,7 +69,7 @@ function buildClientDetails(candidate: ImportCandidate, phones: string[]): Clien
     name,
     salutation: truncateText(suggestSalutation(name), MAX_CLIENT_FIELD_LENGTHS.salutation),
     phones,
-    email: emailSchema.safeParse(candidate.email.trim()).data ?? '',
+    email: isEmailAddress(candidate.email.trim()) ? candidate.email.trim() : '',
     address: truncateText(collapseWhitespace(candidate.address), MAX_CLIENT_FIELD_LENGTHS.address),
     notes: '',
   };

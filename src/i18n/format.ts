@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { Day } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -33,7 +32,6 @@ export function createFormat(language: Language, timeZone: string) {
   const locale = DATE_LOCALES[language];
   const currencyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
 
-  const toZoned = (instant: Instant): TZDate => new TZDate(new Date(instant).getTime(), timeZone);
   const toDateValue = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).date;
   const formatTime = (instant: Instant): string => getWallClock(new Date(instant).getTime(), timeZone).time;
   // A plain Date whose calendar fields are those of `instant` in `timeZone`.
@@ -135,6 +133,5 @@ export function createFormat(language: Language, timeZone: string) {
     pattern: formatDay,
     toDateValue,
     toInstant,
-    toZoned,
   };
 }

@@ -1,8 +1,8 @@
-import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fillTemplate, findPlaceholders } from '../../domain/templates';
+import { shiftDate } from '../../domain/wallClock';
 import { selectNextAppointment } from '../../state/appointments';
 import { useAppSelector } from '../../state/hooks';
 import { Banner, Button, DateField, Sheet, TimeField, useFormat, useNow } from '../../ui';
@@ -39,7 +39,9 @@ function GapSheet({ clientId, text, onChangeText, onClose }: GapNoticeProps & { 
   const format = useFormat();
   const now = useNow();
   const startAt = useAppSelector((state) => selectNextAppointment(state, clientId, now)?.startAt);
-  const [date, setDate] = useState(format.toDateValue(startAt ?? addDays(format.toZoned(now), 1)));
+  const [date, setDate] = useState(
+    startAt ? format.toDateValue(startAt) : shiftDate(format.toDateValue(now), { days: 1 }),
+  );
   const [time, setTime] = useState(startAt ? format.time(startAt) : DEFAULT_VISIT_TIME);
   const gaps = findPlaceholders(text);
 
