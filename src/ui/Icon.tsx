@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { glyphs, type IconName } from './icons';
@@ -8,10 +9,10 @@ import { getToneColors, type ColorName, type Tone } from './tokens';
 type IconProps = { name: IconName; size?: number; color?: ColorName; style?: StyleProp<TextStyle> };
 
 /** Hidden from screen readers: the adjacent text or the enclosing control carries the label. */
-export function Icon({ name, size = 22, color = 'onSurfaceVariant', style }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'onSurfaceVariant', style }: IconProps) {
   const colors = useColors();
   return <Ionicons aria-hidden name={glyphs[name]} size={size} color={colors[color]} style={style} />;
-}
+});
 
 type IconTileProps = { icon: IconName; tone?: Tone; size?: number };
 

@@ -11,6 +11,8 @@ import { spacing, TOUCH_TARGET, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
 const LEADING_SIZE = 44;
+/** The height of a row with an avatar. */
+export const MIN_LIST_ROW_HEIGHT = LEADING_SIZE + 2 * spacing.md;
 
 type ListRowProps = {
   title: string;
@@ -54,7 +56,7 @@ export function ListRow({
   const styles = useStyles();
   const contentStyle = [styles.content, !!leading && styles.indented];
   const content = (
-    <View style={styles.texts}>
+    <>
       {!!overline && (
         <Text variant="captionStrong" color={overlineColor}>
           {overline}
@@ -76,10 +78,10 @@ export function ListRow({
           <Text color={subtitleColor} numberOfLines={subtitleLines} style={styles.fill}>
             {subtitle}
           </Text>
-          <Badge count={badgeCount} />
+          {badgeCount > 0 && <Badge count={badgeCount} />}
         </Row>
       )}
-    </View>
+    </>
   );
   return (
     <View style={styles.row}>
@@ -119,13 +121,13 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    gap: 1,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   // Positioned under the touch target instead of inside it, so that an avatar's initials are not part of its label.
   leading: { position: 'absolute', left: spacing.lg, width: LEADING_SIZE, alignItems: 'center' },
-  indented: { minHeight: LEADING_SIZE + 2 * spacing.md, paddingLeft: spacing.lg + LEADING_SIZE + spacing.md },
-  texts: { gap: 1 },
+  indented: { minHeight: MIN_LIST_ROW_HEIGHT, paddingLeft: spacing.lg + LEADING_SIZE + spacing.md },
   subtitle: { gap: 6 },
   fill: { flex: 1 },
   emphasized: { fontWeight: '700' },

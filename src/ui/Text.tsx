@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useColors } from './theme';
+import { createStyles } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
 type TextProps = NativeTextProps & {
@@ -12,14 +12,15 @@ type TextProps = NativeTextProps & {
 };
 
 export function Text({ variant = 'body', color = 'onSurface', align, tabular, style, ...props }: TextProps) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && styles[align],
         props.numberOfLines !== undefined && styles.truncated,
         tabular && styles.tabular,
         style,
@@ -28,7 +29,16 @@ export function Text({ variant = 'body', color = 'onSurface', align, tabular, st
   );
 }
 
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
   // Truncated text clips at its box, and the accent of a Greek capital overhangs to the left.
   truncated: { paddingLeft: 3, marginLeft: -3 },

@@ -11,19 +11,26 @@ type RowProps = ColumnProps & {
   wrap?: boolean;
 };
 
-export function Row({ gap = 'sm', align = 'center', justify, wrap, style, children }: RowProps) {
-  const layout: ViewStyle = {
-    flexDirection: 'row',
-    gap: spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return <View style={[layout, style]}>{children}</View>;
+export function Row({ gap = 'sm', align, justify, wrap, style, children }: RowProps) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.row,
+        gapStyles[gap],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        wrap && styles.wrap,
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 export function Column({ gap = 'md', style, children }: ColumnProps) {
-  return <View style={[{ gap: spacing[gap] }, style]}>{children}</View>;
+  return <View style={[gapStyles[gap], style]}>{children}</View>;
 }
 
 export function Divider() {
@@ -31,6 +38,10 @@ export function Divider() {
   return <View style={styles.divider} />;
 }
 
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
+
 const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
 }));

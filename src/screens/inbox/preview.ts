@@ -55,10 +55,11 @@ function describeLastItem(
   t: TFunction<'inbox'>,
   format: Format,
 ): string {
-  const label = t(`previews.${kind}`, { count: client.previewCount ?? 1 });
   const { textPosition } = PREVIEW_STYLES[kind];
   const text = removeSenderPrefix(client.previewText, businessName).replace(/\s+/g, ' ');
-  if (text && textPosition) return textPosition === 'alone' ? text : `${label}: ${text}`;
+  if (text && textPosition === 'alone') return text;
+  const label = t(`previews.${kind}`, { count: client.previewCount ?? 1 });
+  if (text && textPosition === 'after') return `${label}: ${text}`;
   if (client.previewAmountCents !== null) return `${format.money(client.previewAmountCents)} · ${label}`;
   return kind === 'missed_call' && !client.name && !client.isHiddenNumber ? `${label} · ${t('newClient')}` : label;
 }

@@ -1,11 +1,15 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { createStyles, radii, TOUCH_TARGET, useFormat } from '../../../ui';
+import { TOUCH_TARGET, useColors, useFormat } from '../../../ui';
 
+const BAR_WIDTH = 3;
+const BAR_SPACING = 5;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 26;
+const BAR_STROKE = { strokeWidth: BAR_WIDTH, strokeLinecap: 'round' } as const;
 const ACCESSIBILITY_STEP_SEC = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -17,18 +21,25 @@ type WaveformProps = {
   onSeek: (positionSec: number) => void;
 };
 
+/** Returns the SVG path of one bar: a vertical line, to which its round caps add `BAR_WIDTH`. */
+function buildBarPath(level: number, index: number): string {
+  const length = MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * level) / 100 - BAR_WIDTH;
+  return `M${(index + 0.5) * BAR_SPACING} ${(MAX_BAR_HEIGHT - length) / 2}v${length}`;
+}
+
 /** A slider: a tap or a drag seeks when the finger lifts, unless the list has taken the gesture to scroll. */
 export function Waveform({ levels, positionSec, durationSec, onSeek }: WaveformProps) {
   const { t } = useTranslation('thread');
-  const styles = useStyles();
+  const colors = useColors();
   const format = useFormat();
-  const [width, setWidth] = useState(1);
+  const width = useRef(1);
   const [draggedSec, setDraggedSec] = useState<number>();
-  const playedBarCount = (levels.length * (draggedSec ?? positionSec)) / Math.max(durationSec, 1);
+  const bars = levels.map(buildBarPath);
+  const playedBarCount = Math.ceil((bars.length * (draggedSec ?? positionSec)) / Math.max(durationSec, 1));
 
   const clampPosition = (seconds: number) => Math.min(Math.max(seconds, 0), durationSec);
   const getTouchedSec = (event: GestureResponderEvent) =>
-    clampPosition((durationSec * event.nativeEvent.locationX) / width);
+    clampPosition((durationSec * event.nativeEvent.locationX) / width.current);
 
   function handleRelease(event: GestureResponderEvent) {
     setDraggedSec(undefined);
@@ -54,36 +65,28 @@ export function Waveform({ levels, positionSec, durationSec, onSeek }: WaveformP
       })}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderMove={(event) => setDraggedSec(getTouchedSec(event))}
       onResponderRelease={handleRelease}
       onResponderTerminate={() => setDraggedSec(undefined)}
       style={styles.waveform}
     >
-      {levels.map((level, index) => (
-        <View
-          key={index}
-          style={[
-            styles.bar,
-            index < playedBarCount && styles.playedBar,
-            { height: MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * level) / 100 },
-          ]}
-        />
-      ))}
+      <Svg
+        width="100%"
+        height={MAX_BAR_HEIGHT}
+        viewBox={`0 0 ${bars.length * BAR_SPACING} ${MAX_BAR_HEIGHT}`}
+        preserveAspectRatio="none"
+        // Touches pass through the bars, so that `locationX` is relative to the whole waveform.
+        pointerEvents="none"
+      >
+        {playedBarCount > 0 && (
+          <Path {...BAR_STROKE} d={bars.slice(0, playedBarCount).join('')} stroke={colors.accent} />
+        )}
+        <Path {...BAR_STROKE} d={bars.slice(playedBarCount).join('')} stroke={colors.outline} />
+      </Svg>
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  waveform: {
-    flex: 1,
-    height: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  // Touches pass through the bars, so that `locationX` is relative to the whole waveform.
-  bar: { width: 3, borderRadius: radii.pill, backgroundColor: colors.outline, pointerEvents: 'none' },
-  playedBar: { backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ waveform: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' } });
