@@ -23,6 +23,19 @@ export function compareSortKeys(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** Returns a sorted copy of `items`. It calls `getKey` once for each item, and not in every comparison. */
+export function sortByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+  order: 'ascending' | 'descending' = 'ascending',
+): Item[] {
+  const sign = order === 'ascending' ? 1 : -1;
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => sign * compareSortKeys(first.key, second.key))
+    .map(({ item }) => item);
+}
+
 export function compareNames(first: string, second: string): number {
   return compareSortKeys(createSortKey(first), createSortKey(second));
 }

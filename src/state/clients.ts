@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Row } from '../api/types';
-import { compareSortKeys, createSortKey } from '../domain/sorting';
+import { createSortKey, sortByKey } from '../domain/sorting';
 import type { NewRow } from './outbox';
 import type { RootState } from './rootReducer';
 import { selectRows } from './selectors';
@@ -12,9 +12,7 @@ const selectClients = (state: RootState) => selectRows(state, 'clients');
 
 const getSortKey = weakMapMemoize((client: Client) => createSortKey(client.name || (client.phones[0] ?? '')));
 
-const selectSortedClients = createSelector([selectClients], (clients) =>
-  [...clients].sort((first, second) => compareSortKeys(getSortKey(first), getSortKey(second))),
-);
+const selectSortedClients = createSelector([selectClients], (clients) => sortByKey(clients, getSortKey));
 
 /** The client book in A–Z order. It leaves out the hidden number and blocked numbers that have no name. */
 export const selectListedClients = createSelector([selectSortedClients], (clients) =>
@@ -23,6 +21,11 @@ export const selectListedClients = createSelector([selectSortedClients], (client
 
 export const selectBlockedClients = createSelector([selectSortedClients], (clients) =>
   clients.filter((client) => client.isBlocked),
+);
+
+/** Every number with its client's name, in A–Z order. */
+export const selectPhoneEntries = createSelector([selectSortedClients], (clients) =>
+  clients.flatMap(({ name, phones }) => phones.map((phone) => ({ name, phone }))),
 );
 
 /** The numbers that no other client may take. An unnamed client's number is free, since saving it merges the thread. */

@@ -38,25 +38,22 @@ const getTableSelector = weakMapMemoize((collection: string) => {
   return createSelector([selectConfirmedTable, selectShownEntries], applyEntries);
 });
 
+const getAllRowsSelector = weakMapMemoize((collection: string) =>
+  createSelector([getTableSelector(collection)], listRows, STABLE_ARRAY_OPTIONS),
+);
+
 const selectClientIds = createSelector(
-  [getTableSelector('clients')],
-  (table) => Object.values(table).flatMap((bucket) => Object.keys(bucket)),
+  [getAllRowsSelector('clients')],
+  (clients) => clients.map((client) => client.id),
   STABLE_ARRAY_OPTIONS,
 );
 const selectClientIdSet = createSelector([selectClientIds], (clientIds) => new Set(clientIds));
 
-const getRowsSelector = weakMapMemoize((collection: string) =>
-  createSelector(
-    [getTableSelector(collection), selectClientIdSet],
-    (table, clientIds) => listRows(table).filter((row) => !row.clientId || clientIds.has(row.clientId)),
-    STABLE_ARRAY_OPTIONS,
-  ),
-);
-
 const getClientIndexSelector = weakMapMemoize((collection: string) =>
-  createSelector([getRowsSelector(collection)], (rows) => {
-    const rowsByClientId = new Map<StoredRow['clientId'], StoredRow[]>();
+  createSelector([getAllRowsSelector(collection)], (rows) => {
+    const rowsByClientId = new Map<string, StoredRow[]>();
     for (const row of rows) {
+      if (!row.clientId) continue;
       const clientRows = rowsByClientId.get(row.clientId);
       if (clientRows) clientRows.push(row);
       else rowsByClientId.set(row.clientId, [row]);
@@ -64,6 +61,19 @@ const getClientIndexSelector = weakMapMemoize((collection: string) =>
     return rowsByClientId;
   }),
 );
+
+const getRowsSelector = weakMapMemoize((collection: string) => {
+  // These IDs rarely change, so that a new client does not filter the rows of every collection again.
+  const selectAbsentClientIds = createSelector(
+    [getClientIndexSelector(collection), selectClientIdSet],
+    (rowsByClientId, clientIds) => [...rowsByClientId.keys()].filter((clientId) => !clientIds.has(clientId)),
+    STABLE_ARRAY_OPTIONS,
+  );
+  return createSelector([getAllRowsSelector(collection), selectAbsentClientIds], (rows, absentClientIds) => {
+    const absentClientIdSet = new Set<StoredRow['clientId']>(absentClientIds);
+    return absentClientIdSet.size > 0 ? rows.filter((row) => !absentClientIdSet.has(row.clientId)) : rows;
+  });
+});
 
 /** Returns the ID of the row that absorbed `rowId` in a merge, or `rowId` itself. */
 export function selectCurrentId(state: RootState, rowId: string): string {
@@ -89,7 +99,9 @@ export function selectClientRows<Name extends CollectionName>(
   collection: Name,
   clientId: string,
 ): readonly Row<Name>[] {
-  return (getClientIndexSelector(collection)(state).get(selectCurrentId(state, clientId)) ?? NO_ROWS) as Row<Name>[];
+  const client = selectRow(state, 'clients', clientId);
+  const rowsByClientId = getClientIndexSelector(collection)(state);
+  return ((client && rowsByClientId.get(client.id)) ?? NO_ROWS) as Row<Name>[];
 }
 
 export function selectOptionalAccount(state: RootState): Account | undefined {

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Row } from '../api/types';
+import { sortByKey } from '../domain/sorting';
 import type { RootState } from './rootReducer';
 import { selectClientRows } from './selectors';
 
@@ -32,11 +33,7 @@ export const toAppointmentItems = createItemMapper('appointment', (appointment) 
 const toQuoteItems = createItemMapper('quote', (quote) => quote.createdAt);
 const toRequestItems = createItemMapper('request', (request) => request.createdAt);
 
-/** Orders from oldest to newest. The timestamps are all in UTC, so they compare as strings. */
-export function compareItems(first: TimelineItem, second: TimelineItem): number {
-  return Number(first.occurredAt > second.occurredAt) - Number(first.occurredAt < second.occurredAt);
-}
-
+/** Oldest first. The timestamps are all in UTC, so they compare as strings. */
 export const selectTimeline = createSelector(
   [
     (state: RootState, clientId: string) => selectClientRows(state, 'calls', clientId),
@@ -48,14 +45,17 @@ export const selectTimeline = createSelector(
     (state: RootState, clientId: string) => selectClientRows(state, 'notes', clientId),
   ],
   (calls, messages, scheduledMessages, appointments, quotes, requests, notes): TimelineItem[] =>
-    [
-      ...toCallItems(calls),
-      ...toAppointmentItems(appointments),
-      ...toQuoteItems(quotes),
-      ...toRequestItems(requests),
-      ...toMessageItems(messages),
-      ...toNoteItems(notes),
-      // Once sending begins, the scheduled message's own Message row stands for it.
-      ...toScheduledItems(scheduledMessages.filter(({ messageId, status }) => !messageId && status !== 'cancelled')),
-    ].sort(compareItems),
+    sortByKey(
+      [
+        ...toCallItems(calls),
+        ...toAppointmentItems(appointments),
+        ...toQuoteItems(quotes),
+        ...toRequestItems(requests),
+        ...toMessageItems(messages),
+        ...toNoteItems(notes),
+        // Once sending begins, the scheduled message's own Message row stands for it.
+        ...toScheduledItems(scheduledMessages.filter(({ messageId, status }) => !messageId && status !== 'cancelled')),
+      ],
+      (item) => item.occurredAt,
+    ),
 );

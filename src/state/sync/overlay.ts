@@ -4,13 +4,13 @@ import type { OutboxEntry } from './outboxSlice';
 import { findRow, getBucketKey, type StoredRow, type Table } from './tables';
 
 // Memoized so that a pending row keeps its identity, and its component its render, while other rows change.
-const buildCreatedRow = weakMapMemoize(({ fields, rowId }: OutboxEntry): StoredRow => ({ ...fields, id: rowId }));
+const buildCreatedRow = weakMapMemoize((fields: object, id: string): StoredRow => ({ ...fields, id }));
 const buildUpdatedRow = weakMapMemoize((row: StoredRow, fields: object): StoredRow => ({ ...row, ...fields }));
 
 function applyEntry(row: StoredRow | undefined, entry: OutboxEntry): StoredRow | undefined {
   switch (entry.operation) {
     case 'create':
-      return row ?? buildCreatedRow(entry);
+      return row ?? buildCreatedRow(entry.fields, entry.rowId);
     case 'update':
       return row && buildUpdatedRow(row, entry.fields);
     case 'delete':
