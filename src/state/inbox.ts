@@ -1,18 +1,13 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getClientSearchKey, getUnreadCount } from '../domain/clients';
-import { createSearchKey, createSearchMatcher } from '../domain/search';
+import { createSearchKey } from '../domain/search';
+import { createSearchIndex, findMatches } from '../domain/searchIndex';
+import { sortByKey } from '../domain/sorting';
 import type { Client } from './clients';
 import type { RootState } from './rootReducer';
 import { selectRows } from './selectors';
-import {
-  compareItems,
-  toAppointmentItems,
-  toCallItems,
-  toMessageItems,
-  toNoteItems,
-  type TimelineItem,
-} from './timeline';
+import { toAppointmentItems, toCallItems, toMessageItems, toNoteItems, type TimelineItem } from './timeline';
 
 export type InboxFilter = 'all' | 'unread' | 'missed';
 export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 'appointment' | 'note' }>;
@@ -21,13 +16,8 @@ export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 
 const MIN_ITEM_QUERY_LENGTH = 2;
 const ITEMS_PER_STEP = 1000;
 
-function compareByLastActivity(first: Client, second: Client): number {
-  const [firstTime, secondTime] = [first.lastActivityAt ?? '', second.lastActivityAt ?? ''];
-  return Number(firstTime < secondTime) - Number(firstTime > secondTime);
-}
-
 const selectClientsByLastActivity = createSelector([(state: RootState) => selectRows(state, 'clients')], (clients) =>
-  [...clients].sort(compareByLastActivity),
+  sortByKey(clients, (client) => client.lastActivityAt ?? '', 'descending'),
 );
 
 export const selectThreadsByFilter = createSelector(
@@ -78,11 +68,21 @@ const selectSearchableItems = createSelector(
 );
 
 /** Newest first. Computed once per change of the data, not once per keystroke. */
-const selectSearchIndex = createSelector([selectSearchableItems], (items) =>
-  items
-    .map((item) => ({ item, searchKey: getItemSearchKey(item) }))
-    .sort((first, second) => compareItems(second.item, first.item)),
+const selectItemIndex = createSelector([selectSearchableItems], (items) =>
+  createSearchIndex(
+    sortByKey(items, (item) => item.occurredAt, 'descending'),
+    getItemSearchKey,
+  ),
 );
+
+const selectClientIndex = createSelector([selectClientsByLastActivity], (clients) =>
+  createSearchIndex(clients, getClientSearchKey),
+);
+
+export const selectSearchIndexes = createSelector([selectClientIndex, selectItemIndex], (clientIndex, itemIndex) => ({
+  clientIndex,
+  itemIndex,
+}));
 
 /** Builds the search index a part at a time, so that the first keystroke finds it ready. */
 export function* prepareSearchIndex(state: RootState): Generator<void> {
@@ -91,19 +91,17 @@ export function* prepareSearchIndex(state: RootState): Generator<void> {
     getItemSearchKey(item);
   }
   yield;
-  selectRows(state, 'clients').forEach(getClientSearchKey);
+  selectClientIndex(state);
   yield;
-  selectSearchIndex(state);
+  selectItemIndex(state);
 }
 
+/** Returns the first `limit` matches: clients, then items. */
 export const selectSearchResults = createSelector(
-  [selectClientsByLastActivity, selectSearchIndex, (_: RootState, query: string) => query],
-  (clients, searchIndex, query) => {
-    const matches = createSearchMatcher(query);
-    const entries = query.length >= MIN_ITEM_QUERY_LENGTH ? searchIndex : [];
-    return {
-      clients: clients.filter((client) => matches(getClientSearchKey(client))),
-      items: entries.filter(({ searchKey }) => matches(searchKey)).map(({ item }) => item),
-    };
+  [selectSearchIndexes, (_: RootState, query: string) => query, (_: RootState, __: string, limit: number) => limit],
+  ({ clientIndex, itemIndex }, query, limit) => {
+    const clients = findMatches(clientIndex, query, limit);
+    const items = query.length >= MIN_ITEM_QUERY_LENGTH ? findMatches(itemIndex, query, limit - clients.length) : [];
+    return { clients, items };
   },
 );

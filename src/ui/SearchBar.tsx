@@ -6,7 +6,13 @@ import { Icon } from './Icon';
 import { createStyles, useColors } from './theme';
 import { spacing, TOUCH_TARGET, typography } from './tokens';
 
-type SearchBarProps = { value: string; onChangeText: (text: string) => void; placeholder: string; autoFocus?: boolean };
+type SearchBarProps = {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+};
 
 export function SearchBar(props: SearchBarProps) {
   const { t } = useTranslation();

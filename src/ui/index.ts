@@ -14,7 +14,7 @@ export { Icon, IconTile } from './Icon';
 export { IconLine } from './IconLine';
 export type { IconName } from './icons';
 export { Column, Divider, Row } from './layout';
-export { ListRow, SectionHeader } from './ListRow';
+export { ListRow, MIN_LIST_ROW_HEIGHT, SectionHeader } from './ListRow';
 export { MenuGroup, MenuItem } from './Menu';
 export { FormScreen, Screen } from './Screen';
 export { SearchBar } from './SearchBar';
@@ -41,6 +41,7 @@ export {
 } from './tokens';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
+export { useDrawDistance } from './useDrawDistance';
 export { useFormat, useNow, useToday } from './useFormat';
 export { useHardwareBack } from './useHardwareBack';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -6,7 +6,7 @@ import type { Client } from '../../state/clients';
 import { useAppStore } from '../../state/hooks';
 import { selectRow } from '../../state/selectors';
 import { Avatar, ListRow, SearchBar, Sheet, useUnsavedInput } from '../../ui';
-import { ClientResultList } from './ClientResultList';
+import { ClientList } from './ClientList';
 import { QuickClientForm } from './QuickClientForm';
 import { createPrefillFromQuery, useClientForm } from './useClientForm';
 import { useClientSearch } from './useClientSearch';
@@ -56,7 +56,9 @@ function OpenClientPicker({ onSelect, onClose }: Omit<ClientPickerProps, 'visibl
             leading={<Avatar icon="add" />}
             onPress={startCreating}
           />
-          {(matches.length > 0 || isSearching) && <ClientResultList clients={matches} onPress={selectClient} />}
+          {(matches.length > 0 || isSearching) && (
+            <ClientList kind="picker" clients={matches} query={query.trim()} onPress={selectClient} />
+          )}
         </>
       )}
     </Sheet>

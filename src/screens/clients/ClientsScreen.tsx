@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/context';
 import type { Client } from '../../state/clients';
 import { EmptyState, Fab, Screen, SearchBar, useDialogs } from '../../ui';
-import { AlphabeticalClientList } from './AlphabeticalClientList';
-import { ClientResultList } from './ClientResultList';
+import { ClientList } from './ClientList';
 import { createPrefillFromQuery } from './useClientForm';
 import { useClientSearch } from './useClientSearch';
 
 const openThread = (client: Client) => router.push(`/thread/${client.id}`);
 
-export function ClientsScreen() {
+export const ClientsScreen = memo(function ClientsScreen() {
   const { t } = useTranslation(['clients', 'common']);
   const { contacts } = useServices();
   const { chooseAction } = useDialogs();
@@ -29,10 +29,13 @@ export function ClientsScreen() {
     if (path) router.push(path);
   }
 
-  function addClientFromQuery() {
-    setQuery('');
-    router.push({ pathname: '/client/new', params: createPrefillFromQuery(query) });
-  }
+  const addClientFromQuery = useCallback(
+    (text: string) => {
+      setQuery('');
+      router.push({ pathname: '/client/new', params: createPrefillFromQuery(text) });
+    },
+    [setQuery],
+  );
 
   if (clients.length === 0) {
     return (
@@ -50,14 +53,14 @@ export function ClientsScreen() {
   return (
     <Screen kind="tab" title={t('common:tabs.clients')} subtitle={t('clientCount', { count: matches.length })}>
       <SearchBar value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
-      {isSearching ? (
-        <ClientResultList clients={matches} onPress={openThread} onCreate={addClientFromQuery} />
-      ) : (
-        <>
-          <AlphabeticalClientList clients={clients} onPress={openThread} />
-          <Fab icon="addPerson" label={t('add.title')} onPress={() => void addClient()} />
-        </>
-      )}
+      <ClientList
+        kind="book"
+        clients={matches}
+        query={query.trim()}
+        onPress={openThread}
+        onCreate={addClientFromQuery}
+      />
+      {!isSearching && <Fab icon="addPerson" label={t('add.title')} onPress={() => void addClient()} />}
     </Screen>
   );
-}
+});

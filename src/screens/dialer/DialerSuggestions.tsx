@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Row } from '../../api/types';
 import { formatPhoneNumber, parsePhoneNumber } from '../../domain/phoneNumbers';
 import { createSearchMatcher } from '../../domain/search';
-import { compareNames } from '../../domain/sorting';
 import { getClientNumber, selectRecentCalls } from '../../state/calls/selectors';
-import { useAppSelector, useIsCacheLoaded, useRow, useRows } from '../../state/hooks';
+import { selectPhoneEntries } from '../../state/clients';
+import { useAppSelector, useIsCacheLoaded, useRow } from '../../state/hooks';
 import {
   Avatar,
   Button,
@@ -22,6 +21,7 @@ import {
   Text,
   useFormat,
 } from '../../ui';
+import { useResultLimit } from '../common/useResultLimit';
 
 type CallHandler = (phoneNumber: string) => void;
 
@@ -77,14 +77,8 @@ function RecentCallRow({ call, onCall }: { call: Row<'calls'>; onCall: CallHandl
 
 export function MatchingClients({ dialString, onCall }: { dialString: string; onCall: CallHandler }) {
   const { t } = useTranslation('calls');
-  const clients = useRows('clients');
-  const entries = useMemo(
-    () =>
-      clients
-        .flatMap(({ name, phones }) => phones.map((phone) => ({ name, phone })))
-        .sort((first, second) => compareNames(first.name, second.name)),
-    [clients],
-  );
+  const entries = useAppSelector(selectPhoneEntries);
+  const { limit, limitedListProps } = useResultLimit(dialString);
   const isMatch = createSearchMatcher(dialString);
   const matches = entries.filter(({ phone }) => isMatch(phone));
 
@@ -94,7 +88,8 @@ export function MatchingClients({ dialString, onCall }: { dialString: string; on
   return (
     <FlashList
       {...LIST_PROPS}
-      data={matches}
+      {...(matches.length > limit && limitedListProps)}
+      data={matches.slice(0, limit)}
       keyExtractor={({ phone }) => phone}
       ListHeaderComponent={<SectionHeader title={t('dialer.matches')} />}
       renderItem={({ item: { name, phone } }) => (

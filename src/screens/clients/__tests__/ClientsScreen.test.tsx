@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
+import { dragList } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { ClientsScreen } from '../ClientsScreen';
 
@@ -43,6 +44,15 @@ test.each(['sotiris', 'ΣΩΤΗΡΗΣ', '000 0777', 'λεβητας'])(
     expect(screen.queryByText('Μαρία Παπαδάκη')).toBeNull();
   },
 );
+
+test('dragging the results of a search shows those beyond the first screen', async () => {
+  await renderClients(buildClients(...Array.from({ length: 30 }, (_, index) => `Άννα ${index + 10}`)));
+  await search('αννα');
+
+  await dragList(screen.getByText('Άννα 10'), 2200);
+
+  expect(await screen.findByText('Άννα 39')).toBeOnTheScreen();
+});
 
 test('a search without results offers a new client with that number', async () => {
   const app = await renderClients([buildClient()]);

@@ -6,6 +6,7 @@ import { buildCall } from '../../../../dev/testing/factories/calls';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildMessage } from '../../../../dev/testing/factories/messaging';
 import { buildNote } from '../../../../dev/testing/factories/notes';
+import { dragList } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { InboxScreen } from '../InboxScreen';
 
@@ -167,6 +168,31 @@ describe('search', () => {
 
     expect(getPathname()).toBe(`/thread/${kostas.id}`);
     expect(getSearchParams()).toMatchObject({ itemId });
+  });
+
+  test('dragging the results shows those beyond the first screen', async () => {
+    const messages = Array.from({ length: 30 }, (_, index) =>
+      buildMessage({
+        clientId: kostas.id,
+        body: `Διαρροή ${index}`,
+        createdAt: new Date(Date.UTC(2027, 0, 10, 0, -index)).toISOString(),
+      }),
+    );
+    await renderInbox({ rows: { clients, messages } });
+    await typeSearchQuery('διαρροη');
+
+    await dragList(screen.getByText('Διαρροή 0'), 2200);
+
+    expect(await screen.findByText('Διαρροή 29')).toBeOnTheScreen();
+  });
+
+  test('clearing the query shows all threads again', async () => {
+    await renderInbox({ rows });
+    await typeSearchQuery('ΜΑΡΙΑ');
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+    expect(getRowLabels()).toHaveLength(3);
   });
 
   test('a query without matches says so', async () => {
