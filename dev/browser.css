@@ -4,5 +4,9 @@
  */
 [inert][style*='display: none'] {
   display: flex !important;
+}
+
+/* A phone detaches a covered screen and an inactive tab, but the web navigator paints such a tab under the active one. */
+[inert] {
   visibility: hidden;
 }

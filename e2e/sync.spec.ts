@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { createMobileNumber } from './support/numbers';
 
 test('a text that arrives while the phone is offline appears once after reconnecting', async ({
@@ -7,7 +8,7 @@ test('a text that arrives while the phone is offline appears once after reconnec
   technician,
 }) => {
   await app.context().setOffline(true);
-  await expect(app.getByText(/^Εκτός σύνδεσης/)).toBeVisible();
+  await expect(getVisibleText(app, /^Εκτός σύνδεσης/)).toBeVisible();
   await devConsole.post('/dev/sms', {
     from: createMobileNumber(),
     to: technician.businessNumber,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
@@ -31,7 +31,7 @@ type Mode = 'day' | 'week';
 
 const DEFAULT_BOOKING_TIME = '09:00';
 
-export function CalendarScreen() {
+export const CalendarScreen = memo(function CalendarScreen() {
   const { t } = useTranslation(['calendar', 'common']);
   const styles = useStyles();
   const colors = useColors();
@@ -126,7 +126,7 @@ export function CalendarScreen() {
       <Fab icon="add" label={t('newAppointment')} onPress={() => bookVisit(day)} />
     </Screen>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   body: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -72,6 +73,17 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
   }
   const handleDayChange = useEffectEvent(scrollToFirstHour);
   useEffect(() => handleDayChange(), [day.date]);
+
+  // The tab mounts in the background, possibly hours before it first opens.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (navigation.isFocused()) return;
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      handleDayChange();
+    });
+    return removeListener;
+  }, [navigation]);
 
   return (
     <ScrollView

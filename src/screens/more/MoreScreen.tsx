@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { useAccount } from '../../state/hooks';
 import { Avatar, ListRow, MenuGroup, MenuItem, Screen } from '../../ui';
 import { RenewalNotice } from '../subscription/RenewalNotice';
 
-export function MoreScreen() {
+export const MoreScreen = memo(function MoreScreen() {
   const { t } = useTranslation(['settings', 'common', 'subscription']);
   const { businessName, businessNumber } = useAccount();
   return (
@@ -39,4 +40,4 @@ export function MoreScreen() {
       </MenuGroup>
     </Screen>
   );
-}
+});

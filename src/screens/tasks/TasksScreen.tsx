@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,7 @@ type ListItem = Task | 'callbacks' | 'nextSteps' | 'completed';
 
 const openNewTask = () => router.push('/task/new');
 
-export function TasksScreen() {
+export const TasksScreen = memo(function TasksScreen() {
   const { t } = useTranslation(['tasks', 'common']);
   const styles = useStyles();
   const now = useNow();
@@ -106,7 +106,7 @@ export function TasksScreen() {
       />
     </Screen>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   content: { paddingBottom: spacing.xl },
