@@ -1,30 +1,18 @@
 import re
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
-from tests.production import get_free_port
+from tests.mailbox import Mailbox
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-class Mailbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @pytest.fixture
 def mailbox(installation):
-    controller = Controller(Mailbox(), hostname="127.0.0.1", port=get_free_port(), ready_timeout=60)
-    installation.environment["EMAIL_URL"] = f"smtp://127.0.0.1:{controller.port}"
-    controller.start()
-    yield controller.handler
-    controller.stop()
+    mailbox = Mailbox()
+    installation.environment.update(mailbox.environment)
+    yield mailbox
+    mailbox.stop()
 
 
 def test_dev_package_is_not_importable(installation):

@@ -13,8 +13,7 @@ from oriste.accounts.services import delete_account
 SIZES = {"single": (1, 10), "small": (200, 2000), "large": (2000, 20_000)}
 
 
-def seed_account(size: str) -> dict[str, str]:
-    email = f"{size}@example.com"
+def seed_account(size: str, *, email: str) -> dict[str, str]:
     if previous_account := Account.objects.filter(email=email).first():
         delete_account(previous_account)
     client_count, item_count = SIZES[size]
@@ -32,7 +31,7 @@ class Command(BaseCommand):
     help = "Creates the benchmark accounts, replacing earlier ones, and prints their sessions as JSON."
 
     def handle(self, *args: Any, **options: Any) -> str:
-        accounts = {size: seed_account(size) for size in SIZES}
+        accounts = {size: seed_account(size, email=f"{size}@example.com") for size in SIZES}
         with connection.cursor() as cursor:
             cursor.execute("ANALYZE")
         return json.dumps(accounts)
