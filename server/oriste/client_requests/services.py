@@ -11,7 +11,7 @@ from oriste.clients.models import ActivityKind
 from oriste.clients.services import save_client
 from oriste.core.events import EventType, publish_event
 from oriste.core.link_pages import append_link
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import account_transaction, lock_row
 from oriste.messaging.models import MessageChannel, MessageKind
 from oriste.messaging.outgoing import queue_sms
 
@@ -33,8 +33,7 @@ def create_request(*, account_id: UUID, channel: str, **fields: Any) -> ClientRe
 
 def submit_details(*, request: ClientRequest, details: dict[str, str]) -> None:
     """Stores the first answer and copies it to the client's empty fields only."""
-    with account_transaction(request.account_id):
-        request.refresh_from_db()
+    with lock_row(request):
         if request.status != RequestStatus.OPEN or request.is_past_expiry:
             return
         client = request.client

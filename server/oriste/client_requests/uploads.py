@@ -10,7 +10,7 @@ from oriste.clients.models import ActivityKind
 from oriste.core.errors import RuleError
 from oriste.core.photos import process_photo
 from oriste.core.staged_files import StagedFiles, keep_files, stage_files
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import lock_row
 
 LIMIT_REACHED = ErrorDetail(f"The request already has {MAX_PHOTO_COUNT} photos.", code="photo_limit_reached")
 
@@ -44,8 +44,7 @@ def store_files(files: StagedFiles, request: ClientRequest, upload: "File[Any]")
 def attach_photos(request: ClientRequest, photos_by_index: dict[int, RequestPhoto]) -> list[int]:
     """Saves the photos that `request` lacks, and returns the indexes of those beyond MAX_PHOTO_COUNT."""
     excess_indexes = []
-    with account_transaction(request.account_id):
-        request.refresh_from_db()
+    with lock_row(request):
         digests = set(request.photos.values_list("digest", flat=True))
         previous_count = len(digests)
         for index, photo in photos_by_index.items():

@@ -15,7 +15,7 @@ class SyncedQuerySet(models.QuerySet[Row]):
     def update(self, **values: Any) -> int:
         write = get_current_write()
         own_rows = self.filter(account_id=write.account_id)
-        row_count = models.QuerySet.update(own_rows, **values, version=write.previous_version + 1)
+        row_count = models.QuerySet.update(own_rows, **values, version=write.next_version)
         write.has_changes |= row_count > 0
         return row_count
 

@@ -16,20 +16,24 @@ class AccountDeleted(NotFound):
 
 @contextmanager
 def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
-    """Opens the transaction in which every synced row of `account_id` is written. A nested call is a savepoint.
+    """Opens the transaction in which every synced row of `account_id` is written.
 
     The counter's row lock makes versions commit in order, which timestamps and sequences do not. It also serializes
     every check-then-write rule of the account, so never call a provider inside the block.
-    """
-    with transaction.atomic():
-        if current_write.get():
-            yield get_current_write(account_id)
-            return
 
+    A nested call joins the open transaction without a savepoint. To catch an error that a nested call raises after
+    it has written, wrap that call in `transaction.atomic()`.
+    """
+    if current_write.get():
+        yield get_current_write(account_id)
+        return
+
+    with transaction.atomic():
         counter = SyncCounter.objects.filter(account_id=account_id)
-        previous_version = counter.select_for_update().values_list("version", flat=True).first()
-        if previous_version is None:
-            raise AccountDeleted
+        try:
+            previous_version = counter.select_for_update().values_list("version", flat=True).get()
+        except SyncCounter.DoesNotExist:
+            raise AccountDeleted from None
         write = AccountWrite(account_id, previous_version)
         context_token = current_write.set(write)
         try:
@@ -39,6 +43,16 @@ def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
                 publish_event(account_id, EventType.SYNC_CHANGED)
         finally:
             current_write.reset(context_token)
+
+
+@contextmanager
+def lock_row(row: SyncedModel) -> Iterator[None]:
+    """Opens the account transaction and reads `row` again. A caller that has opened it must have read `row` in it."""
+    was_read_under_lock = current_write.get() is not None
+    with account_transaction(row.account_id):
+        if not was_read_under_lock:
+            row.refresh_from_db()
+        yield
 
 
 def record_merge(source: SyncedModel, target: SyncedModel) -> None:

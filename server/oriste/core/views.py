@@ -11,7 +11,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from oriste.core.deletion import batch_deletion
-from oriste.core.errors import RuleError
+from oriste.core.idempotency import KeyAlreadyUsedError, claim_idempotency_key, get_idempotency_key
 from oriste.core.models import IdempotencyRecord
 from oriste.core.transactions import account_transaction
 
@@ -21,14 +21,6 @@ Handler = TypeVar("Handler", bound=Callable[..., Response])
 VERSION_HEADER = "X-Sync-Version"
 
 
-def get_idempotency_key(request: Request) -> UUID | None:
-    header = request.headers.get("Idempotency-Key")
-    try:
-        return UUID(header) if header else None
-    except ValueError as error:
-        raise RuleError("invalid_idempotency_key", "The Idempotency-Key header must be a UUID.") from error
-
-
 def account_write(handler: Handler) -> Handler:
     """Runs a view method in the account's transaction, at most once per Idempotency-Key. A replay gets a 204."""
 
@@ -36,12 +28,12 @@ def account_write(handler: Handler) -> Handler:
     def handle_write(view: Any, request: Request, *args: Any, **kwargs: Any) -> Response:
         account_id = cast(UUID, request.user.pk)
         key = get_idempotency_key(request)
-        with account_transaction(account_id) as write:
-            if key and (record := IdempotencyRecord.objects.filter(account_id=account_id, key=key).first()):
-                return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
-            response = handler(view, request, *args, **kwargs)
-            if key:
-                IdempotencyRecord.objects.create(account_id=account_id, key=key, version=write.version)
+        try:
+            with account_transaction(account_id) as write, claim_idempotency_key(write, key):
+                response = handler(view, request, *args, **kwargs)
+        except KeyAlreadyUsedError:
+            record = IdempotencyRecord.objects.get(account_id=account_id, key=key)
+            return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
         response[VERSION_HEADER] = write.version
         return response
 

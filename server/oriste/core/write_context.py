@@ -12,9 +12,13 @@ class AccountWrite:
     has_changes: bool = False
 
     @property
+    def next_version(self) -> int:
+        return self.previous_version + 1
+
+    @property
     def version(self) -> int:
         """The account's version after this transaction commits."""
-        return self.previous_version + 1 if self.has_changes else self.previous_version
+        return self.next_version if self.has_changes else self.previous_version
 
 
 current_write: ContextVar[AccountWrite | None] = ContextVar("current_write", default=None)

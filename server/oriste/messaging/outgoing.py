@@ -9,7 +9,7 @@ from oriste.clients.models import ActivityKind, Client
 from oriste.core.errors import RuleError
 from oriste.core.jobs import enqueue_job
 from oriste.core.phone_numbers import is_allowed_country, is_mobile_number
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import account_transaction, lock_row
 from oriste.messaging.delivery import send_message
 from oriste.messaging.models import (
     DailySmsUsage,
@@ -83,8 +83,7 @@ def record_viber_share(*, client: Client, body: str, kind: MessageKind = Message
 
 def resend_message(*, message: Message) -> Message:
     """Replaces a failed SMS with a new one, so that a late report for the old one cannot change the new one."""
-    with account_transaction(message.account_id):
-        message.refresh_from_db()
+    with lock_row(message):
         if message.status != MessageStatus.FAILED:
             raise RuleError("not_failed", f"Only a failed message can be resent; this one is {message.status}.")
 

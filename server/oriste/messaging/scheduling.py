@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from oriste.clients.models import Client
 from oriste.core.errors import RuleError
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import account_transaction, lock_row
 from oriste.messaging.delivery import get_deadline_failure
 from oriste.messaging.models import (
     Message,
@@ -38,8 +38,7 @@ def schedule_message(
 
     A refusal raises RuleError before anything is written.
     """
-    with account_transaction(client.account_id):
-        client.refresh_from_db()
+    with lock_row(client):
         validate_send_at(send_at, not_after)
         validate_recipient(client.sms_phone)
         validate_sms_length(body)
@@ -56,8 +55,7 @@ def schedule_message(
 
 def update_scheduled_message(*, scheduled_message: ScheduledMessage, body: str, send_at: datetime) -> ScheduledMessage:
     """Changes the text and the time. A message that failed before it was queued becomes pending again."""
-    with account_transaction(scheduled_message.account_id):
-        scheduled_message.refresh_from_db()
+    with lock_row(scheduled_message):
         is_rescheduled = scheduled_message.status == ScheduledMessageStatus.FAILED and not scheduled_message.message
         if is_rescheduled:
             validate_recipient(scheduled_message.client.sms_phone)
@@ -78,8 +76,7 @@ def update_scheduled_message(*, scheduled_message: ScheduledMessage, body: str, 
 
 def cancel_scheduled_message(*, scheduled_message: ScheduledMessage) -> ScheduledMessage:
     """Cancels a message that has not left, or dismisses one that failed. A repeat changes nothing."""
-    with account_transaction(scheduled_message.account_id):
-        scheduled_message.refresh_from_db()
+    with lock_row(scheduled_message):
         was_pending = scheduled_message.status == ScheduledMessageStatus.PENDING
         mark_cancelled(scheduled_message)
         if was_pending and scheduled_message.appointment_id:

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from oriste.accounts.models import Account
 from oriste.core.errors import RuleError
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import account_transaction, lock_row
 from oriste.quotes.models import Quote, QuoteNumberCounter, QuoteStatus
 from oriste.quotes.totals import compute_totals
 
@@ -20,7 +20,7 @@ def create_draft(*, account_id: UUID, **fields: Any) -> Quote:
 
 
 def update_draft(*, quote: Quote, **fields: Any) -> Quote:
-    with account_transaction(quote.account_id):
+    with lock_row(quote):
         require_draft(quote)
         for name, value in fields.items():
             setattr(quote, name, value)
@@ -30,13 +30,12 @@ def update_draft(*, quote: Quote, **fields: Any) -> Quote:
 
 
 def delete_draft(*, quote: Quote) -> None:
-    with account_transaction(quote.account_id):
+    with lock_row(quote):
         require_draft(quote)
         quote.delete()
 
 
 def require_draft(quote: Quote) -> None:
-    quote.refresh_from_db()
     if quote.status != QuoteStatus.DRAFT:
         raise RuleError("quote_locked", f"Quote {quote.number} has been sent; create a revision instead.")
 

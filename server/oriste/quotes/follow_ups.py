@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from oriste.core.link_pages import append_link
 from oriste.core.money import format_money
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import lock_row
 from oriste.quotes.models import Quote
 from oriste.tasks.services import create_follow_up_task
 
@@ -11,8 +11,7 @@ FOLLOW_UP_DELAY = timedelta(days=3)
 
 def create_follow_up(*, quote: Quote) -> None:
     """Creates the follow-up task of an open quote once, even if the technician then deletes that task."""
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.follow_up_at is None:
             return
         quote.follow_up_at = None

@@ -15,7 +15,7 @@ from oriste.core.errors import RuleError
 from oriste.core.events import EventType, publish_event
 from oriste.core.link_pages import append_link
 from oriste.core.money import format_money
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import lock_row
 from oriste.messaging.models import MessageChannel, MessageKind
 from oriste.messaging.outgoing import queue_sms
 from oriste.quotes.follow_ups import FOLLOW_UP_DELAY
@@ -33,8 +33,7 @@ ACTIVITY_KIND_BY_STATUS: dict[str, ActivityKind] = {
 
 def send_quote(*, quote: Quote, channel: str, message: str) -> None:
     """Locks a draft, or sends an open quote again. For Viber, the app shares the link after this returns."""
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.status == QuoteStatus.DRAFT:
             lock_quote(quote)
             supersede_earlier_versions(quote)
@@ -46,8 +45,7 @@ def send_quote(*, quote: Quote, channel: str, message: str) -> None:
 
 
 def mark_viewed(*, quote: Quote) -> None:
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.is_open and quote.status == QuoteStatus.SENT:
             quote.viewed_at = timezone.now()
             save_status(quote, QuoteStatus.VIEWED)
@@ -55,8 +53,7 @@ def mark_viewed(*, quote: Quote) -> None:
 
 def record_client_decision(*, quote: Quote, decision: str) -> None:
     """Does nothing unless `quote` is open, so the first decision stands."""
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.is_open:
             save_decision(quote, decision, is_unread=True)
             send_decision_push(quote)
@@ -64,8 +61,7 @@ def record_client_decision(*, quote: Quote, decision: str) -> None:
 
 def record_phone_decision(*, quote: Quote, decision: str) -> None:
     """Records what the client told the technician, who may also honour a quote that has run out of validity."""
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.status == decision:
             return
         if quote.status == QuoteStatus.DRAFT:
@@ -76,8 +72,7 @@ def record_phone_decision(*, quote: Quote, decision: str) -> None:
 
 
 def expire_quote(*, quote: Quote) -> None:
-    with account_transaction(quote.account_id):
-        quote.refresh_from_db()
+    with lock_row(quote):
         if quote.status in UNDECIDED_STATUSES and not quote.is_open:
             save_status(quote, QuoteStatus.EXPIRED)
 

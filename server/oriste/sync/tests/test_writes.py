@@ -3,11 +3,12 @@ import uuid
 import pytest
 from django.db import DatabaseError
 
+from oriste.accounts.tests.factories import create_api_client
 from oriste.clients.models import Client
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.tests.concurrency import run_concurrently
 from oriste.core.tests.responses import get_error_code
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import account_transaction, lock_row
 from oriste.tasks.models import Task
 
 
@@ -29,6 +30,15 @@ def test_replayed_write_is_applied_once_and_reports_the_same_version(api):
 
     assert (replay.status_code, replay["X-Sync-Version"]) == (204, first["X-Sync-Version"])
     assert Task.objects.count() == 1
+
+
+def test_replay_of_a_write_that_changed_no_synced_row_reports_the_current_version(api, account):
+    key, path = str(uuid.uuid4()), f"/devices/{create_api_client(account).device.id}"
+    api.delete(path, HTTP_IDEMPOTENCY_KEY=key)
+
+    replay = api.delete(path, HTTP_IDEMPOTENCY_KEY=key)
+
+    assert int(replay["X-Sync-Version"]) == api.get("/sync").json()["version"]
 
 
 @pytest.mark.django_db(transaction=True)
@@ -75,6 +85,14 @@ def test_write_to_another_account_is_an_error(account):
 
     with pytest.raises(RuntimeError, match="differs from the open transaction"), account_transaction(account.id):
         other_client.save()
+
+
+def test_row_read_before_the_lock_is_read_again(api, account):
+    client = ClientFactory(account=account)
+    api.patch(f"/clients/{client.id}", {"notes": "2ος όροφος"})
+
+    with lock_row(client):
+        assert client.notes == "2ος όροφος"
 
 
 def test_stale_instance_does_not_bring_a_deleted_row_back(api, account):
