@@ -2,6 +2,7 @@ from rest_framework.renderers import JSONRenderer
 from rest_framework.serializers import Serializer
 
 from oriste.core.collections import COLLECTIONS
+from oriste.core.renderers import OrjsonRenderer
 
 
 def test_rows_render_as_they_do_with_the_default_serializer(demo_api, subtests):
@@ -11,4 +12,4 @@ def test_rows_render_as_they_do_with_the_default_serializer(demo_api, subtests):
             expected_json = JSONRenderer().render([Serializer.to_representation(serializer, row) for row in rows])
 
             assert rows
-            assert JSONRenderer().render([serializer.to_representation(row) for row in rows]) == expected_json
+            assert OrjsonRenderer().render([serializer.to_representation(row) for row in rows]) == expected_json

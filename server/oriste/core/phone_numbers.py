@@ -5,6 +5,7 @@ from django.conf import settings
 from phonenumbers import PhoneNumberFormat, PhoneNumberType
 
 HOME_REGION = "GR"
+HOME_PREFIX = "+30"
 MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 SURCHARGED_TYPES = {
     PhoneNumberType.PREMIUM_RATE,
@@ -32,10 +33,9 @@ def parse_carrier_number(text: str) -> str | None:
 
 def format_phone_number(e164: str) -> str:
     """Formats a Greek number as 694 000 0101, and any other in international format."""
-    number = phonenumbers.parse(e164)
-    if phonenumbers.region_code_for_number(number) != HOME_REGION:
-        return phonenumbers.format_number(number, PhoneNumberFormat.INTERNATIONAL)
-    digits = str(number.national_number)
+    if not e164.startswith(HOME_PREFIX):
+        return phonenumbers.format_number(phonenumbers.parse(e164), PhoneNumberFormat.INTERNATIONAL)
+    digits = e164.removeprefix(HOME_PREFIX)
     return f"{digits[:3]} {digits[3:6]} {digits[6:]}"
 
 

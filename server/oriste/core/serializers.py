@@ -14,6 +14,15 @@ from oriste.core.models import Tombstone
 from oriste.core.naming import to_camel_case
 
 Row = TypeVar("Row", bound=models.Model)
+FieldReader = Callable[[Any], Any]
+
+UNFORMATTED_FIELD_CLASSES = (
+    serializers.BooleanField,
+    serializers.CharField,
+    serializers.ChoiceField,
+    serializers.IntegerField,
+    serializers.UUIDField,
+)
 
 
 def validate_year(value: date) -> None:
@@ -74,22 +83,29 @@ class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[
     }
 
 
+def is_rendered_unchanged(field: serializers.Field[Any, Any, Any, Any]) -> bool:
+    """Returns whether the renderer writes a model's value exactly as `field` would format it."""
+    if isinstance(field, serializers.ListField):
+        return is_rendered_unchanged(field.child)
+    return isinstance(field, UNFORMATTED_FIELD_CLASSES)
+
+
+def build_field_reader(field: serializers.Field[Any, Any, Any, Any]) -> FieldReader:
+    if isinstance(field, serializers.PrimaryKeyRelatedField):
+        return attrgetter(f"{field.source}_id")
+    if field.source == "*":
+        return field.to_representation
+    get_value = attrgetter(str(field.source))
+    if is_rendered_unchanged(field):
+        return get_value
+    return lambda row: None if (value := get_value(row)) is None else field.to_representation(value)
+
+
 @cache
-def get_field_readers(
-    serializer_class: type[serializers.Serializer[Any]],
-) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
-    """Returns each output field's name, the function that gets its value from a row, and the one that formats it."""
-    readers: list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]] = []
-    for name, field in serializer_class().fields.items():
-        if field.write_only:
-            continue
-        if isinstance(field, serializers.PrimaryKeyRelatedField):
-            readers.append((name, attrgetter(f"{field.source}_id"), str))
-        elif field.source == "*":
-            readers.append((name, field.get_attribute, field.to_representation))
-        else:
-            readers.append((name, attrgetter(str(field.source)), field.to_representation))
-    return readers
+def get_field_readers(serializer_class: type[serializers.Serializer[Any]]) -> list[tuple[str, FieldReader]]:
+    """Returns each output field's name, and the function that gives its value for a row."""
+    fields = serializer_class().fields
+    return [(name, build_field_reader(field)) for name, field in fields.items() if not field.write_only]
 
 
 class RowSerializer(CamelCaseModelSerializer[Row]):
@@ -102,10 +118,7 @@ class RowSerializer(CamelCaseModelSerializer[Row]):
         return [name for name in names if name not in skipped_names]
 
     def to_representation(self, instance: Row) -> dict[str, Any]:
-        return {
-            name: None if (value := get_value(instance)) is None else format_value(value)
-            for name, get_value, format_value in get_field_readers(type(self))
-        }
+        return {name: read_value(instance) for name, read_value in get_field_readers(type(self))}
 
 
 class SyncedModelSerializer(RowSerializer[Row]):

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from oriste.core.errors import RuleError
 from oriste.core.link_pages import MAX_LINK_MESSAGE_LENGTH
+from oriste.core.naming import to_camel_case
 from oriste.core.serializers import CamelCaseSerializer, SyncedModelSerializer
 from oriste.messaging.models import MessageChannel
 from oriste.quotes.models import Quote, QuoteDecision
@@ -24,6 +25,10 @@ class QuoteLineSerializer(CamelCaseSerializer):
             if field.source not in attrs:
                 raise RuleError("required", f"A line needs {name}.", field=name)
         return attrs
+
+    def to_representation(self, instance: QuoteLine) -> dict[str, Any]:
+        # A stored line holds exactly these fields, and none of them needs formatting.
+        return {to_camel_case(name): value for name, value in instance.items()}
 
 
 class QuoteSerializer(SyncedModelSerializer[Quote]):

@@ -65,9 +65,10 @@ def generate_client_rows(account: Account) -> Iterator[Row]:
         el="Όνομα|Τηλέφωνο 1|Τηλέφωνο 2|Τηλέφωνο 3|E-mail|Διεύθυνση|Σημειώσεις",
         en="Name|Phone 1|Phone 2|Phone 3|E-mail|Address|Notes",
     )
-    for client in Client.objects.filter(account=account, is_hidden_number=False).order_by("created_at").iterator():
-        phones = [*map(format_phone, client.phones), "", "", ""][:3]
-        yield [format_text(client.name), *phones, *map(format_text, [client.email, client.address, client.notes])]
+    clients = Client.objects.filter(account=account, is_hidden_number=False).order_by("created_at")
+    for name, phones, *details in clients.values_list("name", "phones", "email", "address", "notes").iterator():
+        phone_cells = [*map(format_phone, phones), "", "", ""][:3]
+        yield [format_text(name), *phone_cells, *map(format_text, details)]
 
 
 def generate_appointment_rows(account: Account) -> Iterator[Row]:
