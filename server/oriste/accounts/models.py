@@ -113,7 +113,7 @@ class Account(AbstractBaseUser, PermissionsMixin):
         """Writes `values` and stamps the row for sync. Call it inside `account_transaction`."""
         for name, value in values.items():
             setattr(self, name, value)
-        self.version = claim_version(self.id)
+        self.version = claim_version(self.id, Account)
         self.save(update_fields=[*values, "version"])
 
     def translate(self, *, el: str, en: str) -> str:

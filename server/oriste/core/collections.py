@@ -24,7 +24,7 @@ def register_collection(
     queryset: QuerySet[Any] | None = None,
     account_field: str = "account_id",
 ) -> None:
-    """Adds `name` to sync pages. Pass `queryset` to prefetch relations or defer columns."""
+    """Adds `name` to sync pages. Pass `queryset` to load relations or defer columns."""
     if queryset is None:
         queryset = QuerySet(serializer_class.Meta.model)
     COLLECTIONS.append(Collection(name, serializer_class, queryset, account_field))

@@ -51,7 +51,7 @@ def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, origin: A
             collection=collection,
             record_id=instance.id,
             merged_into=instance.merged_into,
-            version=claim_version(instance.account_id),
+            version=claim_version(instance.account_id, Tombstone),
         )
         with batch_deletion() as batch:
             batch.tombstones.append(tombstone)

@@ -16,13 +16,14 @@ class SyncedQuerySet(models.QuerySet[Row]):
         write = get_current_write()
         own_rows = self.filter(account_id=write.account_id)
         row_count = models.QuerySet.update(own_rows, **values, version=write.next_version)
-        write.has_changes |= row_count > 0
+        if row_count:
+            write.changed_models.add(self.model)
         return row_count
 
     def bulk_create(self, objs: Iterable[Row], *args: Any, **kwargs: Any) -> list[Row]:
         rows = list(objs)
         for row in rows:
-            row.version = claim_version(row.account_id)
+            row.version = claim_version(row.account_id, self.model)
         return super().bulk_create(rows, *args, **kwargs)
 
 
@@ -50,7 +51,7 @@ class SyncedModel(models.Model):
         indexes = [models.Index(fields=["account", "version"])]
 
     def save(self, **options: Any) -> None:
-        self.version = claim_version(self.account_id)
+        self.version = claim_version(self.account_id, type(self))
         if options.get("update_fields") is not None:
             options["update_fields"] = [*options["update_fields"], "version"]
         # Without force_update, saving a stale instance would insert a deleted row again.
@@ -65,6 +66,8 @@ class SyncCounter(models.Model):
     )
     version = models.BigIntegerField(default=0)
     epoch = models.UUIDField(default=uuid.uuid4)
+    # Maps one version, normally the latest, to the labels of the models that it changed.
+    labels_by_version = models.JSONField(db_default={})
 
 
 class Tombstone(models.Model):

@@ -39,7 +39,8 @@ def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
         try:
             yield write
             if write.has_changes:
-                counter.update(version=write.version)
+                labels = [model._meta.label for model in write.changed_models]
+                counter.update(version=write.version, labels_by_version={write.version: labels})
                 publish_event(account_id, EventType.SYNC_CHANGED)
         finally:
             current_write.reset(context_token)
@@ -59,5 +60,5 @@ def record_merge(source: SyncedModel, target: SyncedModel) -> None:
     """Makes the tombstone of `source` point to `target`. Call it before `source.delete()`."""
     source.merged_into = target.id
     Tombstone.objects.filter(account_id=source.account_id, merged_into=source.id).update(
-        merged_into=target.id, version=claim_version(source.account_id)
+        merged_into=target.id, version=claim_version(source.account_id, Tombstone)
     )

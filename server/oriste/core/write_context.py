@@ -1,15 +1,21 @@
 """The state of the account transaction that is open in the current context."""
 
 from contextvars import ContextVar
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
+
+from django.db.models import Model
 
 
 @dataclass
 class AccountWrite:
     account_id: UUID
     previous_version: int
-    has_changes: bool = False
+    changed_models: set[type[Model]] = field(default_factory=set)
+
+    @property
+    def has_changes(self) -> bool:
+        return bool(self.changed_models)
 
     @property
     def next_version(self) -> int:
@@ -33,8 +39,8 @@ def get_current_write(account_id: UUID | str | None = None) -> AccountWrite:
     return write
 
 
-def claim_version(account_id: UUID) -> int:
-    """Marks the open transaction as changed and returns the version to stamp on the changed rows."""
+def claim_version(account_id: UUID, model: type[Model]) -> int:
+    """Marks `model` as changed in the open transaction, and returns the version to stamp on its changed rows."""
     write = get_current_write(account_id)
-    write.has_changes = True
+    write.changed_models.add(model)
     return write.version

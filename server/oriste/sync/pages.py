@@ -29,17 +29,28 @@ class Page:
     rows: dict[str, list[Any]] = field(default_factory=dict)
 
 
-def get_querysets(account_id: Any) -> dict[str, QuerySet[Any]]:
-    querysets = {item.name: item.queryset.filter(**{item.account_field: account_id}) for item in COLLECTIONS}
-    return {**querysets, "tombstones": Tombstone.objects.filter(account_id=account_id)}
+def get_sources() -> dict[str, tuple[QuerySet[Any], str]]:
+    """Returns the queryset of each list in a page, with the name of its account field."""
+    sources = {item.name: (item.queryset, item.account_field) for item in COLLECTIONS}
+    return {**sources, "tombstones": (Tombstone.objects.all(), "account_id")}
 
 
-def find_changes(querysets: dict[str, QuerySet[Any]], after_version: int) -> list[tuple[int, str]]:
+def filter_changed_rows(
+    account_id: Any, labels: list[str] | None = None, **conditions: int
+) -> dict[str, QuerySet[Any]]:
+    """Returns the account's rows that meet `conditions`, by list name. `labels` limits them to those models."""
+    return {
+        name: queryset.filter(**{account_field: account_id}, **conditions)
+        for name, (queryset, account_field) in get_sources().items()
+        if labels is None or queryset.model._meta.label in labels
+    }
+
+
+def find_changes(querysets: dict[str, QuerySet[Any]]) -> list[tuple[int, str]]:
     """Returns (version, collection) of the oldest changes: a full page, and the first row after it if there is one."""
     limit = PAGE_ROW_COUNT + 1
     first, *others = [
-        queryset.filter(version__gt=after_version).order_by("version").values_list("version", Value(name))[:limit]
-        for name, queryset in querysets.items()
+        queryset.order_by("version").values_list("version", Value(name))[:limit] for name, queryset in querysets.items()
     ]
     return list(first.union(*others, all=True).order_by("version")[:limit])
 
@@ -51,8 +62,15 @@ def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
     is_reset = cursor is not None and (cursor.epoch != epoch or cursor.version > counter.version)
     after_version = 0 if cursor is None or is_reset else cursor.version
 
-    querysets = get_querysets(account_id)
-    changes = find_changes(querysets, after_version)
+    # A phone that is online is usually one version behind, and needs no search through every collection.
+    labels = counter.labels_by_version.get(str(counter.version))
+    if labels and after_version == counter.version - 1:
+        querysets = filter_changed_rows(account_id, labels, version=counter.version)
+        rows = {name: list(queryset) for name, queryset in querysets.items()}
+        return Page(Cursor(epoch, counter.version), counter.version, is_reset, rows)
+
+    querysets = filter_changed_rows(account_id, version__gt=after_version)
+    changes = find_changes(querysets)
     if len(changes) > PAGE_ROW_COUNT:
         # The page ends on a whole version, whose rows may reach beyond `changes` into any collection.
         last_version = changes[PAGE_ROW_COUNT - 1][0]
@@ -61,10 +79,7 @@ def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
         last_version = counter.version
         changed_names = {name for _, name in changes}
 
-    rows = {
-        name: list(querysets[name].filter(version__gt=after_version, version__lte=last_version))
-        for name in changed_names
-    }
+    rows = {name: list(querysets[name].filter(version__lte=last_version)) for name in changed_names}
     return Page(Cursor(epoch, last_version), counter.version, is_reset, rows)
 
 

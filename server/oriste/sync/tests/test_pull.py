@@ -2,6 +2,8 @@ import random
 import uuid
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from oriste.accounts.tests.factories import create_api_client
 from oriste.clients.models import Client
@@ -9,6 +11,7 @@ from oriste.clients.tests.factories import ClientFactory
 from oriste.core.models import SyncCounter
 from oriste.core.tests.concurrency import run_concurrently
 from oriste.core.transactions import account_transaction
+from oriste.quotes.tests.factories import create_draft_quote
 from oriste.sync.tests.phone_cache import PhoneCache
 from oriste.tasks.tests.factories import TaskFactory
 
@@ -44,6 +47,33 @@ def test_pull_returns_only_rows_changed_after_the_cursor(api, account):
 def test_pull_with_nothing_new_takes_one_query(cache, django_assert_num_queries):
     with django_assert_num_queries(1):
         cache.pull_page()
+
+
+def test_pull_of_one_version_reads_only_the_changed_collection(api, cache):
+    api.post("/tasks", {"title": "Κλήση"})
+
+    with CaptureQueriesContext(connection) as queries:
+        cache.pull_page()
+
+    assert not any("clients_client" in query["sql"] for query in queries)
+
+
+def test_pull_ignores_the_labels_of_an_earlier_version(account, cache):
+    client = ClientFactory(account=account)
+    SyncCounter.objects.update(labels_by_version={client.version - 1: ["tasks.Task"]})
+
+    assert [row["id"] for row in cache.pull_page()["clients"]] == [str(client.id)]
+
+
+def test_pull_of_one_version_holds_a_row_that_a_delete_set_to_null(api, account):
+    original = create_draft_quote(account)
+    revision = create_draft_quote(account, client=original.client, revision_of=original)
+    cache = PhoneCache(api)
+    cache.pull_all()
+
+    api.delete(f"/quotes/{original.id}")
+
+    assert [(row["id"], row["revisionOfId"]) for row in cache.pull_page()["quotes"]] == [(str(revision.id), None)]
 
 
 def test_cascaded_delete_leaves_a_tombstone_for_each_row(api, account, cache):
