@@ -76,4 +76,4 @@ def attach_demo_summary(
     for name, value in suggested_fields.items():
         setattr(call, name, value)
     call.save()
-    refresh_preview(call.client, kind=ActivityKind.CALL_SUMMARY, item_id=call.id, text=summary)
+    refresh_preview(call.client_id, kind=ActivityKind.CALL_SUMMARY, item_id=call.id, text=summary)

@@ -28,8 +28,13 @@ def get_reminder_text(account: Account, start_at: datetime) -> str:
 
 
 def replace_reminder(appointment: Appointment) -> ReminderRefusal | None:
-    """Cancels the pending reminder and schedules the one that is now due. Returns why that was not possible, if so."""
+    """Cancels the pending reminder and then acts as schedule_reminder."""
     cancel_reminders(account_id=appointment.account_id, appointment_id=appointment.id)
+    return schedule_reminder(appointment)
+
+
+def schedule_reminder(appointment: Appointment) -> ReminderRefusal | None:
+    """Schedules the reminder that `appointment` asks for. Returns why that was not possible, if so."""
     if appointment.status != AppointmentStatus.SCHEDULED or appointment.reminder_offset_min is None:
         return None
     try:

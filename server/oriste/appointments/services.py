@@ -3,7 +3,7 @@ from typing import Any
 from django.utils import timezone
 
 from oriste.appointments.models import Appointment, AppointmentStatus
-from oriste.appointments.reminders import replace_reminder
+from oriste.appointments.reminders import replace_reminder, schedule_reminder
 from oriste.clients.activity import clear_preview, record_activity
 from oriste.clients.models import ActivityKind
 from oriste.core.transactions import account_transaction
@@ -27,7 +27,7 @@ def create_appointment(**values: Any) -> Appointment:
     """A reminder that cannot be scheduled never refuses the appointment; `reminder_refusal` holds the reason."""
     appointment = Appointment(**values)
     with account_transaction(appointment.account_id):
-        appointment.reminder_refusal = replace_reminder(appointment)
+        appointment.reminder_refusal = schedule_reminder(appointment)
         appointment.save()
         show_in_inbox(appointment)
     return appointment
@@ -35,7 +35,7 @@ def create_appointment(**values: Any) -> Appointment:
 
 def update_appointment(appointment: Appointment, **values: Any) -> None:
     changed_names = {name for name, value in values.items() if getattr(appointment, name) != value}
-    previous_client = appointment.client
+    previous_client_id = appointment.client_id
     for name, value in values.items():
         setattr(appointment, name, value)
 
@@ -44,7 +44,7 @@ def update_appointment(appointment: Appointment, **values: Any) -> None:
             appointment.reminder_refusal = replace_reminder(appointment)
         appointment.save()
         if "client" in changed_names or appointment.status == AppointmentStatus.CANCELLED:
-            clear_preview(previous_client, item_id=appointment.id)
+            clear_preview(previous_client_id, item_id=appointment.id)
         if changed_names & {"client", "start_at"} and appointment.status == AppointmentStatus.SCHEDULED:
             show_in_inbox(appointment)
 
@@ -52,5 +52,5 @@ def update_appointment(appointment: Appointment, **values: Any) -> None:
 def delete_appointment(appointment: Appointment) -> None:
     with account_transaction(appointment.account_id):
         cancel_reminders(account_id=appointment.account_id, appointment_id=appointment.id)
-        clear_preview(appointment.client, item_id=appointment.id)
+        clear_preview(appointment.client_id, item_id=appointment.id)
         appointment.delete()

@@ -114,7 +114,7 @@ def store_summary(call: Call, summary: CallSummary) -> None:
         current_call.suggested_address = summary.client_address
         current_call.suggested_visit_at = summary.visit_at
         current_call.suggested_quote_description = summary.quote_description
-        refresh_preview(current_call.client, kind=ActivityKind.CALL_SUMMARY, item_id=call.id, text=summary.text)
+        refresh_preview(current_call.client_id, kind=ActivityKind.CALL_SUMMARY, item_id=call.id, text=summary.text)
         finish_processing(current_call, SummaryState.DONE)
 
 

@@ -1,9 +1,11 @@
 import uuid
 
 from django.conf import settings
+from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from oriste.core.link_pages import MAX_LINK_MESSAGE_LENGTH, generate_public_token
 from oriste.core.models import SyncedModel
@@ -52,9 +54,13 @@ class ClientRequest(SyncedModel):
     def is_past_expiry(self) -> bool:
         return self.expires_at <= timezone.now()
 
+    @cached_property
+    def photo_ids(self) -> list[uuid.UUID]:
+        return list(self.photos.values_list("id", flat=True))
+
     @property
     def photo_paths(self) -> list[str]:
-        return [f"/request-photos/{photo.id}" for photo in self.photos.all()]
+        return [f"/request-photos/{photo_id}" for photo_id in self.photo_ids]
 
 
 class RequestPhoto(models.Model):
@@ -72,3 +78,9 @@ class RequestPhoto(models.Model):
             models.UniqueConstraint(fields=["request", "index"], name="request_photo_index_unique"),
             models.CheckConstraint(condition=models.Q(index__lt=MAX_PHOTO_COUNT), name="request_photo_count_limit"),
         ]
+
+
+def get_requests_with_photo_ids() -> models.QuerySet[ClientRequest]:
+    """Fills `photo_ids` in the query that reads the requests."""
+    photos = RequestPhoto.objects.filter(request=models.OuterRef("pk")).order_by("index")
+    return ClientRequest.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))

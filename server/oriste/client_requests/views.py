@@ -14,7 +14,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from oriste.accounts.authentication import get_account
-from oriste.client_requests.models import ClientRequest, RequestKind, RequestPhoto
+from oriste.client_requests.models import ClientRequest, RequestKind, RequestPhoto, get_requests_with_photo_ids
 from oriste.client_requests.serializers import (
     NewRequestLinkSerializer,
     PhotoUploadSerializer,
@@ -31,7 +31,7 @@ MAX_UPLOADS_PER_MINUTE = 30
 
 
 class ClientRequestViewSet(ReadOnlySyncedViewSet[ClientRequest]):
-    queryset = ClientRequest.objects.prefetch_related("photos")
+    queryset = get_requests_with_photo_ids()
     serializer_class = RequestLinkSerializer
 
     @extend_schema(request=NewRequestLinkSerializer)

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind, Client, ItemPreview
@@ -24,12 +25,20 @@ def record_activity(
 ) -> None:
     """Records one event of the thread. An event older than `last_activity_at` leaves the preview as it is."""
     with edit_client(client):
-        preview = client.item_previews.filter(item_id=item_id).first() or ItemPreview(client=client, item_id=item_id)
-        preview.occurred_at = occurred_at
-        save_preview(preview, kind, text, amount_cents, count)
+        preview = ItemPreview(
+            client=client,
+            item_id=item_id,
+            occurred_at=occurred_at,
+            kind=kind,
+            text=shorten_text(text),
+            amount_cents=amount_cents,
+            count=count,
+        )
+        save_preview(preview)
         is_latest = client.last_activity_at is None or occurred_at >= client.last_activity_at
         if is_latest:
-            show_preview(client, preview)
+            for field_name, value in get_preview_values(preview).items():
+                setattr(client, field_name, value)
         if is_latest and phone in client.phones and is_mobile_number(phone):
             client.last_used_mobile = phone
         if is_unread:
@@ -39,29 +48,24 @@ def record_activity(
 
 
 def refresh_preview(
-    client: Client,
-    *,
-    kind: ActivityKind,
-    item_id: UUID,
-    text: str = "",
-    amount_cents: int | None = None,
-    count: int | None = None,
+    client_id: UUID, *, kind: ActivityKind, item_id: UUID, text: str = "", amount_cents: int | None = None
 ) -> None:
-    """Rewrites the preview of `item_id`, without moving the thread in the Inbox."""
-    with edit_client(client):
-        if preview := client.item_previews.filter(item_id=item_id).first():
-            save_preview(preview, kind, text, amount_cents, count)
-            if client.preview_item_id == item_id:
-                show_preview(client, preview)
+    """Rewrites the preview of `item_id` without reordering the Inbox. The caller holds the account's lock."""
+    text = shorten_text(text)
+    previews = ItemPreview.objects.filter(client_id=client_id, item_id=item_id)
+    if previews.update(kind=kind, text=text, amount_cents=amount_cents):
+        Client.objects.filter(id=client_id, preview_item_id=item_id).update(
+            preview_kind=kind, preview_text=text, preview_amount_cents=amount_cents
+        )
 
 
-def clear_preview(client: Client, *, item_id: UUID) -> None:
-    """Replaces the preview of the deleted item `item_id` with the previous one. An empty thread leaves the Inbox."""
-    with edit_client(client):
-        client.item_previews.filter(item_id=item_id).delete()
-        if client.preview_item_id == item_id:
-            # Every field of an unsaved ItemPreview is empty.
-            show_preview(client, client.item_previews.order_by("occurred_at", "id").last() or ItemPreview())
+def clear_preview(client_id: UUID, *, item_id: UUID) -> None:
+    """Replaces the preview of the deleted item `item_id` with the previous one. The caller holds the account's lock."""
+    previews = ItemPreview.objects.filter(client_id=client_id)
+    previews.filter(item_id=item_id).delete()
+    # Every field of an unsaved ItemPreview is empty, which takes an empty thread out of the Inbox.
+    latest_preview = previews.order_by("-occurred_at", "-id").first() or ItemPreview()
+    Client.objects.filter(id=client_id, preview_item_id=item_id).update(**get_preview_values(latest_preview))
 
 
 def record_contact(client: Client, *, contacted_at: datetime) -> None:
@@ -91,18 +95,27 @@ def edit_client(client: Client) -> Iterator[None]:
         client.save()
 
 
-def save_preview(preview: ItemPreview, kind: str, text: str, amount_cents: int | None, count: int | None) -> None:
-    preview.kind = kind
-    preview.text = " ".join(text.split())[:MAX_PREVIEW_LENGTH]
-    preview.amount_cents = amount_cents
-    preview.count = count
-    preview.save()
+def shorten_text(text: str) -> str:
+    return " ".join(text.split())[:MAX_PREVIEW_LENGTH]
 
 
-def show_preview(client: Client, preview: ItemPreview) -> None:
-    client.last_activity_at = preview.occurred_at
-    client.preview_item_id = preview.item_id
-    client.preview_kind = preview.kind
-    client.preview_text = preview.text
-    client.preview_amount_cents = preview.amount_cents
-    client.preview_count = preview.count
+def save_preview(preview: ItemPreview) -> None:
+    """Inserts `preview`, or replaces the earlier one of its item."""
+    ItemPreview.objects.bulk_create(
+        [preview],
+        update_conflicts=True,
+        unique_fields=["item_id", "client"],
+        update_fields=["occurred_at", "kind", "text", "amount_cents", "count"],
+    )
+
+
+def get_preview_values(preview: ItemPreview) -> dict[str, Any]:
+    """Returns the values of the Client fields that show `preview`."""
+    return {
+        "last_activity_at": preview.occurred_at,
+        "preview_item_id": preview.item_id,
+        "preview_kind": preview.kind,
+        "preview_text": preview.text,
+        "preview_amount_cents": preview.amount_cents,
+        "preview_count": preview.count,
+    }

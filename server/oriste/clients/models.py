@@ -104,13 +104,16 @@ class Client(SyncedModel):
 class ItemPreview(models.Model):
     """The Inbox preview of one thread item. The client shows the previous one when its latest item is deleted."""
 
-    item_id = models.UUIDField(db_index=True)
+    item_id = models.UUIDField()
     client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="item_previews")
     occurred_at = models.DateTimeField()
     kind = models.CharField(max_length=20, choices=ActivityKind)
     text = models.CharField(max_length=MAX_PREVIEW_LENGTH, blank=True)
     amount_cents = models.BigIntegerField(null=True, blank=True)
     count = models.PositiveSmallIntegerField(null=True, blank=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["item_id", "client"], name="item_preview_unique")]
 
 
 class ClientPhone(models.Model):

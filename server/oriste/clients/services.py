@@ -23,7 +23,7 @@ def get_or_create_client(account: Account, phone: str | None) -> Client:
         client = find_client_by_phone(account, phone)
         if client is None:
             client = Client(account=account, phones=[phone] if phone else [], is_hidden_number=phone is None)
-            save_client(client)
+            insert_clients([client])
         return client
 
 
@@ -69,8 +69,7 @@ def create_clients(account_id: UUID, clients: list[Client]) -> None:
             (independent_clients if held_phones.isdisjoint(client.phones) else conflicting_clients).append(client)
             held_phones.update(client.phones)
 
-        Client.objects.bulk_create(independent_clients)
-        create_phone_entries(independent_clients)
+        insert_clients(independent_clients)
         for client in conflicting_clients:
             save_client(client)
 
@@ -94,6 +93,12 @@ def update_client(client: Client, *, changes: dict[str, Any]) -> None:
             client.save()
             if changes.get("is_blocked"):
                 client_blocked.send(Client, client=client)
+
+
+def insert_clients(clients: list[Client]) -> None:
+    """Inserts new `clients`, whose phones no other client holds."""
+    Client.objects.bulk_create(clients)
+    create_phone_entries(clients)
 
 
 def create_phone_entries(clients: list[Client]) -> None:

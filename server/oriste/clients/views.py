@@ -10,7 +10,7 @@ from rest_framework.serializers import BaseSerializer
 from oriste.accounts.authentication import get_account
 from oriste.clients.models import Client
 from oriste.clients.serializers import ClientBatchSerializer, ClientSerializer
-from oriste.clients.services import create_clients, save_client, update_client
+from oriste.clients.services import create_clients, update_client
 from oriste.core.views import SyncedViewSet, account_write
 
 
@@ -20,7 +20,7 @@ class ClientViewSet(SyncedViewSet[Client]):
 
     def perform_create(self, serializer: BaseSerializer[Client]) -> None:
         serializer.instance = build_client(serializer.validated_data)
-        save_client(serializer.instance)
+        create_clients(serializer.instance.account_id, [serializer.instance])
 
     def perform_update(self, serializer: BaseSerializer[Client]) -> None:
         assert serializer.instance is not None

@@ -132,7 +132,7 @@ def lock_message(matching_message: QuerySet[Message]) -> Iterator[Message | None
         yield None
         return
     with account_transaction(account_id):
-        yield matching_message.select_related("account", "client").first()
+        yield matching_message.select_related("account").first()
 
 
 def advance_status(message: Message, status: MessageStatus, failure_reason: SmsFailureReason | None = None) -> None:
@@ -151,7 +151,7 @@ def advance_status(message: Message, status: MessageStatus, failure_reason: SmsF
         failure_reason=failure_reason,
     )
     preview_kind = ActivityKind.FAILED_MESSAGE if has_failed else ActivityKind.OUTGOING_MESSAGE
-    refresh_preview(message.client, kind=preview_kind, item_id=message.id, text=message.body)
+    refresh_preview(message.client_id, kind=preview_kind, item_id=message.id, text=message.body)
     publish_event(message.account_id, EventType.MESSAGE_STATUS, record_id=message.id, client_id=message.client_id)
     if has_failed:
         notify_send_failed(message)

@@ -1,7 +1,9 @@
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils.functional import cached_property
 
 from oriste.core.models import SyncedModel
 
@@ -16,9 +18,9 @@ class Note(SyncedModel):
     # Only grows, so that two phones never undo each other's removals and a late upload brings no photo back.
     removed_photo_ids = ArrayField(models.UUIDField(), default=list, blank=True)
 
-    @property
+    @cached_property
     def photo_ids(self) -> list[UUID]:
-        return [photo.id for photo in self.photos.all()]
+        return list(self.photos.values_list("id", flat=True))
 
 
 class NotePhoto(models.Model):
@@ -30,3 +32,9 @@ class NotePhoto(models.Model):
 
     class Meta:
         ordering = ["created_at"]
+
+
+def get_notes_with_photo_ids() -> models.QuerySet[Note]:
+    """Fills `photo_ids` in the query that reads the notes."""
+    photos = NotePhoto.objects.filter(note=models.OuterRef("pk")).order_by("created_at")
+    return Note.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))

@@ -13,6 +13,7 @@ from oriste.notes.models import MAX_PHOTO_COUNT, Note, NotePhoto
 
 def create_note(note: Note) -> None:
     with account_transaction(note.account_id):
+        note.photo_ids = []
         note.save()
         record_activity(
             note.client, kind=ActivityKind.NOTE, item_id=note.id, occurred_at=note.created_at, text=note.text
@@ -23,14 +24,16 @@ def update_note(note: Note, *, text: str, removed_photo_ids: list[UUID]) -> None
     with account_transaction(note.account_id):
         note.text = text
         note.removed_photo_ids = list(dict.fromkeys([*note.removed_photo_ids, *removed_photo_ids]))
-        note.photos.filter(id__in=removed_photo_ids).delete()
+        if removed_photo_ids:
+            note.photos.filter(id__in=removed_photo_ids).delete()
+            note.photo_ids = [photo_id for photo_id in note.photo_ids if photo_id not in removed_photo_ids]
         note.save()
-        refresh_preview(note.client, kind=ActivityKind.NOTE, item_id=note.id, text=note.text)
+        refresh_preview(note.client_id, kind=ActivityKind.NOTE, item_id=note.id, text=note.text)
 
 
 def delete_note(note: Note) -> None:
     with account_transaction(note.account_id):
-        clear_preview(note.client, item_id=note.id)
+        clear_preview(note.client_id, item_id=note.id)
         note.delete()
 
 

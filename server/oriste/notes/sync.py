@@ -1,5 +1,5 @@
 from oriste.core.collections import register_collection
-from oriste.notes.models import Note
+from oriste.notes.models import get_notes_with_photo_ids
 from oriste.notes.serializers import NoteSerializer
 
-register_collection("notes", NoteSerializer, Note.objects.prefetch_related("photos"))
+register_collection("notes", NoteSerializer, get_notes_with_photo_ids())

@@ -16,7 +16,7 @@ from oriste.core.media import build_media_response
 from oriste.core.photos import process_photo
 from oriste.core.serializers import parse_input
 from oriste.core.views import SyncedViewSet
-from oriste.notes.models import Note, NotePhoto
+from oriste.notes.models import Note, NotePhoto, get_notes_with_photo_ids
 from oriste.notes.serializers import NotePhotoUploadSerializer, NoteSerializer
 from oriste.notes.services import add_note_photo, create_note, delete_note, update_note
 
@@ -24,7 +24,7 @@ JPEG_RESPONSES = {(status.HTTP_200_OK, "image/jpeg"): OpenApiTypes.BINARY}
 
 
 class NoteViewSet(SyncedViewSet[Note]):
-    queryset = Note.objects.prefetch_related("photos")
+    queryset = get_notes_with_photo_ids()
     serializer_class = NoteSerializer
 
     def perform_create(self, serializer: BaseSerializer[Note]) -> None:

@@ -5,6 +5,7 @@ from datetime import datetime, time, timedelta, tzinfo
 from typing import Any
 from uuid import UUID
 
+from django.db.models import Q
 from django.utils import timezone
 
 from oriste.accounts.business import get_business
@@ -92,7 +93,8 @@ def lock_quote(quote: Quote) -> None:
 
 def supersede_earlier_versions(revision: Quote) -> None:
     """Expires every other undecided quote that descends from the same first version as `revision`."""
-    quotes_by_id = revision.client.quotes.in_bulk()
+    is_in_a_chain = Q(revision_of__isnull=False) | Q(revisions__isnull=False)
+    quotes_by_id = Quote.objects.filter(is_in_a_chain, client_id=revision.client_id).in_bulk()
     first_version_id = find_first_version_id(revision, quotes_by_id)
     for quote in quotes_by_id.values():
         is_replaceable = quote != revision and quote.sent_at and not (quote.is_decided or quote.is_superseded)
@@ -120,7 +122,7 @@ def save_status(quote: Quote, status: str) -> None:
     if status not in UNDECIDED_STATUSES:
         complete_follow_up_task(quote.account_id, quote_id=quote.id)
     refresh_preview(
-        quote.client,
+        quote.client_id,
         kind=ACTIVITY_KIND_BY_STATUS[status],
         item_id=quote.id,
         text=quote.number,

@@ -7,6 +7,7 @@ from oriste.clients.activity import clear_preview, record_activity, refresh_prev
 from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind
 from oriste.clients.services import get_or_create_client
 from oriste.clients.tests.factories import ClientFactory
+from oriste.core.transactions import account_transaction
 
 NOON = datetime(2027, 1, 11, 12, tzinfo=UTC)
 EARLIER = NOON - timedelta(hours=1)
@@ -22,6 +23,18 @@ def record_item(client, *, kind=ActivityKind.INCOMING_MESSAGE, occurred_at=NOON,
     item_id = uuid4()
     record_activity(client, kind=kind, item_id=item_id, occurred_at=occurred_at, **options)
     return item_id
+
+
+def summarize_call(client, call_id, text):
+    with account_transaction(client.account_id):
+        refresh_preview(client.id, kind=ActivityKind.CALL_SUMMARY, item_id=call_id, text=text)
+    client.refresh_from_db()
+
+
+def delete_item(client, item_id):
+    with account_transaction(client.account_id):
+        clear_preview(client.id, item_id=item_id)
+    client.refresh_from_db()
 
 
 def test_late_older_item_is_unread_but_keeps_the_newer_preview(client):
@@ -42,7 +55,7 @@ def test_preview_is_one_short_line(client):
 def test_refresh_rewrites_the_preview_without_reordering(client):
     call_id = record_item(client, kind=ActivityKind.INCOMING_CALL)
 
-    refresh_preview(client, kind=ActivityKind.CALL_SUMMARY, item_id=call_id, text="Διαρροή")
+    summarize_call(client, call_id, "Διαρροή")
 
     assert (client.preview_kind, client.preview_text, client.last_activity_at) == ("call_summary", "Διαρροή", NOON)
 
@@ -51,13 +64,13 @@ def test_refresh_of_an_older_item_changes_nothing(client):
     call_id = record_item(client, kind=ActivityKind.INCOMING_CALL, occurred_at=EARLIER)
     record_item(client, text="Ευχαριστώ")
 
-    refresh_preview(client, kind=ActivityKind.CALL_SUMMARY, item_id=call_id, text="Διαρροή")
+    summarize_call(client, call_id, "Διαρροή")
 
     assert client.preview_text == "Ευχαριστώ"
 
 
 def test_deleting_the_only_item_takes_the_thread_out_of_the_inbox(client):
-    clear_preview(client, item_id=record_item(client, text="Κωδικός πόρτας"))
+    delete_item(client, record_item(client, text="Κωδικός πόρτας"))
 
     assert (client.preview_kind, client.preview_text, client.last_activity_at) == ("", "", None)
 
@@ -65,9 +78,9 @@ def test_deleting_the_only_item_takes_the_thread_out_of_the_inbox(client):
 def test_deleting_the_latest_item_shows_the_previous_one_as_it_is_now(client):
     call_id = record_item(client, kind=ActivityKind.INCOMING_CALL, occurred_at=EARLIER)
     note_id = record_item(client, kind=ActivityKind.NOTE, text="Κωδικός πόρτας")
-    refresh_preview(client, kind=ActivityKind.CALL_SUMMARY, item_id=call_id, text="Διαρροή")
+    summarize_call(client, call_id, "Διαρροή")
 
-    clear_preview(client, item_id=note_id)
+    delete_item(client, note_id)
 
     assert (client.preview_kind, client.preview_text, client.last_activity_at) == ("call_summary", "Διαρροή", EARLIER)
 
@@ -76,8 +89,8 @@ def test_deleted_older_item_never_returns_to_the_preview(client):
     older_id = record_item(client, text="Κωδικός πόρτας", occurred_at=EARLIER)
     latest_id = record_item(client)
 
-    clear_preview(client, item_id=older_id)
-    clear_preview(client, item_id=latest_id)
+    delete_item(client, older_id)
+    delete_item(client, latest_id)
 
     assert client.preview_text == ""
 
