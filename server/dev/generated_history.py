@@ -12,7 +12,7 @@ from oriste.accounts.models import Account
 from oriste.accounts.services import onboard_account
 from oriste.appointments.models import Appointment
 from oriste.calls.models import Call
-from oriste.clients.models import ActivityKind, Client, ClientPhone
+from oriste.clients.models import ActivityKind, Client, ClientPhone, ItemPreview
 from oriste.core.models import SyncedModel
 from oriste.core.transactions import account_transaction
 from oriste.messaging.models import Message
@@ -181,12 +181,21 @@ def create_generated_account(email: str, *, client_count: int, item_count: int) 
 
     generator = HistoryGenerator(account)
     clients = [generator.build_client(index, first_instant) for index in range(client_count)]
-    items = [
-        generator.build_item(
-            clients[0] if index % 10 == 9 else generator.random.choice(clients), first_instant + index * interval
+    items, previews = [], []
+    for index in range(item_count):
+        client = clients[0] if index % 10 == 9 else generator.random.choice(clients)
+        item = generator.build_item(client, first_instant + index * interval)
+        items.append(item)
+        previews.append(
+            ItemPreview(
+                client=client,
+                item_id=item.id,
+                occurred_at=item.created_at,
+                kind=client.preview_kind,
+                text=client.preview_text,
+            )
         )
-        for index in range(item_count)
-    ]
     save_rows(account, [*clients, *items])
     ClientPhone.objects.bulk_create(ClientPhone(account=account, client=row, number=row.phones[0]) for row in clients)
+    ItemPreview.objects.bulk_create(previews, batch_size=1000)
     return account, clients[0]

@@ -105,7 +105,7 @@ class ItemPreview(models.Model):
     """The Inbox preview of one thread item. The client shows the previous one when its latest item is deleted."""
 
     item_id = models.UUIDField()
-    client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="item_previews")
+    client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="item_previews", db_index=False)
     occurred_at = models.DateTimeField()
     kind = models.CharField(max_length=20, choices=ActivityKind)
     text = models.CharField(max_length=MAX_PREVIEW_LENGTH, blank=True)
@@ -114,6 +114,7 @@ class ItemPreview(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["item_id", "client"], name="item_preview_unique")]
+        indexes = [models.Index(fields=["client", "occurred_at"])]
 
 
 class ClientPhone(models.Model):

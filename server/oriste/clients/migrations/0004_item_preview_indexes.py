@@ -1,0 +1,34 @@
+import django.db.models.deletion
+from django.db import migrations, models
+
+
+class Migration(migrations.Migration):
+    dependencies = [
+        ("clients", "0003_item_preview"),
+    ]
+
+    operations = [
+        migrations.AlterField(
+            model_name="itempreview",
+            name="client",
+            field=models.ForeignKey(
+                db_index=False,
+                on_delete=django.db.models.deletion.CASCADE,
+                related_name="item_previews",
+                to="clients.client",
+            ),
+        ),
+        migrations.AlterField(
+            model_name="itempreview",
+            name="item_id",
+            field=models.UUIDField(),
+        ),
+        migrations.AddIndex(
+            model_name="itempreview",
+            index=models.Index(fields=["client", "occurred_at"], name="clients_ite_client__e6973c_idx"),
+        ),
+        migrations.AddConstraint(
+            model_name="itempreview",
+            constraint=models.UniqueConstraint(fields=("item_id", "client"), name="item_preview_unique"),
+        ),
+    ]
