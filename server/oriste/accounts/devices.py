@@ -12,6 +12,9 @@ from oriste.core.events import publish_revocation
 SESSION_LIFETIME = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
+# Built once, because every request starts with this query.
+DEVICES_OF_ACTIVE_ACCOUNTS = Device.objects.select_related("account__sync_counter").filter(account__is_active=True)
+
 
 def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode(errors="replace")).hexdigest()
@@ -34,9 +37,7 @@ def authenticate_device(token: str) -> Device:
     """Returns the device of `token`, with its account and sync counter loaded, and extends its session."""
     now = timezone.now()
     try:
-        device = Device.objects.select_related("account__sync_counter").get(
-            token_digest=hash_token(token), account__is_active=True
-        )
+        device = DEVICES_OF_ACTIVE_ACCOUNTS.get(token_digest=hash_token(token))
     except Device.DoesNotExist:
         raise AuthenticationFailed("The token is unknown or revoked.", "token_revoked") from None
     if device.expires_at <= now:

@@ -1,7 +1,6 @@
 from typing import Any
 
 from django.http import HttpResponseBase
-from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -36,10 +35,9 @@ class CallRecordingViewSet(AccountViewSet[Call]):
         return build_media_response(request, call.recording, RECORDING_CONTENT_TYPE)
 
     @extend_schema(responses=TranscriptSerializer)
-    @action(detail=True)
+    @action(detail=True, queryset=Call.objects.only("transcript"))
     def transcript(self, request: Request, **kwargs: Any) -> Response:
-        calls = self.get_queryset().values_list("transcript", flat=True)
-        return Response(TranscriptSerializer({"lines": get_object_or_404(calls, pk=kwargs["pk"]) or []}).data)
+        return Response(TranscriptSerializer({"lines": self.get_object().transcript or []}).data)
 
     @extend_schema(request=None, responses={202: CallSerializer})
     @action(detail=True, methods=["post"], url_path="summary/retry")

@@ -113,9 +113,12 @@ class RowSerializer(CamelCaseModelSerializer[Row]):
 
     def get_field_names(self, declared_fields: Any, info: Any) -> list[str]:
         names = super().get_field_names(declared_fields, info)
-        # An instance with input uses its own fields only for validation.
-        skipped_names = getattr(self.Meta, "read_only_fields", []) if hasattr(self, "initial_data") else []
-        return [name for name in names if name not in skipped_names]
+        if not isinstance(getattr(self, "initial_data", None), dict):
+            return names
+        # An instance with input uses its own fields only for validation, and a PATCH validates only what it holds.
+        if self.partial:
+            return [name for name in names if to_camel_case(name) in self.initial_data]
+        return [name for name in names if name not in getattr(self.Meta, "read_only_fields", [])]
 
     def to_representation(self, instance: Row) -> dict[str, Any]:
         return {name: read_value(instance) for name, read_value in get_field_readers(type(self))}

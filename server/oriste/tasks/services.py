@@ -98,7 +98,7 @@ def save_task(task: Task) -> None:
             absorb_duplicate(task, duplicate)
         task.completed_at = (task.completed_at or timezone.now()) if task.done else None
         task.save()
-        if task.client is not None and task.last_missed_at is not None:
+        if task.last_missed_at is not None and task.client is not None:
             set_missed_call_returned(task.client, missed_at=task.last_missed_at, is_returned=task.done)
 
 
