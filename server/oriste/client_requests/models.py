@@ -83,4 +83,4 @@ class RequestPhoto(models.Model):
 def get_requests_with_photo_ids() -> models.QuerySet[ClientRequest]:
     """Fills `photo_ids` in the query that reads the requests."""
     photos = RequestPhoto.objects.filter(request=models.OuterRef("pk")).order_by("index")
-    return ClientRequest.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))
+    return ClientRequest.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))  # type: ignore[no-redef]

@@ -13,6 +13,10 @@ from oriste.core.write_context import AccountWrite
 class KeyAlreadyUsedError(Exception):
     """A committed write has the same Idempotency-Key. The open transaction must roll back."""
 
+    def __init__(self, key: UUID) -> None:
+        super().__init__(f"The Idempotency-Key {key} is already stored.")
+        self.key = key
+
 
 def get_idempotency_key(request: Request) -> UUID | None:
     header = request.headers.get("Idempotency-Key")
@@ -32,7 +36,7 @@ def claim_idempotency_key(write: AccountWrite, key: UUID | None) -> Iterator[Non
     try:
         record = IdempotencyRecord.objects.create(account_id=write.account_id, key=key, version=write.next_version)
     except IntegrityError as error:
-        raise KeyAlreadyUsedError from error
+        raise KeyAlreadyUsedError(key) from error
     yield
     if not write.has_changes:
         record.version = write.version

@@ -31,8 +31,8 @@ def account_write(handler: Handler) -> Handler:
         try:
             with account_transaction(account_id) as write, claim_idempotency_key(write, key):
                 response = handler(view, request, *args, **kwargs)
-        except KeyAlreadyUsedError:
-            record = IdempotencyRecord.objects.get(account_id=account_id, key=key)
+        except KeyAlreadyUsedError as error:
+            record = IdempotencyRecord.objects.get(account_id=account_id, key=error.key)
             return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
         response[VERSION_HEADER] = write.version
         return response

@@ -37,4 +37,4 @@ class NotePhoto(models.Model):
 def get_notes_with_photo_ids() -> models.QuerySet[Note]:
     """Fills `photo_ids` in the query that reads the notes."""
     photos = NotePhoto.objects.filter(note=models.OuterRef("pk")).order_by("created_at")
-    return Note.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))
+    return Note.objects.annotate(photo_ids=ArraySubquery(photos.values("id")))  # type: ignore[no-redef]
