@@ -1,7 +1,10 @@
+import gc
 import os
+from importlib import import_module
 
 import django
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -20,3 +23,8 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter([path("ws", EventConsumer.as_asgi())]),  # type: ignore[list-item, arg-type]
     }
 )
+
+# A full garbage collection would traverse every imported module, and stall the request that triggers it.
+import_module(settings.ROOT_URLCONF)
+gc.collect()
+gc.freeze()
