@@ -160,3 +160,17 @@ test('search finds a word of a summary and opens the thread at the call', async 
 
   await expect(app.getByTestId('highlighted-item').getByText(SUMMARY)).toBeInViewport();
 });
+
+test('scrolling the search results reaches the oldest match', async ({ app, devConsole, technician }) => {
+  const sender = { from: createMobileNumber(), to: technician.businessNumber };
+  for (let index = 0; index < 30; index += 1)
+    await devConsole.post('/dev/sms', { ...sender, body: `Διαρροή ${index}` });
+  await expect(app.getByText('Διαρροή 29')).toBeVisible();
+  await app.getByRole('searchbox').fill('διαρροη');
+  await app.getByRole('button', { name: /Διαρροή 28/ }).hover();
+
+  await expect(async () => {
+    await app.mouse.wheel(0, 600);
+    await expect(app.getByText('Διαρροή 0')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});

@@ -77,3 +77,33 @@ test('deleting a cancelled appointment', async ({ phone, api, findRow }) => {
   await phone.tap('common:delete');
   await phone.capture('appointment-delete-dialog', 'calendar:details.deleteTitle');
 });
+
+test('unsent photos of a deleted note', async ({ phone, api, findRow }) => {
+  const { page } = phone;
+  await api.post('/clients', { data: { name: 'Νίκος Αλεξίου' } });
+  await api.post('/notes', { data: { clientId: (await findRow('clients')).id, text: 'Άλλαξα την αντίσταση' } });
+  const note = await findRow('notes');
+  await phone.open(`/note/${note.id}`);
+  await phone.goOffline();
+  const fileChooser = page.waitForEvent('filechooser');
+  await phone.tap('notes:library');
+  await (await fileChooser).setFiles({ name: 'boiler.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await page.locator('img').waitFor();
+  await phone.tap('common:save');
+  await api.delete(`/notes/${note.id}`);
+  await page.context().setOffline(false);
+  await phone.tap('sync:banner.review');
+  await phone.capture('not-saved-photos', 'sync:notSaved.photos.save');
+  await phone.tap('common:discard');
+  await phone.capture('not-saved-photos-discard-dialog', 'sync:notSaved.photos.discardTitle_one');
+});
+
+test('expired session under an unsaved form', async ({ phone }) => {
+  await phone.open('/client/new');
+  await phone.fill('clients:form.name', 'Νίκος Αλεξίου');
+  await phone.goOffline();
+  const json = { type: 'client_error', errors: [{ code: 'token_expired', detail: '', attr: null }] };
+  await phone.page.route(`${apiUrl}/sync*`, (route) => route.fulfill({ status: 401, json }));
+  await phone.page.context().setOffline(false);
+  await phone.capture('session-expired', 'sync:banner.sessionExpired');
+});
