@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Client } from '../../state/clients';
 import { useOutbox } from '../../state/useOutbox';
 import { Button, showToast, useDialogs } from '../../ui';
+import { useRemoveClientUploads } from '../notes/useNotePhotos';
 import { getClientDisplayName } from './getClientDisplayName';
 import { useClientBlocking } from './useClientBlocking';
 
 export function ClientActions({ client, onDelete }: { client: Client; onDelete: () => void }) {
   const { t } = useTranslation(['clients', 'common']);
   const outbox = useOutbox();
+  const removeClientUploads = useRemoveClientUploads();
   const { confirm } = useDialogs();
   const { confirmBlock, unblockClient } = useClientBlocking();
 
@@ -21,6 +23,7 @@ export function ClientActions({ client, onDelete }: { client: Client; onDelete: 
     });
     if (!isConfirmed) return;
     onDelete();
+    removeClientUploads(client.id);
     outbox.remove('clients', client.id);
     showToast({ message: t('delete.done') });
   }

@@ -2,8 +2,9 @@ import { shallowEqual } from 'react-redux';
 
 import type { Row } from '../../api/types';
 import { useServices } from '../../services/context';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../state/hooks';
 import { selectPhotoUploads, uploadRemoved, type PhotoUpload } from '../../state/photoUploadsSlice';
+import { selectClientRows } from '../../state/selectors';
 import type { PhotoSource } from '../photos/PhotoGrid';
 
 export type Note = Row<'notes'>;
@@ -42,5 +43,18 @@ export function useRemoveUpload(): (upload: PhotoUpload) => void {
   return (upload) => {
     dispatch(uploadRemoved(upload.id));
     uploadFiles.deleteFile(upload.fileKey);
+  };
+}
+
+/** Returns the function that removes the uploads of a client's notes. The client must still be in the store. */
+export function useRemoveClientUploads(): (clientId: string) => void {
+  const store = useAppStore();
+  const removeUpload = useRemoveUpload();
+  return (clientId) => {
+    const state = store.getState();
+    const noteIds = selectClientRows(state, 'notes', clientId).map((note) => note.id);
+    selectPhotoUploads(state)
+      .filter((upload) => noteIds.includes(upload.noteId))
+      .forEach(removeUpload);
   };
 }

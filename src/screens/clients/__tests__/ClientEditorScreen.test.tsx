@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
+import { buildNote } from '../../../../dev/testing/factories/notes';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { selectPhotoUploads, uploadsAdded } from '../../../state/photoUploadsSlice';
 import { selectRejectedEntries } from '../../../state/selectors';
 
 const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -109,6 +111,19 @@ test('deletes the client after a confirmation that names what goes', async () =>
   await pressButton('Delete');
 
   await waitFor(() => expect(server.getRows('clients')).toEqual([]));
+});
+
+test('deleting the client deletes the unsent photos of only its notes', async () => {
+  const clients = [buildClient(), buildClient({ phones: [] })];
+  const notes = clients.map((client) => buildNote({ clientId: client.id }));
+  const uploads = notes.map(({ id }) => ({ id, noteId: id, fileKey: `file:///${id}.jpg`, hasFailed: false }));
+  const { store } = await renderApp({ url: `/client/${clients[0].id}`, rows: { clients, notes }, isOnline: false });
+  await act(async () => store.dispatch(uploadsAdded(uploads)));
+  await pressButton('Delete client');
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(selectPhotoUploads(store.getState())).toEqual([uploads[1]]));
 });
 
 test('text typed while another phone deletes the client goes to Not saved', async () => {
