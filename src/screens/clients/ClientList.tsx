@@ -42,7 +42,7 @@ export const ClientList = memo(function ClientList({ kind, clients, query, onPre
     [clients, hasSections, limit],
   );
 
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item !== 'string') return <ClientRow client={item} onPress={onPress} />;

@@ -49,7 +49,7 @@ export function InboxList({ query }: { query: string }) {
   );
   const isLimited = results !== null && results.clients.length + results.items.length === limit;
 
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item === 'string') return <SectionHeader title={t(`results.${item}`)} />;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { dragList } from '../../../../dev/testing/interactions';
@@ -52,6 +53,15 @@ test('dragging the results of a search shows those beyond the first screen', asy
   await dragList(screen.getByText('Άννα 10'), 2200);
 
   expect(await screen.findByText('Άννα 39')).toBeOnTheScreen();
+});
+
+test('a keystroke returns to the top of the list without an animation', async () => {
+  await renderClients(buildClients('Άννα'));
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await search('αννα');
+
+  expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
 });
 
 test('a search without results offers a new client with that number', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createFakeShareSheet } from '../../../../dev/services/shareSheet';
 import { buildAppointment } from '../../../../dev/testing/factories/appointments';
@@ -184,6 +185,15 @@ describe('search', () => {
     await dragList(screen.getByText('Διαρροή 0'), 2200);
 
     expect(await screen.findByText('Διαρροή 29')).toBeOnTheScreen();
+  });
+
+  test('a keystroke returns to the top of the list without an animation', async () => {
+    await renderInbox({ rows });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await typeSearchQuery('ΜΑΡΙΑ');
+
+    expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
   });
 
   test('clearing the query shows all threads again', async () => {
