@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { getSectionLetter } from '../../domain/sorting';
 import type { Client } from '../../state/clients';
@@ -70,7 +70,8 @@ export const ClientList = memo(function ClientList({ kind, clients, query, onPre
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={!hasSections}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          // In a browser, keyboardDismissMode also blurs the search bar when a keystroke scrolls the list to the top.
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={[styles.content, hasSections && styles.fabClearance]}
           {...(kind === 'book' && { refreshing: isRefreshing, onRefresh: refresh })}
           {...(clients.length > limit && limitedListProps)}

@@ -17,6 +17,6 @@ export function useResultLimit(query: string) {
   const isLimited = query !== '' && query !== unlimitedQuery;
   return {
     limit: isLimited ? Math.ceil((height * MAX_LIST_HEIGHT_RATIO) / MIN_LIST_ROW_HEIGHT) : Infinity,
-    limitedListProps: { onScrollBeginDrag: removeLimit, onEndReached: removeLimit, onEndReachedThreshold: 0.1 },
+    limitedListProps: { onScroll: removeLimit, onEndReached: removeLimit, onEndReachedThreshold: 0.1 },
   };
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Client } from '../../state/clients';
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
@@ -96,7 +96,8 @@ export function InboxList({ query }: { query: string }) {
       // A thread that moves to the top must come into view, not push itself above the visible rows.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
+      // In a browser, keyboardDismissMode also blurs the search bar when a keystroke scrolls the list to the top.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { dragList } from '../../../../dev/testing/interactions';
@@ -62,6 +62,17 @@ test('a keystroke returns to the top of the list without an animation', async ()
   await search('αννα');
 
   expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
+});
+
+test('dragging the results of a search dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderClients(buildClients(...Array.from({ length: 30 }, (_, index) => `Άννα ${index + 10}`)));
+  await search('αννα');
+  dismissKeyboard.mockClear();
+
+  await dragList(screen.getByText('Άννα 10'), 100);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a search without results offers a new client with that number', async () => {
