@@ -41,7 +41,7 @@ export {
 } from './tokens';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
-export { useDrawDistance } from './useDrawDistance';
+export { DRAW_DISTANCE, useDrawDistance } from './useDrawDistance';
 export { useFormat, useNow, useToday } from './useFormat';
 export { useHardwareBack } from './useHardwareBack';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

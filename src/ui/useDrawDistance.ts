@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 /** FlashList's default on phones. */
-const DRAW_DISTANCE = 250;
-/** Longer than a screen's opening animation and than the pause between two keystrokes. */
+export const DRAW_DISTANCE = 250;
+/** Longer than the pause between two keystrokes. */
 const SETTLING_MS = 400;
 
-/** Returns a list's `drawDistance`. Right after `contentKey` changes, the list renders only the rows in view. */
+/** Returns the `drawDistance` of a list that starts at its top: 0 until `contentKey` has stopped changing. */
 export function useDrawDistance(contentKey: string): number {
   const [settledKey, setSettledKey] = useState<string>();
   useEffect(() => {

@@ -5,7 +5,7 @@ import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-n
 
 import { useAppSelector } from '../../state/hooks';
 import { selectTimeline, type TimelineItem } from '../../state/timeline';
-import { createStyles, EmptyState, IconButton, shadows, spacing, useDrawDistance, useFormat, useNow } from '../../ui';
+import { createStyles, DRAW_DISTANCE, EmptyState, IconButton, shadows, spacing, useFormat, useNow } from '../../ui';
 import { TimelineRow } from './TimelineRow';
 
 const BOTTOM_ANCHORED = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
@@ -22,7 +22,6 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
   const items = useAppSelector((state) => selectTimeline(state, clientId));
   const now = useNow();
   const [initialIndex] = useState(() => items.findIndex((item) => item.row.id === targetItemId));
-  const drawDistance = useDrawDistance(clientId);
 
   // Sending shows the new message even when the list is scrolled far back.
   const lastSentId = items.findLast(
@@ -53,7 +52,8 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
       <FlashList
         ref={listRef}
         data={items}
-        drawDistance={drawDistance}
+        // Items that render late above the viewport would move the content away from its end.
+        drawDistance={DRAW_DISTANCE}
         extraData={now}
         keyExtractor={(item) => item.row.id}
         getItemType={(item) => item.type}
