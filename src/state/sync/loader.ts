@@ -30,7 +30,8 @@ export async function loadStoredState({
   const keys = await storage.getAllKeys();
   const bucketKeys = keys.filter((key) => key.startsWith(layout.bucketPrefix));
   const parseBucketKey = (key: string) => key.slice(layout.bucketPrefix.length).split('/') as [string, string];
-  const isFirst = (key: string) => FIRST_COLLECTIONS.includes(parseBucketKey(key)[0]);
+  const storedCollections = new Set(bucketKeys.map((key) => parseBucketKey(key)[0]));
+  const laterCollections = [...storedCollections].filter((collection) => !FIRST_COLLECTIONS.includes(collection));
 
   async function readPairs(valueKeys: string[]): Promise<[string, string][]> {
     const pairs = valueKeys.length > 0 ? await storage.multiGet(valueKeys) : [];
@@ -43,7 +44,8 @@ export async function loadStoredState({
     return value;
   }
 
-  async function readTables(tableKeys: string[]): Promise<Record<string, Table>> {
+  async function readTables(collections: string[]): Promise<Record<string, Table>> {
+    const tableKeys = bucketKeys.filter((key) => collections.includes(parseBucketKey(key)[0]));
     const tables: Record<string, Table> = {};
     for (const [key, text] of await readPairs(tableKeys)) {
       const [collection, bucketKey] = parseBucketKey(key);
@@ -75,10 +77,10 @@ export async function loadStoredState({
     const [checkpointPair] = await readPairs([layout.checkpointKey]);
     if (checkpointPair) {
       const checkpoint = parseValue<Checkpoint>(...checkpointPair);
-      store.dispatch(
-        cacheLoaded({ loadStatus: 'partial', checkpoint, tables: await readTables(bucketKeys.filter(isFirst)) }),
-      );
-      const tables = await readTables(bucketKeys.filter((key) => !isFirst(key)));
+      store.dispatch(cacheLoaded({ loadStatus: 'partial', checkpoint, tables: await readTables(FIRST_COLLECTIONS) }));
+      // One collection at a time, so that the Inbox can paint and respond between two of them.
+      const tables: Record<string, Table> = {};
+      for (const collection of laterCollections) Object.assign(tables, await readTables([collection]));
       store.dispatch(cacheLoaded({ loadStatus: 'complete', checkpoint, tables }));
       return;
     }
