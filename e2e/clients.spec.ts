@@ -103,3 +103,16 @@ test('the alphabetical index jumps to a section', async ({ app, technician }) =>
 
   await expect(app.getByText('Ω-1')).toBeInViewport();
 });
+
+test('typing in a scrolled client list keeps the whole query', async ({ app, technician: { api } }) => {
+  for (let index = 10; index < 40; index += 1) await api.post('/clients', { data: { name: `Maria ${index}` } });
+  await app.getByRole('tab', { name: 'Πελάτες' }).click();
+  await expect(app.getByText('30 πελάτες')).toBeVisible();
+  await app.getByRole('button', { name: /^Maria 12/ }).hover();
+  await app.mouse.wheel(0, 600);
+  await expect(app.getByText('Maria 10')).not.toBeInViewport();
+
+  await app.getByRole('searchbox').pressSequentially('maria 3', { delay: 100 });
+
+  await expect(app.getByRole('searchbox')).toHaveValue('maria 3');
+});
