@@ -29,6 +29,8 @@ def merge_clients(*, source: Client, target: Client) -> None:
     with account_transaction(target.account_id):
         for hook in merge_hooks:
             hook(source, target)
+        # An ID that the app chose is unique only within its model, so both threads may have a preview for it.
+        source.item_previews.filter(item_id__in=target.item_previews.values("item_id")).delete()
         for relation in Client._meta.get_fields(include_hidden=True):
             if isinstance(relation, ManyToOneRel) and relation.related_model is not ClientPhone:
                 rows = relation.field.model._default_manager.filter(**{relation.field.name: source})

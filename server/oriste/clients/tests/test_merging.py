@@ -60,6 +60,25 @@ def test_inbox_state_moves_to_the_saved_client(api, unnamed_client):
     assert saved_client["hasMissedCall"] is True
 
 
+def test_threads_merge_although_their_items_share_an_id(api, account, unnamed_client):
+    named_client, item_id = ClientFactory(account=account), str(uuid4())
+    api.post("/notes", {"id": item_id, "clientId": unnamed_client.id, "text": "Ισόγειο"})
+    api.post(
+        "/requests",
+        {
+            "id": item_id,
+            "clientId": named_client.id,
+            "kind": "photo",
+            "message": "Φωτογραφία:",
+            "channel": "viber_share",
+        },
+    )
+
+    response = api.patch(f"/clients/{named_client.id}", {"phones": [PHONE]})
+
+    assert (response.status_code, response.json()["previewKind"]) == (200, "photo_request")
+
+
 def test_text_typed_in_both_clients_is_kept(api, account):
     ClientFactory(account=account, name="", phones=[PHONE], notes="Ισόγειο", message_draft="Έρχομαι")
 
