@@ -11,9 +11,13 @@ pytestmark = pytest.mark.django_db(transaction=True)
 RELEASED_MIGRATIONS = {"core": "0002", "clients": "0003"}
 
 
-def upgrade_from_released_schema():
+def revert_to_released_schema():
     for app_label, migration_name in RELEASED_MIGRATIONS.items():
         call_command("migrate", app_label, migration_name, verbosity=0)
+
+
+def upgrade_from_released_schema():
+    revert_to_released_schema()
     call_command("migrate", verbosity=0)
 
 
@@ -24,6 +28,17 @@ def test_upgrade_keeps_every_preview(demo_api):
 
     assert previews
     assert list(ItemPreview.objects.order_by("id").values()) == previews
+
+
+def test_upgrade_keeps_one_of_two_previews_with_the_same_item_id(demo_api):
+    values = ItemPreview.objects.values("client_id", "item_id", "occurred_at", "kind").earliest("id")
+    preview_count = ItemPreview.objects.count()
+    revert_to_released_schema()
+    ItemPreview.objects.create(**values)
+
+    call_command("migrate", verbosity=0)
+
+    assert ItemPreview.objects.count() == preview_count
 
 
 def test_change_made_before_the_upgrade_is_pulled_after_it(demo_api):

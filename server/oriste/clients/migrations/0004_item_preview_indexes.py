@@ -1,6 +1,14 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
+# A merge of two threads whose items share an ID left two previews for it.
+DELETE_DUPLICATE_PREVIEWS = """
+    DELETE FROM clients_itempreview AS duplicate
+    USING clients_itempreview AS original
+    WHERE original.item_id = duplicate.item_id AND original.client_id = duplicate.client_id
+        AND original.id < duplicate.id
+"""
+
 
 class Migration(migrations.Migration):
     dependencies = [
@@ -8,6 +16,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        migrations.RunSQL(DELETE_DUPLICATE_PREVIEWS, reverse_sql=migrations.RunSQL.noop),
         migrations.AlterField(
             model_name="itempreview",
             name="client",
