@@ -1,11 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { findVisitsBetween, getEndTime, type Visit } from './appointments';
 import { MINUTES_PER_DAY, parseMinuteOfDay } from './timeUnits';
-import { getInstant, getWallClock } from './wallClock';
+import { getInstant, getWallClock, shiftDate } from './wallClock';
 import { getOpenIntervals, type Schedule } from './workingHours';
 
 /** A shorter visit is drawn at this length, so that its name fits and it can be tapped. */
@@ -44,7 +42,7 @@ export function getDay(time: number, timeZone: string): Day {
 }
 
 export function shiftDay({ date, timeZone }: Day, dayCount: number): Day {
-  return createDay(formatISO(addDays(parseISO(date), dayCount), { representation: 'date' }), timeZone);
+  return createDay(shiftDate(date, { days: dayCount }), timeZone);
 }
 
 export function listWeekDays(day: Day): Day[] {

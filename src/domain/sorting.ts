@@ -18,7 +18,7 @@ export function createSortKey(name: string): string {
   return /^[a-z]/.test(foldedName) ? `1${foldedName}` : `2${foldedName}`;
 }
 
-export function compareSortKeys(first: string, second: string): number {
+function compareSortKeys(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }

@@ -1,14 +1,15 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getSectionLetter } from '../../domain/sorting';
 import type { Client } from '../../state/clients';
 import { useRefresh } from '../../state/hooks';
-import { createStyles, EmptyState, FAB_CLEARANCE, spacing, Text, useDrawDistance } from '../../ui';
+import { createStyles, EmptyState, FAB_CLEARANCE, spacing, Text } from '../../ui';
 import { useResultLimit } from '../common/useResultLimit';
+import { useSearchListProps } from '../common/useSearchListProps';
 import { ClientRow } from './ClientRow';
 import { SectionIndex } from './SectionIndex';
 
@@ -33,16 +34,14 @@ export const ClientList = memo(function ClientList({ kind, clients, query, onPre
   const { t } = useTranslation(['common', 'clients']);
   const styles = useStyles();
   const { isRefreshing, refresh } = useRefresh();
-  const drawDistance = useDrawDistance(query);
   const { limit, limitedListProps } = useResultLimit(query);
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const searchListProps = useSearchListProps(listRef, query);
   const hasSections = kind === 'book' && query === '';
   const { items, letters } = useMemo(
     () => (hasSections ? insertSectionHeaders(clients) : { items: clients.slice(0, limit), letters: [] }),
     [clients, hasSections, limit],
   );
-
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item !== 'string') return <ClientRow client={item} onPress={onPress} />;
@@ -66,12 +65,8 @@ export const ClientList = memo(function ClientList({ kind, clients, query, onPre
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}
           renderItem={renderItem}
-          drawDistance={drawDistance}
-          maintainVisibleContentPosition={{ disabled: true }}
+          {...searchListProps}
           showsVerticalScrollIndicator={!hasSections}
-          keyboardShouldPersistTaps="handled"
-          // In a browser, keyboardDismissMode also blurs the search bar when a keystroke scrolls the list to the top.
-          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={[styles.content, hasSections && styles.fabClearance]}
           {...(kind === 'book' && { refreshing: isRefreshing, onRefresh: refresh })}
           {...(clients.length > limit && limitedListProps)}

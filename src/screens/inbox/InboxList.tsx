@@ -1,14 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Client } from '../../state/clients';
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
 import { selectSearchResults, selectThreadsByFilter, type InboxFilter, type SearchableItem } from '../../state/inbox';
-import { EmptyState, FAB_CLEARANCE, FilterBar, SectionHeader, SkeletonList, useDrawDistance, useToday } from '../../ui';
+import { EmptyState, FAB_CLEARANCE, FilterBar, SectionHeader, SkeletonList, useToday } from '../../ui';
 import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
 import { useResultLimit } from '../common/useResultLimit';
+import { useSearchListProps } from '../common/useSearchListProps';
 import { ItemResultRow } from './ItemResultRow';
 import { ThreadRow } from './ThreadRow';
 
@@ -35,12 +36,12 @@ function getType(item: ListItem): string {
 export function InboxList({ query }: { query: string }) {
   const { t } = useTranslation(['inbox', 'common']);
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const searchListProps = useSearchListProps(listRef, query);
   const isCacheLoaded = useIsCacheLoaded();
   const { isRefreshing, refresh } = useRefresh();
   const today = useToday();
   const [filter, setFilter] = useState<InboxFilter>('all');
   const threadsByFilter = useAppSelector(selectThreadsByFilter);
-  const drawDistance = useDrawDistance(query);
   const { limit, limitedListProps } = useResultLimit(query);
   const results = useAppSelector((state) => (query ? selectSearchResults(state, query, limit) : null));
   const resultItems = useMemo(
@@ -48,8 +49,6 @@ export function InboxList({ query }: { query: string }) {
     [results],
   );
   const isLimited = results !== null && results.clients.length + results.items.length === limit;
-
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item === 'string') return <SectionHeader title={t(`results.${item}`)} />;
@@ -92,13 +91,8 @@ export function InboxList({ query }: { query: string }) {
       keyExtractor={getKey}
       getItemType={getType}
       renderItem={renderItem}
-      drawDistance={drawDistance}
-      // A thread that moves to the top must come into view, not push itself above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...searchListProps}
       contentContainerStyle={styles.content}
-      // In a browser, keyboardDismissMode also blurs the search bar when a keystroke scrolls the list to the top.
-      onScrollBeginDrag={Keyboard.dismiss}
-      keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={refresh}
       {...(isLimited && limitedListProps)}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { createImportCandidate, type DeviceContact, type ImportCandidate } from '../../../domain/contactImport';
 import { createSearchKey } from '../../../domain/search';
-import { compareSortKeys, createSortKey } from '../../../domain/sorting';
+import { createSortKey, sortByKey } from '../../../domain/sorting';
 import { useServices } from '../../../services/context';
 
 const CHUNK_SIZE = 100;
@@ -20,7 +20,7 @@ async function prepareCandidates(contacts: DeviceContact[]): Promise<SearchableC
     candidates.push({ ...candidate, searchKey, sortKey: createSortKey(candidate.name) });
     if (candidates.length % CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
   }
-  return candidates.sort((first, second) => compareSortKeys(first.sortKey, second.sortKey));
+  return sortByKey(candidates, (candidate) => candidate.sortKey);
 }
 
 export function useDeviceContacts(): { state: LoadState; reload: () => void } {
