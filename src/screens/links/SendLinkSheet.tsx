@@ -10,7 +10,7 @@ import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { countSmsSegments } from '../../domain/smsSegments';
 import { translateErrorCode } from '../../i18n';
 import { useServices } from '../../services/context';
-import { useAccount, useIsOnline } from '../../state/hooks';
+import { useAccount, useAppSelector, useIsOnline } from '../../state/hooks';
 import {
   Banner,
   Bubble,
@@ -23,6 +23,7 @@ import {
   spacing,
   Text,
   TextField,
+  useUnsavedInput,
 } from '../../ui';
 import { useViberShare } from '../messaging/useViberShare';
 
@@ -48,26 +49,36 @@ interface SendLinkSheetProps {
 }
 
 export function SendLinkSheet({ kind, title, explanation, client, url, error, ...handlers }: SendLinkSheetProps) {
-  const { t } = useTranslation(['quotes', 'common']);
+  const { t } = useTranslation(['quotes', 'common', 'sync']);
   const styles = useStyles();
   const { businessName } = useAccount();
   const { apiUrl } = useServices().network;
   const isOnline = useIsOnline();
+  const isExpired = useAppSelector((state) => state.session.isExpired);
   const shareLink = useViberShare(client.id);
   const smsPhone = getSmsPhone(client);
   const [channel, setChannel] = useState<LinkMessage['channel']>(smsPhone ? 'sms' : 'viber_share');
-  const [text, setText] = useState(() => buildDefaultLinkMessage(kind, businessName));
+  const [defaultText] = useState(() => buildDefaultLinkMessage(kind, businessName));
+  const [text, setText] = useState(defaultText);
   const [isEditing, setIsEditing] = useState(false);
   const [isSending, setIsSending] = useState(false);
+  useUnsavedInput(text !== defaultText);
 
   const message = text.trim();
   const preview = appendLink(message, url || `${apiUrl}/${kind === 'quote' ? 'q' : 'r'}/${MASKED_TOKEN}`);
   const isSms = channel === 'sms';
-  const disabledReason = !isOnline ? t('common:needsConnection') : isSms && !smsPhone ? t('link.noMobile') : null;
+  const disabledReason = findDisabledReason();
   const recipient =
     isSms && smsPhone
       ? t('link.smsRecipient', { phone: formatPhoneNumber(smsPhone), count: countSmsSegments(preview) })
       : undefined;
+
+  function findDisabledReason(): string | null {
+    // The sheet covers the screen's own banner.
+    if (isExpired) return t('sync:banner.sessionExpired');
+    if (!isOnline) return t('common:needsConnection');
+    return isSms && !smsPhone ? t('link.noMobile') : null;
+  }
 
   async function sendLink(): Promise<void> {
     setIsSending(true);
