@@ -22,6 +22,7 @@ export default {
     progress: 'Βήμα {{step}} από {{total}}',
     continue: 'Συνέχεια',
     skip: 'Όχι τώρα',
+    signInAgain: 'Σύνδεση ξανά',
     business: { title: 'Η επιχείρησή σου', help: 'Έτσι θα σε βλέπουν οι πελάτες στα μηνύματα και στις προσφορές.' },
     hours: {
       title: 'Το ωράριό σου',

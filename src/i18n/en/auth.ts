@@ -24,6 +24,7 @@ export default {
     progress: 'Step {{step}} of {{total}}',
     continue: 'Continue',
     skip: 'Not now',
+    signInAgain: 'Sign in again',
     business: { title: 'Your business', help: 'This is how clients see you in messages and quotes.' },
     hours: {
       title: 'Your hours',

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../state/hooks';
+import { useAccount, useAppSelector } from '../../state/hooks';
 import { useCommand } from '../../state/useCommand';
-import { Button, Card } from '../../ui';
+import { Button, Card, useDialogs, useUnsavedInput } from '../../ui';
 import { BusinessNumberCard } from '../settings/BusinessNumberCard';
 import { BUSINESS_FIELDS, BusinessFields } from '../settings/form/BusinessFields';
 import { ReplyField } from '../settings/form/ReplyField';
@@ -17,12 +17,15 @@ import { PermissionStep } from './PermissionStep';
 import { StepScreen, type Step } from './StepScreen';
 
 export function OnboardingScreen() {
-  const { t } = useTranslation(['auth', 'settings']);
+  const { t } = useTranslation(['auth', 'settings', 'common']);
   const { isOnboarded } = useAccount();
+  const isExpired = useAppSelector((state) => state.session.isExpired);
+  const { confirm } = useDialogs();
   const form = useAccountForm();
   const requestSignOut = useSignOutPrompt();
   const onboard = useCommand((api, body: AccountFields) => api.POST('/account/onboarding', { body }));
   const [step, setStep] = useState<Step>(isOnboarded ? 'number' : 'business');
+  useUnsavedInput(form.formState.isDirty);
 
   async function submitBusiness(): Promise<void> {
     if (await form.trigger([...BUSINESS_FIELDS, 'defaultVatRateBps'], { shouldFocus: true })) setStep('hours');
@@ -30,9 +33,21 @@ export function OnboardingScreen() {
 
   const submitAccount = form.handleSubmit(async (fields) => {
     const result = await onboard.run(fields);
-    if (result.ok) setStep('number');
-    else showAccountError(form, result.error, ['outOfHoursReply']);
+    if (!result.ok) return showAccountError(form, result.error, ['outOfHoursReply']);
+    form.reset(form.getValues());
+    setStep('number');
   });
+
+  /** An expired session ends once the form has no unsaved changes. */
+  async function discardChanges(): Promise<void> {
+    const shouldDiscard = await confirm({
+      title: t('common:unsavedChanges.title'),
+      message: t('common:unsavedChanges.message'),
+      confirmLabel: t('common:discard'),
+      destructive: true,
+    });
+    if (shouldDiscard) form.reset();
+  }
 
   function renderContinueButton(onPress: () => void) {
     return <Button label={t('onboarding.continue')} loading={onboard.isRunning} onPress={onPress} />;
@@ -71,7 +86,13 @@ export function OnboardingScreen() {
             step={step}
             help={t('onboarding.reply.help')}
             onBack={() => setStep('hours')}
-            footer={renderContinueButton(submitAccount)}
+            footer={
+              isExpired ? (
+                <Button label={t('onboarding.signInAgain')} onPress={discardChanges} />
+              ) : (
+                renderContinueButton(submitAccount)
+              )
+            }
           >
             <Card>
               <ReplyField name="outOfHoursReply" label={t('settings:reply.text')} />

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePermissions } from '../../../../dev/services/permissions';
 import { buildErrorReply } from '../../../../dev/testing/inMemoryServer';
@@ -30,6 +30,11 @@ async function submitDefaults() {
   await continueTo('Your hours');
   await continueTo('Automatic reply');
   await pressButton('Continue');
+}
+
+async function expireToken({ runtime, server }) {
+  server.setRoute('GET /sync', () => buildErrorReply(401, 'token_expired'));
+  await act(() => runtime.getSyncEngine().pull());
 }
 
 test('saves what the three steps collect', async () => {
@@ -96,4 +101,36 @@ test('asks only for the permissions that the technician turns on', async () => {
   await pressButton('Not now');
   await waitFor(() => expect(getPathname()).toBe('/'));
   expect(services.permissions.statuses).toEqual({ microphone: 'granted', notifications: 'undetermined' });
+});
+
+test('an expired token keeps the typed text', async () => {
+  const app = await renderOnboarding();
+  await fillField('Business name', 'Ψυκτικά Αλεξίου');
+
+  await expireToken(app);
+
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Ψυκτικά Αλεξίου');
+});
+
+test('after the token expired, the last form step leads to sign-in once the text is discarded', async () => {
+  const app = await renderOnboarding();
+  await fillField('Business name', 'Ψυκτικά Αλεξίου');
+  await expireToken(app);
+  await continueTo('Your hours');
+  await continueTo('Automatic reply');
+
+  await pressButton('Sign in again');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+});
+
+test('an expired token ends the session once the form is saved', async () => {
+  const app = await renderOnboarding();
+  await submitDefaults();
+  await screen.findByRole('heading', { name: 'Your number' });
+
+  await expireToken(app);
+
+  await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
 });
