@@ -1,6 +1,13 @@
 import { parsePhoneNumber } from './phoneNumbers';
 
-export const MAX_CLIENT_FIELD_LENGTHS = { name: 120, salutation: 120, email: 254, address: 300, notes: 5000 };
+export const MAX_CLIENT_FIELD_LENGTHS = {
+  name: 120,
+  salutation: 120,
+  email: 254,
+  address: 300,
+  notes: 5000,
+  messageDraft: 5000,
+};
 
 /** Valibot's `email` action refuses apostrophes and punycode domains, and its `rfcEmail` accepts a domain with no dot. */
 const EMAIL_PATTERN = /^(?:[\w'+-]+\.)*[\w'+-]*[\w+-]@(?:[a-z\d][a-z\d-]*\.)+[a-z]{2,}$/i;

@@ -25,6 +25,10 @@ export default {
     emptyMessage: 'If a change is ever refused, you will find it here with what you typed.',
     dependency: 'It is waiting for an earlier change that was not saved. Fix that one first.',
     clientDeleted: 'The client has been deleted. Choose another client or copy the text.',
+    tooManyPhones:
+      'With the phones added meanwhile, the client has more than {{max}} phones. Tap Edit to choose which stay.',
+    notesTooLong: 'With the text added meanwhile, the notes are over {{max}} characters. Tap Edit to shorten them.',
+    draftTooLong: 'The message draft is over {{max}} characters. Copy it, and paste what you need in the thread.',
     discardTitle: 'Discard this change?',
     discardMessage: 'What you typed in it will be lost.',
     photos: {

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CollectionName } from '../../api/types';
+import { MAX_CLIENT_FIELD_LENGTHS } from '../../domain/clientDetails';
+import { MAX_PHONE_COUNT } from '../../domain/clients';
 import { joinDetails } from '../../domain/text';
 import { listTypedTexts } from '../../domain/typedTexts';
 import { translateErrorCode, type Namespace } from '../../i18n';
@@ -44,12 +46,20 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
     client ? getClientDisplayName(client) : row && listTypedTexts(row)[0],
     typeof startAt === 'string' && format.relativeDayTime(startAt),
   );
-  const isEditable = entry.operation === 'create' || (entry.operation === 'update' && row !== undefined);
+  const { code = '', field } = entry.rejection ?? {};
+  const hasEditor = entry.operation === 'create' || (entry.operation === 'update' && row !== undefined);
+  // The client form does not show the message draft.
+  const isEditable = hasEditor && field !== 'messageDraft';
 
   function describeRejection(): string {
-    const { code = '', field } = entry.rejection ?? {};
     if (code === DEPENDENCY_REJECTED) return t('notSaved.dependency');
     if (code === 'does_not_exist' && field === 'clientId') return t('notSaved.clientDeleted');
+    // An edit that keeps what a merge added can exceed a limit that the typed value respected.
+    if (code === 'max_length' && collection === 'clients' && entry.operation === 'update') {
+      if (field === 'phones') return t('notSaved.tooManyPhones', { max: MAX_PHONE_COUNT });
+      if (field === 'notes') return t('notSaved.notesTooLong', { max: MAX_CLIENT_FIELD_LENGTHS.notes });
+      if (field === 'messageDraft') return t('notSaved.draftTooLong', { max: MAX_CLIENT_FIELD_LENGTHS.messageDraft });
+    }
     return translateErrorCode(code, namespace);
   }
 

@@ -7,6 +7,10 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { createOutbox } from '../../../state/outbox';
 import { haptics } from '../../../ui';
 
+const TYPED_PHONES = ['+306940000101', '+306940000102', '+306940000103'];
+const MERGED_PHONE = '+306940000104';
+const LONG_TEXT = 'α'.repeat(5000);
+
 /** Queues a client that the server refuses once, and a task for it, then opens the list from the banner. */
 async function openNotSaved() {
   const routes = { 'POST /clients': jest.fn().mockReturnValueOnce(buildErrorReply(400, 'max_length', 'notes')) };
@@ -18,6 +22,21 @@ async function openNotSaved() {
   });
   await screen.findByText('2 changes were not saved');
   await pressFirst('Review');
+  return app;
+}
+
+/** Queues `typedValue` offline. A merge adds `mergedValue`, and the server refuses the rebased `field` as too long. */
+async function openOverLimitEdit(field, typedValue, mergedValue) {
+  const [survivor, absorbed] = [buildClient({ phones: [] }), buildClient({ name: '', phones: [] })];
+  const routes = { 'PATCH /clients/:id': () => buildErrorReply(400, 'max_length', field) };
+  const app = await renderApp({ url: '/not-saved', rows: { clients: [survivor, absorbed] }, routes, isOnline: false });
+  await act(async () => {
+    createOutbox(app.store).update('clients', survivor.id, { [field]: typedValue });
+    app.server.putRow('clients', { ...survivor, [field]: mergedValue });
+    app.server.deleteRow('clients', absorbed.id, survivor.id);
+    app.server.setOnline(true);
+  });
+  await screen.findByText('Client edit');
   return app;
 }
 
@@ -79,4 +98,28 @@ test('Copy gives the same haptic feedback as on other screens', async () => {
 
   expect(tap).toHaveBeenCalledTimes(1);
   tap.mockRestore();
+});
+
+test.each([
+  ['phones', /more than 3 phones/, TYPED_PHONES, [MERGED_PHONE]],
+  ['notes', /notes are over 5000 characters/, LONG_TEXT, 'Σκύλος'],
+  ['messageDraft', /draft is over 5000 characters/, LONG_TEXT, 'Καλημέρα'],
+])('an edit whose %s a merge took over the limit names that limit', async (field, expectedReason, ...values) => {
+  await openOverLimitEdit(field, ...values);
+
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+});
+
+test('Copy gives both the typed and the merged text of an edit that is over the limit', async () => {
+  const { services } = await openOverLimitEdit('notes', LONG_TEXT, 'Σκύλος');
+
+  await pressFirst('Copy');
+
+  expect(services.clipboard.copiedTexts).toEqual([`Σκύλος\n${LONG_TEXT}`]);
+});
+
+test('a refused message draft offers no Edit, because the client form does not show it', async () => {
+  await openOverLimitEdit('messageDraft', LONG_TEXT, 'Καλημέρα');
+
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
