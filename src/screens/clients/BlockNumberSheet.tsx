@@ -5,7 +5,7 @@ import { parsePhoneNumber } from '../../domain/phoneNumbers';
 import { buildNewClient, selectClientByPhone } from '../../state/clients';
 import { useAppStore } from '../../state/hooks';
 import { useOutbox } from '../../state/useOutbox';
-import { Button, Sheet, TextField } from '../../ui';
+import { Button, Sheet, TextField, useUnsavedInput } from '../../ui';
 import { useClientBlocking } from './useClientBlocking';
 
 export function BlockNumberSheet({ onClose }: { onClose: () => void }) {
@@ -15,6 +15,7 @@ export function BlockNumberSheet({ onClose }: { onClose: () => void }) {
   const { confirmBlock } = useClientBlocking();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  useUnsavedInput(text !== '');
 
   function blockNumber() {
     const phone = parsePhoneNumber(text);

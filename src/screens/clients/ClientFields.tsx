@@ -12,6 +12,8 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
   const { t } = useTranslation('clients');
   const { control, getValues, setFocus, setValue } = form;
   const initialName = form.formState.defaultValues?.name ?? '';
+  // A merge can exceed the limit, and a native input truncates a value that is longer than its `maxLength`.
+  const maxNotesLength = Math.max(MAX_CLIENT_FIELD_LENGTHS.notes, form.formState.defaultValues?.notes?.length ?? 0);
   const lastSuggestion = useRef(suggestSalutation(initialName));
 
   /** The salutation follows the name until the user writes their own. */
@@ -78,7 +80,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
           label={t('form.notes')}
           placeholder={t('form.notesPlaceholder')}
           multiline
-          maxLength={MAX_CLIENT_FIELD_LENGTHS.notes}
+          maxLength={maxNotesLength}
         />
       </Card>
     </>

@@ -33,7 +33,8 @@ function applyPrefill(details: ClientDetails, prefill: ClientPrefill): ClientDet
     name,
     salutation: details.salutation || suggestSalutation(name),
     address: prefill.address?.slice(0, MAX_CLIENT_FIELD_LENGTHS.address) || details.address,
-    phones: [...new Set(phones)].slice(0, MAX_PHONE_COUNT),
+    // A refused edit may hold more than MAX_PHONE_COUNT phones, and the user chooses which to remove.
+    phones: [...new Set(phones)].slice(0, Math.max(MAX_PHONE_COUNT, details.phones.length)),
   };
 }
 

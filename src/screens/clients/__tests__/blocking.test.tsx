@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCall } from '../../../../dev/testing/factories/calls';
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { buildTask } from '../../../../dev/testing/factories/tasks';
+import { buildErrorReply } from '../../../../dev/testing/inMemoryServer';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { BlockedNumbersScreen } from '../BlockedNumbersScreen';
 import { ClientStatusBanner } from '../ClientStatusBanner';
@@ -72,4 +73,15 @@ test('an invalid number is not blocked', async () => {
   await pressLastButton('Block');
 
   expect(screen.getByText(/not valid/)).toBeOnTheScreen();
+});
+
+test('an expired token keeps the typed number', async () => {
+  const { runtime, server } = await renderApp({ element: <BlockedNumbersScreen /> });
+  await pressLastButton('Block a number');
+  await fireEvent.changeText(screen.getByLabelText('Phone'), '210 000 0199');
+  server.setRoute('GET /sync', () => buildErrorReply(401, 'token_expired'));
+
+  await act(() => runtime.getSyncEngine().pull());
+
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('210 000 0199');
 });

@@ -123,3 +123,21 @@ test('a refused message draft offers no Edit, because the client form does not s
 
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
+
+test('Edit shows every phone of an edit that is over the limit, and saves those that the user keeps', async () => {
+  const { server } = await openOverLimitEdit('phones', TYPED_PHONES, [MERGED_PHONE]);
+  await pressFirst('Edit');
+
+  await pressFirst('Remove phone 1');
+  await pressFirst('Save');
+
+  await waitFor(() => expect(server.requests.at(-1).body.phones).toEqual([...TYPED_PHONES.slice(1), MERGED_PHONE]));
+});
+
+test('Edit does not limit the input to less than the notes that it shows', async () => {
+  await openOverLimitEdit('notes', LONG_TEXT, 'Σκύλος');
+
+  await pressFirst('Edit');
+
+  expect(await screen.findByLabelText('Notes')).toHaveProp('maxLength', `Σκύλος\n${LONG_TEXT}`.length);
+});
