@@ -13,8 +13,8 @@ import { useCallBlocker, useStartCall } from '../call/useStartCall';
 import { ClientStatusBanner } from '../clients/ClientStatusBanner';
 import { Composer } from '../messaging/Composer';
 import { PlaybackProvider } from './call/PlaybackProvider';
+import { ReadMarker } from './ReadMarker';
 import { Timeline } from './Timeline';
-import { useMarkAsRead } from './useMarkAsRead';
 
 export function ThreadScreen() {
   const { clientId, itemId } = useLocalSearchParams<{ clientId: string; itemId?: string }>();
@@ -27,7 +27,6 @@ function Thread({ client, targetItemId }: { client: Row<'clients'>; targetItemId
   const isCacheLoaded = useIsCacheLoaded();
   const startCall = useStartCall();
   const callBlocker = useCallBlocker();
-  useMarkAsRead(client);
 
   const editClient = () => router.push(`/client/${client.id}`);
   const editAction: HeaderAction = { icon: 'edit', label: t('editClient'), onPress: editClient };
@@ -56,6 +55,7 @@ function Thread({ client, targetItemId }: { client: Row<'clients'>; targetItemId
         </PlaybackProvider>
         <Composer clientId={client.id} />
       </Screen>
+      <ReadMarker client={client} />
     </KeyboardAvoidingView>
   );
 }

@@ -9,6 +9,8 @@ import { createStyles, DRAW_DISTANCE, EmptyState, IconButton, shadows, spacing, 
 import { TimelineRow } from './TimelineRow';
 
 const BOTTOM_ANCHORED = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+/** Enough for a screen reader to reach the next item. */
+const INITIAL_DRAW_DISTANCE = 20;
 const TARGET_OFFSET = { viewOffset: -spacing.xl };
 
 type TimelineProps = { clientId: string; targetItemId?: string };
@@ -19,6 +21,7 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
   const format = useFormat();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [hasDragged, setHasDragged] = useState(false);
   const items = useAppSelector((state) => selectTimeline(state, clientId));
   const now = useNow();
   const [initialIndex] = useState(() => items.findIndex((item) => item.row.id === targetItemId));
@@ -52,8 +55,8 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
       <FlashList
         ref={listRef}
         data={items}
-        // Items that render late above the viewport would move the content away from its end.
-        drawDistance={DRAW_DISTANCE}
+        // The first drag raises it. Raised by a timer, it would move the content away from its end.
+        drawDistance={hasDragged ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
         extraData={now}
         keyExtractor={(item) => item.row.id}
         getItemType={(item) => item.type}
@@ -71,6 +74,7 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
+        onScrollBeginDrag={() => setHasDragged(true)}
       />
       {isFarFromEnd && (
         <IconButton

@@ -6,8 +6,11 @@ import type { Row } from '../../api/types';
 import { getUnreadCount } from '../../domain/clients';
 import { useOutbox } from '../../state/useOutbox';
 
-/** Marks the thread as read while it is on screen. What arrives with the phone locked stays unread until then. */
-export function useMarkAsRead(client: Row<'clients'>): void {
+/**
+ * Marks the thread as read while it is on screen. What arrives with the phone locked stays unread until then.
+ * It is a component of its own, because `useFocusEffect` renders its caller a second time after mounting.
+ */
+export function ReadMarker({ client }: { client: Row<'clients'> }): null {
   const outbox = useOutbox();
   const { id, incomingCount } = client;
   const hasUnread = getUnreadCount(client) > 0;
@@ -23,4 +26,6 @@ export function useMarkAsRead(client: Row<'clients'>): void {
       return () => subscription.remove();
     }, [outbox, id, incomingCount, hasUnread]),
   );
+
+  return null;
 }
