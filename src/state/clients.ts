@@ -12,20 +12,20 @@ const selectClients = (state: RootState) => selectRows(state, 'clients');
 
 const getSortKey = weakMapMemoize((client: Client) => createSortKey(client.name || (client.phones[0] ?? '')));
 
-const selectSortedClients = createSelector([selectClients], (clients) => sortByKey(clients, getSortKey));
+const sortByName = weakMapMemoize((clients: readonly Client[]) => sortByKey(clients, getSortKey));
 
-/** The client book in A–Z order. It leaves out the hidden number and blocked numbers that have no name. */
-export const selectListedClients = createSelector([selectSortedClients], (clients) =>
-  clients.filter((client) => client.name !== '' || !(client.isHiddenNumber || client.isBlocked)),
+/** Returns the client book in A–Z order. It leaves out the hidden number and blocked numbers that have no name. */
+export const listBookClients = weakMapMemoize((clients: readonly Client[]) =>
+  sortByName(clients).filter((client) => client.name !== '' || !(client.isHiddenNumber || client.isBlocked)),
 );
 
-export const selectBlockedClients = createSelector([selectSortedClients], (clients) =>
-  clients.filter((client) => client.isBlocked),
+export const selectBlockedClients = createSelector([selectClients], (clients) =>
+  sortByName(clients).filter((client) => client.isBlocked),
 );
 
-/** Every number with its client's name, in A–Z order. */
-export const selectPhoneEntries = createSelector([selectSortedClients], (clients) =>
-  clients.flatMap(({ name, phones }) => phones.map((phone) => ({ name, phone }))),
+/** Every number with its client's ID, in A–Z order of the clients. */
+export const selectPhoneEntries = createSelector([selectClients], (clients) =>
+  sortByName(clients).flatMap(({ id, phones }) => phones.map((phone) => ({ clientId: id, phone }))),
 );
 
 /** The numbers that no other client may take. An unnamed client's number is free, since saving it merges the thread. */

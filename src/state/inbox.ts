@@ -16,24 +16,27 @@ export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 
 const MIN_ITEM_QUERY_LENGTH = 2;
 const ITEMS_PER_STEP = 1000;
 
-const selectClientsByLastActivity = createSelector([(state: RootState) => selectRows(state, 'clients')], (clients) =>
+const selectClients = (state: RootState) => selectRows(state, 'clients');
+
+const sortByLastActivity = weakMapMemoize((clients: readonly Client[]) =>
   sortByKey(clients, (client) => client.lastActivityAt ?? '', 'descending'),
 );
 
-export const selectThreadsByFilter = createSelector(
-  [selectClientsByLastActivity],
-  (clients): Record<InboxFilter, Client[]> => {
-    const all = clients.filter((client) => client.lastActivityAt);
-    return {
-      all,
-      unread: all.filter((client) => getUnreadCount(client) > 0),
-      missed: all.filter((client) => client.hasMissedCall),
-    };
-  },
+export const groupThreadsByFilter = weakMapMemoize((clients: readonly Client[]): Record<InboxFilter, Client[]> => {
+  const all = sortByLastActivity(clients).filter((client) => client.lastActivityAt);
+  return {
+    all,
+    unread: all.filter((client) => getUnreadCount(client) > 0),
+    missed: all.filter((client) => client.hasMissedCall),
+  };
+});
+
+export const selectHasThreads = createSelector([selectClients], (clients) =>
+  clients.some((client) => client.lastActivityAt),
 );
 
 export const selectUnreadThreadCount = createSelector(
-  (state: RootState) => selectRows(state, 'clients'),
+  [selectClients],
   (clients) => clients.filter((client) => getUnreadCount(client) > 0).length,
 );
 
@@ -75,8 +78,8 @@ const selectItemIndex = createSelector([selectSearchableItems], (items) =>
   ),
 );
 
-const selectClientIndex = createSelector([selectClientsByLastActivity], (clients) =>
-  createSearchIndex(clients, getClientSearchKey),
+const selectClientIndex = createSelector([selectClients], (clients) =>
+  createSearchIndex(sortByLastActivity(clients), getClientSearchKey),
 );
 
 export const selectSearchIndexes = createSelector([selectClientIndex, selectItemIndex], (clientIndex, itemIndex) => ({

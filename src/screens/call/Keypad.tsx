@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, haptics, radii, spacing, Text, Touchable } from '../../ui';
@@ -15,7 +16,7 @@ interface KeypadProps {
   variant: 'dialer' | 'call';
 }
 
-export function Keypad({ onKeyPress, variant }: KeypadProps) {
+export const Keypad = memo(function Keypad({ onKeyPress, variant }: KeypadProps) {
   const styles = useStyles();
   const isOnCall = variant === 'call';
 
@@ -60,7 +61,7 @@ export function Keypad({ onKeyPress, variant }: KeypadProps) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   keypad: { gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,9 @@ import { Card, FormTextField } from '../../ui';
 import type { ClientFormValues } from './clientFormSchema';
 import { PhoneFields } from './PhoneFields';
 
-export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, unknown, ClientDetails> }) {
+type ClientFieldsProps = { form: UseFormReturn<ClientFormValues, unknown, ClientDetails> };
+
+export const ClientFields = memo(function ClientFields({ form }: ClientFieldsProps) {
   const { t } = useTranslation('clients');
   const { control, getValues, setFocus, setValue } = form;
   const initialName = form.formState.defaultValues?.name ?? '';
@@ -85,4 +87,4 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
       </Card>
     </>
   );
-}
+});

@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { getClientSearchKey } from '../../domain/clients';
 import { createSearchMatcher } from '../../domain/search';
-import { selectListedClients } from '../../state/clients';
-import { useAppSelector } from '../../state/hooks';
+import { listBookClients } from '../../state/clients';
+import { useDeferredRows } from '../../state/hooks';
 
 export function useClientSearch() {
-  const clients = useAppSelector(selectListedClients);
+  const clients = listBookClients(useDeferredRows('clients'));
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const matches = useMemo(() => {

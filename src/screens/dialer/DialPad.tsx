@@ -1,3 +1,4 @@
+import { useCallback, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,8 +24,12 @@ import { useCallBlocker } from '../call/useStartCall';
 
 interface DialPadProps {
   dialString: string;
-  onChange: (dialString: string) => void;
+  onChange: Dispatch<SetStateAction<string>>;
   onCall: () => void;
+}
+
+function appendKey(dialString: string, key: string): string {
+  return key === '+' && dialString !== '' ? dialString : (dialString + key).slice(0, MAX_DIAL_STRING_LENGTH);
 }
 
 export function DialPad({ dialString, onChange, onCall }: DialPadProps) {
@@ -37,9 +42,7 @@ export function DialPad({ dialString, onChange, onCall }: DialPadProps) {
   const isEmergency = isEmergencyNumber(dialString);
   const hint = isEmergency ? t('dialer.emergency') : blocker;
 
-  function appendKey(key: string): void {
-    if (key !== '+' || isEmpty) onChange((dialString + key).slice(0, MAX_DIAL_STRING_LENGTH));
-  }
+  const handleKeyPress = useCallback((key: string) => onChange((current) => appendKey(current, key)), [onChange]);
 
   function deleteKey(): void {
     haptics.tap();
@@ -73,7 +76,7 @@ export function DialPad({ dialString, onChange, onCall }: DialPadProps) {
           </Text>
         )}
       </View>
-      <Keypad variant="dialer" onKeyPress={appendKey} />
+      <Keypad variant="dialer" onKeyPress={handleKeyPress} />
       <Row>
         <Touchable onPress={pasteNumber} style={styles.sideButton}>
           <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.1}>

@@ -10,7 +10,7 @@ import { Banner, Screen } from '../../ui';
 import { useStartCall } from '../call/useStartCall';
 import { ClientPicker } from '../clients/ClientPicker';
 import { usePermission } from '../common/usePermission';
-import { MatchingClients, RecentCalls } from './DialerSuggestions';
+import { DialerSuggestions } from './DialerSuggestions';
 import { DialPad } from './DialPad';
 
 export function DialerScreen() {
@@ -38,11 +38,7 @@ export function DialerScreen() {
         />
       )}
       <View style={styles.suggestions}>
-        {dialString ? (
-          <MatchingClients dialString={dialString} onCall={callNumber} />
-        ) : (
-          <RecentCalls onCall={callNumber} />
-        )}
+        <DialerSuggestions dialString={dialString} onCall={callNumber} />
       </View>
       <DialPad dialString={dialString} onChange={setDialString} onCall={() => callNumber(dialString)} />
       <ClientPicker

@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Row } from '../../api/types';
 import { formatPhoneNumber, parsePhoneNumber } from '../../domain/phoneNumbers';
 import { createSearchMatcher } from '../../domain/search';
+import { joinDetails } from '../../domain/text';
 import { getClientNumber, selectRecentCalls } from '../../state/calls/selectors';
 import { selectPhoneEntries } from '../../state/clients';
 import { useAppSelector, useIsCacheLoaded, useRow } from '../../state/hooks';
@@ -22,85 +24,84 @@ import {
   useFormat,
 } from '../../ui';
 import { useResultLimit } from '../common/useResultLimit';
-
-type CallHandler = (phoneNumber: string) => void;
+import { useSearchListProps } from '../common/useSearchListProps';
 
 const CALL_ICONS = { incoming: 'callIncoming', outgoing: 'callOutgoing', missed: 'callMissed' } as const;
 
-/** New first rows stay in view, and the last row scrolls clear of the dial pad's rounded corners. */
-const LIST_PROPS = {
-  maintainVisibleContentPosition: { disabled: true },
-  contentContainerStyle: { paddingBottom: radii.sheet },
-};
+type CallHandler = (phoneNumber: string) => void;
+/** `call` is the latest call of a recent number. */
+type Suggestion = { clientId: string | null; phone: string; call?: Row<'calls'> };
 
-export function RecentCalls({ onCall }: { onCall: CallHandler }) {
+/** The recent calls, or the matches of `dialString`. They share one list, so that a digit reuses the mounted rows. */
+export function DialerSuggestions({ dialString, onCall }: { dialString: string; onCall: CallHandler }) {
   const { t } = useTranslation('calls');
-  const calls = useAppSelector(selectRecentCalls);
-  const isCacheLoaded = useIsCacheLoaded();
-  if (!isCacheLoaded) return <SkeletonList rowCount={3} />;
-  if (calls.length === 0) return <EmptyMessage message={t('dialer.noRecent')} />;
-  return (
-    <FlashList
-      {...LIST_PROPS}
-      data={calls}
-      keyExtractor={(call) => call.id}
-      ListHeaderComponent={<SectionHeader title={t('dialer.recent')} />}
-      renderItem={({ item }) => <RecentCallRow call={item} onCall={onCall} />}
-    />
-  );
-}
-
-function RecentCallRow({ call, onCall }: { call: Row<'calls'>; onCall: CallHandler }) {
-  const { t } = useTranslation('calls');
-  const format = useFormat();
-  const name = useRow('clients', call.clientId)?.name;
-  const phoneNumber = getClientNumber(call);
-  const numberLabel = formatPhoneNumber(phoneNumber);
-  const directionKind = call.direction === 'in' ? 'incoming' : 'outgoing';
-  const kind = call.status === 'missed' ? 'missed' : directionKind;
-  const kindLabel = t(`dialer.${kind}`);
-  const subtitle = name ? `${kindLabel} · ${numberLabel}` : kindLabel;
-  const time = format.listTime(call.startedAt);
-  return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name || numberLabel}
-      subtitle={subtitle}
-      subtitleIcon={CALL_ICONS[kind]}
-      subtitleColor={kind === 'missed' ? 'error' : undefined}
-      meta={time}
-      label={`${t('dialer.callClient', { name: name || numberLabel })}, ${time}, ${subtitle}`}
-      onPress={() => onCall(phoneNumber)}
-    />
-  );
-}
-
-export function MatchingClients({ dialString, onCall }: { dialString: string; onCall: CallHandler }) {
-  const { t } = useTranslation('calls');
-  const entries = useAppSelector(selectPhoneEntries);
+  const listRef = useRef<FlashListRef<Suggestion>>(null);
+  const searchListProps = useSearchListProps(listRef, dialString);
   const { limit, limitedListProps } = useResultLimit(dialString);
-  const isMatch = createSearchMatcher(dialString);
-  const matches = entries.filter(({ phone }) => isMatch(phone));
+  const isCacheLoaded = useIsCacheLoaded();
+  const recentCalls = useAppSelector(selectRecentCalls);
+  const phoneEntries = useAppSelector(selectPhoneEntries);
 
-  if (matches.length === 0) {
-    return <EmptyMessage message={t('dialer.noMatches')} newClientPhone={parsePhoneNumber(dialString)} />;
+  function listSuggestions(): Suggestion[] {
+    if (!dialString)
+      return recentCalls.map((call) => ({ clientId: call.clientId, phone: getClientNumber(call), call }));
+    const isMatch = createSearchMatcher(dialString);
+    return phoneEntries.filter(({ phone }) => isMatch(phone));
+  }
+
+  const suggestions = listSuggestions();
+  if (!dialString && !isCacheLoaded) return <SkeletonList rowCount={3} />;
+  if (suggestions.length === 0) {
+    const message = t(dialString ? 'dialer.noMatches' : 'dialer.noRecent');
+    return <EmptyMessage message={message} newClientPhone={parsePhoneNumber(dialString)} />;
   }
   return (
     <FlashList
-      {...LIST_PROPS}
-      {...(matches.length > limit && limitedListProps)}
-      data={matches.slice(0, limit)}
+      ref={listRef}
+      data={suggestions.slice(0, limit)}
       keyExtractor={({ phone }) => phone}
-      ListHeaderComponent={<SectionHeader title={t('dialer.matches')} />}
-      renderItem={({ item: { name, phone } }) => (
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name || formatPhoneNumber(phone)}
-          subtitle={name && formatPhoneNumber(phone)}
-          label={t('dialer.callClient', { name: [name, formatPhoneNumber(phone)].filter(Boolean).join(', ') })}
-          onPress={() => onCall(phone)}
-        />
-      )}
+      renderItem={({ item }) => <SuggestionRow suggestion={item} onCall={onCall} />}
+      {...searchListProps}
+      {...(suggestions.length > limit && limitedListProps)}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<SectionHeader title={t(dialString ? 'dialer.matches' : 'dialer.recent')} />}
+    />
+  );
+}
+
+function SuggestionRow({ suggestion, onCall }: { suggestion: Suggestion; onCall: CallHandler }) {
+  const { t } = useTranslation('calls');
+  const format = useFormat();
+  const { clientId, phone, call } = suggestion;
+  const name = useRow('clients', clientId)?.name;
+  const numberLabel = formatPhoneNumber(phone);
+  const title = name || numberLabel;
+
+  function describeMatch() {
+    const label = t('dialer.callClient', { name: name ? `${name}, ${numberLabel}` : numberLabel });
+    return { subtitle: name && numberLabel, label };
+  }
+
+  function describeCall({ direction, status, startedAt }: Row<'calls'>) {
+    const directionKind = direction === 'in' ? 'incoming' : 'outgoing';
+    const kind = status === 'missed' ? 'missed' : directionKind;
+    const subtitle = joinDetails(t(`dialer.${kind}`), name && numberLabel);
+    const time = format.listTime(startedAt);
+    return {
+      subtitle,
+      subtitleIcon: CALL_ICONS[kind],
+      subtitleColor: kind === 'missed' ? 'error' : undefined,
+      meta: time,
+      label: `${t('dialer.callClient', { name: title })}, ${time}, ${subtitle}`,
+    } as const;
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={title}
+      {...(call ? describeCall(call) : describeMatch())}
+      onPress={() => onCall(phone)}
     />
   );
 }
@@ -126,5 +127,7 @@ function EmptyMessage({ message, newClientPhone }: { message: string; newClientP
 }
 
 const styles = StyleSheet.create({
+  // The last row scrolls clear of the dial pad's rounded corners.
+  content: { paddingBottom: radii.sheet },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
 });

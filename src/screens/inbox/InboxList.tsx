@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Client } from '../../state/clients';
 import { useAppSelector, useIsCacheLoaded, useRefresh } from '../../state/hooks';
-import { selectSearchResults, selectThreadsByFilter, type InboxFilter, type SearchableItem } from '../../state/inbox';
+import { groupThreadsByFilter, selectSearchResults, type InboxFilter, type SearchableItem } from '../../state/inbox';
 import { EmptyState, FAB_CLEARANCE, FilterBar, SectionHeader, SkeletonList, useToday } from '../../ui';
 import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
 import { useResultLimit } from '../common/useResultLimit';
@@ -32,8 +32,10 @@ function getType(item: ListItem): string {
   return 'row' in item ? 'item' : 'client';
 }
 
+type InboxListProps = { clients: readonly Client[]; query: string };
+
 /** The threads, or the matches of `query`. They share one list, so that a keystroke reuses the mounted rows. */
-export function InboxList({ query }: { query: string }) {
+export const InboxList = memo(function InboxList({ clients, query }: InboxListProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const searchListProps = useSearchListProps(listRef, query);
@@ -41,7 +43,7 @@ export function InboxList({ query }: { query: string }) {
   const { isRefreshing, refresh } = useRefresh();
   const today = useToday();
   const [filter, setFilter] = useState<InboxFilter>('all');
-  const threadsByFilter = useAppSelector(selectThreadsByFilter);
+  const threadsByFilter = groupThreadsByFilter(clients);
   const { limit, limitedListProps } = useResultLimit(query);
   const results = useAppSelector((state) => (query ? selectSearchResults(state, query, limit) : null));
   const resultItems = useMemo(
@@ -100,6 +102,6 @@ export function InboxList({ query }: { query: string }) {
       ListEmptyComponent={items.length === 0 ? renderEmptyState() : null}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE } });

@@ -3,8 +3,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
-import { useAccount, useAppSelector, useAppStore } from '../../state/hooks';
-import { selectSearchIndexes, selectThreadsByFilter } from '../../state/inbox';
+import { useAccount, useAppSelector, useAppStore, useDeferredRows } from '../../state/hooks';
+import { selectHasThreads, selectSearchIndexes } from '../../state/inbox';
 import { Fab, Screen, SearchBar } from '../../ui';
 import { useOpenStatusLabel } from '../settings/useOpenStatusLabel';
 import { RenewalNotice } from '../subscription/RenewalNotice';
@@ -15,7 +15,7 @@ export const InboxScreen = memo(function InboxScreen() {
   const { t } = useTranslation('inbox');
   const { businessNumber } = useAccount();
   const openStatus = useOpenStatusLabel();
-  const hasThreads = useAppSelector((state) => selectThreadsByFilter(state).all.length > 0);
+  const hasThreads = useAppSelector(selectHasThreads);
   const subtitle = businessNumber ? `${formatPhoneNumber(businessNumber)} · ${openStatus}` : t('numberPending');
 
   return (
@@ -31,13 +31,14 @@ export const InboxScreen = memo(function InboxScreen() {
 function SearchableThreads() {
   const { t } = useTranslation('inbox');
   const store = useAppStore();
+  const clients = useDeferredRows('clients');
   const [query, setQuery] = useState('');
   // New items have outdated the index since the start-up. It is rebuilt while the keyboard opens.
   const updateIndex = () => selectSearchIndexes(store.getState());
   return (
     <>
       <SearchBar value={query} onChangeText={setQuery} onFocus={updateIndex} placeholder={t('searchPlaceholder')} />
-      <InboxList query={query.trim()} />
+      <InboxList clients={clients} query={query.trim()} />
     </>
   );
 }
