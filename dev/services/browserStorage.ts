@@ -1,22 +1,23 @@
 import type { Storage } from '../../src/services/storage';
 
-const STORE_NAME = 'values';
+/** Chromium reads a store's values to list its keys, which AsyncStorage does not. The keys have a store of their own. */
+const STORE_NAMES = ['values', 'keys'];
 
 /** IndexedDB, because AsyncStorage's browser version uses localStorage, whose 5 MB cannot hold a large account. */
 export function createBrowserStorage(): Storage {
   const database = new Promise<IDBDatabase>((resolve, reject) => {
-    const request = indexedDB.open('oriste');
-    request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
+    const request = indexedDB.open('oriste-storage');
+    request.onupgradeneeded = () => STORE_NAMES.forEach((name) => request.result.createObjectStore(name));
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
 
   async function runTransaction<Result>(
     mode: IDBTransactionMode,
-    sendRequests: (store: IDBObjectStore) => Result,
+    sendRequests: (valueStore: IDBObjectStore, keyStore: IDBObjectStore) => Result,
   ): Promise<Result> {
-    const transaction = (await database).transaction(STORE_NAME, mode);
-    const requests = sendRequests(transaction.objectStore(STORE_NAME));
+    const transaction = (await database).transaction(STORE_NAMES, mode);
+    const requests = sendRequests(transaction.objectStore('values'), transaction.objectStore('keys'));
     return new Promise((resolve, reject) => {
       transaction.oncomplete = () => resolve(requests);
       transaction.onabort = () => reject(transaction.error);
@@ -24,12 +25,29 @@ export function createBrowserStorage(): Storage {
   }
 
   return {
-    getAllKeys: async () => (await runTransaction('readonly', (store) => store.getAllKeys())).result.map(String),
+    async getAllKeys() {
+      const request = await runTransaction('readonly', (_, keyStore) => keyStore.getAllKeys());
+      return request.result.map(String);
+    },
     async multiGet(keys) {
-      const reads = await runTransaction('readonly', (store) => keys.map((key) => ({ key, request: store.get(key) })));
+      const reads = await runTransaction('readonly', (valueStore) =>
+        keys.map((key) => ({ key, request: valueStore.get(key) })),
+      );
       return reads.map(({ key, request }) => [key, request.result ?? null]);
     },
-    multiSet: (pairs) => runTransaction('readwrite', (store) => pairs.forEach(([key, value]) => store.put(value, key))),
-    multiRemove: (keys) => runTransaction('readwrite', (store) => keys.forEach((key) => store.delete(key))),
+    multiSet: (pairs) =>
+      runTransaction('readwrite', (valueStore, keyStore) => {
+        for (const [key, value] of pairs) {
+          valueStore.put(value, key);
+          keyStore.put(null, key);
+        }
+      }),
+    multiRemove: (keys) =>
+      runTransaction('readwrite', (valueStore, keyStore) => {
+        for (const key of keys) {
+          valueStore.delete(key);
+          keyStore.delete(key);
+        }
+      }),
   };
 }
