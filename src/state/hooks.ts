@@ -57,7 +57,7 @@ export function useIsPending(rowId: string): boolean {
   return useAppSelector((state) => selectIsPending(state, rowId));
 }
 
-/** False just after a cold start, while only the account and the clients have been read from storage. */
+/** False just after a cold start, while the collections other than the account and the clients are being read. */
 export function useIsCacheLoaded(): boolean {
   return useAppSelector((state) => state.cache.loadStatus === 'complete');
 }

@@ -15,6 +15,8 @@ export type SearchableItem = Extract<TimelineItem, { type: 'call' | 'message' | 
 /** A single letter occurs in nearly every item. */
 const MIN_ITEM_QUERY_LENGTH = 2;
 const ITEMS_PER_STEP = 1000;
+/** Fills the Inbox of a tall phone. */
+const RECENT_CLIENT_COUNT = 12;
 
 const selectClients = (state: RootState) => selectRows(state, 'clients');
 
@@ -30,6 +32,12 @@ export const groupThreadsByFilter = weakMapMemoize((clients: readonly Client[]):
     missed: all.filter((client) => client.hasMissedCall),
   };
 });
+
+export const selectRecentClientIds = createSelector([selectClients], (clients) =>
+  sortByLastActivity(clients)
+    .slice(0, RECENT_CLIENT_COUNT)
+    .map((client) => client.id),
+);
 
 export const selectHasThreads = createSelector([selectClients], (clients) =>
   clients.some((client) => client.lastActivityAt),

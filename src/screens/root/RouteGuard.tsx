@@ -22,6 +22,10 @@ export function RouteGuard({ children }: { children: ReactNode }) {
   const route = useRoute();
   const { registerUnsavedInput } = useRuntime();
   const stage = useAppSelector(selectSessionStage);
+  // The Inbox can open with the recent clients. Any other screen would take a client that is not loaded for deleted.
+  const isAwaitingClients = useAppSelector(
+    (state) => state.cache.loadStatus === 'recentClients' && route.name !== '(tabs)',
+  );
   const redirectPath = getRedirectPath(stage, route.name);
 
   useFocusEffect(
@@ -34,7 +38,7 @@ export function RouteGuard({ children }: { children: ReactNode }) {
   );
 
   if (stage === 'firstSync') return <FirstSyncScreen />;
-  if (stage === 'loading' || redirectPath) return <View style={styles.splash} />;
+  if (stage === 'loading' || isAwaitingClients || redirectPath) return <View style={styles.splash} />;
   return <UnsavedInputContext value={registerUnsavedInput}>{children}</UnsavedInputContext>;
 }
 

@@ -58,7 +58,7 @@ test('a first sync of many pages writes each bucket once', async () => {
     .flat(2)
     .map(([key]) => key)
     .filter((key) => key.includes('/rows/'));
-  expect(bucketKeys).toHaveLength(storage.values.size - 1);
+  expect(bucketKeys).toEqual([...storage.values.keys()].filter((key) => key.includes('/rows/')));
 });
 
 test('the pages before an interruption are stored', async () => {
@@ -83,6 +83,30 @@ test('screens open with the clients before the other collections are read', asyn
 
   expect(selectSessionStage(phone.getState())).toBe('ready');
   expect(phone.getRows('clients')).toHaveLength(1);
+});
+
+test('a start reads the most recent client before most of the others', async () => {
+  const { server, clients } = createLargeAccount();
+  server.putRow('clients', { ...clients[1000], lastActivityAt: '2027-01-11T07:00:00Z' });
+  const { storage } = await startPhone(server.network);
+  const multiGet = (keys) => (keys.length > 100 ? new Promise(() => {}) : storage.multiGet(keys));
+
+  const phone = await startPhone(server.network, { ...storage, multiGet });
+
+  expect(selectSessionStage(phone.getState())).toBe('ready');
+  expect(phone.getRows('clients').map((client) => client.id)).toContain(clients[1000].id);
+  expect(phone.getRows('clients').length).toBeLessThan(300);
+});
+
+test('a cache without the list of recent clients opens whole', async () => {
+  const { server } = createLargeAccount();
+  const { storage } = await startPhone(server.network);
+  storage.values.delete([...storage.values.keys()].find((key) => key.endsWith('/recentClients')));
+  server.setOnline(false);
+
+  const phone = await startPhone(server.network, storage);
+
+  expect(phone.getRows('clients')).toHaveLength(2000);
 });
 
 test('a deleted client leaves nothing in storage', async () => {

@@ -13,8 +13,8 @@ export interface Checkpoint {
 }
 
 interface CacheState {
-  /** `partial` means that the outbox, the account and the clients are loaded. */
-  loadStatus: 'none' | 'partial' | 'complete';
+  /** A start loads the outbox and the account with the recent clients, then all clients, then the other collections. */
+  loadStatus: 'none' | 'recentClients' | 'allClients' | 'complete';
   checkpoint: Checkpoint;
   latestVersion: number;
   tables: Record<string, Table>;

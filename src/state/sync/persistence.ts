@@ -1,5 +1,6 @@
 import { createBackoff } from '../../api/backoff';
 import type { Storage } from '../../services/storage';
+import { selectRecentClientIds } from '../inbox';
 import type { RootState } from '../rootReducer';
 import { saveSettled } from '../sessionSlice';
 import type { AppStore } from '../store';
@@ -65,7 +66,12 @@ export function startPersistence(store: AppStore, storage: Storage, accountId: s
       const buckets = listBuckets(snapshot);
       await writeChanged(buckets);
       await removeAbsent(layout.bucketPrefix, buckets);
-      await writeChanged(new Map([[layout.checkpointKey, snapshot.cache.checkpoint]]));
+      await writeChanged(
+        new Map<string, object>([
+          [layout.checkpointKey, snapshot.cache.checkpoint],
+          [layout.recentClientsKey, selectRecentClientIds(snapshot)],
+        ]),
+      );
     }
     await removeAbsent(layout.outboxPrefix, outboxValues);
   }

@@ -11,6 +11,8 @@ export interface StorageLayout {
   /** A bucket's key is this prefix followed by `<collection>/<bucket key>`. */
   bucketPrefix: string;
   checkpointKey: string;
+  /** Holds the IDs of the clients that a start reads first. It may be absent or outdated. */
+  recentClientsKey: string;
   /** Holds the last replies of routes that are not synced. */
   replyPrefix: string;
   /** Covers the entries and the uploads. */
@@ -27,6 +29,7 @@ export function getStorageLayout(accountId: string): StorageLayout {
   return {
     bucketPrefix: `${cachePrefix}rows/`,
     checkpointKey: `${cachePrefix}checkpoint`,
+    recentClientsKey: `${cachePrefix}recentClients`,
     replyPrefix: `${cachePrefix}replies/`,
     outboxPrefix,
     entryPrefix: `${outboxPrefix}entries/`,

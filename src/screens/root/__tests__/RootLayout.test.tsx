@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 
 import { buildClient } from '../../../../dev/testing/factories/clients';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { cacheLoaded } from '../../../state/sync/cacheSlice';
 
 test('a link opened while signed out leads to sign-in', async () => {
   const app = await renderApp({ url: '/not-saved', isSignedIn: false });
@@ -31,6 +32,19 @@ test('an unknown link offers the Inbox', async () => {
   await renderApp({ url: '/no-such-screen' });
 
   expect(screen.getByRole('button', { name: 'Go to Inbox' })).toBeOnTheScreen();
+});
+
+test('a thread does not report a missing client while only the recent clients are loaded', async () => {
+  const client = buildClient();
+  const { store } = await renderApp({ rows: { clients: [client] } });
+  const { checkpoint } = store.getState().cache;
+  await act(async () =>
+    store.dispatch(cacheLoaded({ loadStatus: 'recentClients', checkpoint, tables: { clients: {} } })),
+  );
+
+  await act(async () => router.push(`/thread/${client.id}`));
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 test('an interrupted first sync shows its progress and continues on Retry', async () => {
