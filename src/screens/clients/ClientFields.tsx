@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +8,7 @@ import { Card, FormTextField } from '../../ui';
 import type { ClientFormValues } from './clientFormSchema';
 import { PhoneFields } from './PhoneFields';
 
-type ClientFieldsProps = { form: UseFormReturn<ClientFormValues, unknown, ClientDetails> };
-
-export const ClientFields = memo(function ClientFields({ form }: ClientFieldsProps) {
+export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, unknown, ClientDetails> }) {
   const { t } = useTranslation('clients');
   const { control, getValues, setFocus, setValue } = form;
   const initialName = form.formState.defaultValues?.name ?? '';
@@ -87,4 +85,4 @@ export const ClientFields = memo(function ClientFields({ form }: ClientFieldsPro
       </Card>
     </>
   );
-});
+}

@@ -16,6 +16,7 @@ import {
   Button,
   Column,
   ListRow,
+  MIN_LIST_ROW_HEIGHT,
   radii,
   SectionHeader,
   SkeletonList,
@@ -62,6 +63,8 @@ export function DialerSuggestions({ dialString, onCall }: { dialString: string; 
       keyExtractor={({ phone }) => phone}
       renderItem={({ item }) => <SuggestionRow suggestion={item} onCall={onCall} />}
       {...searchListProps}
+      // The dial pad leaves room for few rows, and a digit renders every mounted row again.
+      drawDistance={MIN_LIST_ROW_HEIGHT / 2}
       {...(suggestions.length > limit && limitedListProps)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<SectionHeader title={t(dialString ? 'dialer.matches' : 'dialer.recent')} />}
