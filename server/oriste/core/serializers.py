@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from copy import deepcopy
 from datetime import UTC, date, datetime
 from functools import cache
 from operator import attrgetter
@@ -15,6 +16,7 @@ from oriste.core.naming import to_camel_case
 
 Row = TypeVar("Row", bound=models.Model)
 FieldReader = Callable[[Any], Any]
+Fields = dict[str, serializers.Field[Any, Any, Any, Any]]
 
 UNFORMATTED_FIELD_CLASSES = (
     serializers.BooleanField,
@@ -61,8 +63,10 @@ class AccountRelatedField(serializers.PrimaryKeyRelatedField[Any]):
 class CamelCaseSerializer(serializers.Serializer[Any]):
     """Exposes snake_case fields under camelCase names. `validated_data` keeps the snake_case keys."""
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
-        fields = super().get_fields()
+    def get_fields(self) -> Fields:
+        return self.rename_fields(super().get_fields())
+
+    def rename_fields(self, fields: Fields) -> Fields:
         for name, field in fields.items():
             json_name = to_camel_case(name)
             if json_name == name:
@@ -108,17 +112,23 @@ def get_field_readers(serializer_class: type[serializers.Serializer[Any]]) -> li
     return [(name, build_field_reader(field)) for name, field in fields.items() if not field.write_only]
 
 
+@cache
+def get_model_fields(serializer_class: type[serializers.ModelSerializer[Any]]) -> Fields:
+    """Returns the unbound fields that DRF derives from the model. Copy a field before binding it."""
+    return serializers.ModelSerializer.get_fields(serializer_class())
+
+
 class RowSerializer(CamelCaseModelSerializer[Row]):
     """Serializes a row that is the same for every caller: output fields are built once, and so have no `context`."""
 
-    def get_field_names(self, declared_fields: Any, info: Any) -> list[str]:
-        names = super().get_field_names(declared_fields, info)
-        if not isinstance(getattr(self, "initial_data", None), dict):
-            return names
-        # An instance with input uses its own fields only for validation, and a PATCH validates only what it holds.
-        if self.partial:
-            return [name for name in names if to_camel_case(name) in self.initial_data]
-        return [name for name in names if name not in getattr(self.Meta, "read_only_fields", [])]
+    def get_fields(self) -> Fields:
+        fields = get_model_fields(type(self))
+        if isinstance(getattr(self, "initial_data", None), dict):
+            # An instance with input uses its own fields only for validation, and a PATCH validates only what it holds.
+            fields = {name: field for name, field in fields.items() if not field.read_only}
+            if self.partial:
+                fields = {name: field for name, field in fields.items() if to_camel_case(name) in self.initial_data}
+        return self.rename_fields(deepcopy(fields))
 
     def to_representation(self, instance: Row) -> dict[str, Any]:
         return {name: read_value(instance) for name, read_value in get_field_readers(type(self))}
