@@ -23,11 +23,10 @@ def onboard_account(account: Account, **values: Any) -> None:
 
 
 def update_account(account: Account, **values: Any) -> None:
-    with account_transaction(account.id):
-        account.refresh_from_db()
-        previous_values = {name: getattr(account, name) for name in values if getattr(account, name) != values[name]}
-        account.save_changes(**values)
-        account_updated.send(Account, account=account, previous_values=previous_values)
+    """The caller holds the account's lock, and `account` is current."""
+    previous_values = {name: getattr(account, name) for name in values if getattr(account, name) != values[name]}
+    account.save_changes(**values)
+    account_updated.send(Account, account=account, previous_values=previous_values)
 
 
 def delete_account(account: Account) -> None:

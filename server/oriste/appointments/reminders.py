@@ -37,11 +37,12 @@ def schedule_reminder(appointment: Appointment) -> ReminderRefusal | None:
     """Schedules the reminder that `appointment` asks for. Returns why that was not possible, if so."""
     if appointment.status != AppointmentStatus.SCHEDULED or appointment.reminder_offset_min is None:
         return None
+    account = appointment.client.account
     try:
         schedule_message(
             client=appointment.client,
-            body=get_reminder_text(appointment.account, appointment.start_at),
-            send_at=get_reminder_time(appointment.account, appointment.start_at, appointment.reminder_offset_min),
+            body=get_reminder_text(account, appointment.start_at),
+            send_at=get_reminder_time(account, appointment.start_at, appointment.reminder_offset_min),
             appointment_id=appointment.id,
             not_after=appointment.start_at,
         )

@@ -13,7 +13,7 @@ REMINDER_INPUTS = {"client", "start_at", "status", "reminder_offset_min"}
 
 
 def show_in_inbox(appointment: Appointment) -> None:
-    start = appointment.start_at.astimezone(appointment.account.zone)
+    start = appointment.start_at.astimezone(appointment.client.account.zone)
     record_activity(
         appointment.client,
         kind=ActivityKind.APPOINTMENT,

@@ -6,6 +6,7 @@ from operator import attrgetter
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db import models
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
@@ -49,14 +50,17 @@ class AccountRelatedField(serializers.PrimaryKeyRelatedField[Any]):
 
     def to_internal_value(self, data: Any) -> Any:
         record_id = serializers.UUIDField().run_validation(data)
-        account_id = self.context["request"].user.pk
-        own_rows = cast(models.QuerySet[Any], self.get_queryset()).filter(account_id=account_id)
-        row = own_rows.filter(pk=record_id).first()
-        if row is None:
-            merge_targets = Tombstone.objects.filter(account_id=account_id, record_id=record_id).values("merged_into")
-            row = own_rows.filter(pk__in=merge_targets).first()
+        account = self.context["request"].user
+        rows = cast(models.QuerySet[Any], self.get_queryset())
+        try:
+            row = rows.get(account_id=account.pk, pk=record_id)
+        except ObjectDoesNotExist:
+            merge_targets = Tombstone.objects.filter(account_id=account.pk, record_id=record_id).values("merged_into")
+            row = rows.filter(account_id=account.pk, pk__in=merge_targets).first()
         if row is None:
             self.fail("does_not_exist", pk_value=record_id)
+        # account_write keeps the signed-in account current, so the row need not load it.
+        row.account = account
         return row
 
 

@@ -2,7 +2,6 @@ import re
 from collections.abc import Callable
 from functools import wraps
 from typing import Any, TypeVar, cast
-from uuid import UUID
 
 from django.db.models import Model, QuerySet
 from rest_framework import mixins, pagination, routers, status, viewsets
@@ -22,17 +21,23 @@ VERSION_HEADER = "X-Sync-Version"
 
 
 def account_write(handler: Handler) -> Handler:
-    """Runs a view method in the account's transaction, at most once per Idempotency-Key. A replay gets a 204."""
+    """Runs a view method in the account's transaction, at most once per Idempotency-Key. A replay gets a 204.
+
+    In the method, `request.user` is as current as a row that was read under the lock.
+    """
 
     @wraps(handler)
     def handle_write(view: Any, request: Request, *args: Any, **kwargs: Any) -> Response:
-        account_id = cast(UUID, request.user.pk)
+        account: Any = request.user
         key = get_idempotency_key(request)
         try:
-            with account_transaction(account_id) as write, claim_idempotency_key(write, key):
+            with account_transaction(account.pk) as write, claim_idempotency_key(write, key):
+                # Authentication read the account with its counter, and every change to the account takes a version.
+                if account.sync_counter.version != write.previous_version:
+                    account.refresh_from_db()
                 response = handler(view, request, *args, **kwargs)
         except KeyAlreadyUsedError as error:
-            record = IdempotencyRecord.objects.get(account_id=account_id, key=error.key)
+            record = IdempotencyRecord.objects.get(account_id=account.pk, key=error.key)
             return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
         response[VERSION_HEADER] = write.version
         return response

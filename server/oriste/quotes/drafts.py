@@ -13,7 +13,7 @@ from oriste.quotes.totals import compute_totals
 def create_draft(*, account_id: UUID, **fields: Any) -> Quote:
     with account_transaction(account_id):
         quote = Quote(account_id=account_id, **fields)
-        quote.number = allocate_number(quote.account)
+        quote.number = allocate_number(quote.client.account)
         set_totals(quote)
         quote.save()
     return quote

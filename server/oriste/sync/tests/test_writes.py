@@ -3,6 +3,7 @@ import uuid
 import pytest
 from django.db import DatabaseError
 
+from oriste.accounts.devices import authenticate_device
 from oriste.accounts.tests.factories import create_api_client
 from oriste.clients.models import Client
 from oriste.clients.tests.factories import ClientFactory
@@ -101,3 +102,15 @@ def test_stale_instance_does_not_bring_a_deleted_row_back(api, account):
 
     with pytest.raises(DatabaseError, match="Forced update"), account_transaction(account.id):
         client.save()
+
+
+def test_write_sees_an_account_change_that_follows_its_authentication(api, account, monkeypatch):
+    def authenticate_then_rename(token):
+        device = authenticate_device(token)
+        with account_transaction(account.id):
+            account.save_changes(business_name="Νέα επωνυμία")
+        return device
+
+    monkeypatch.setattr("oriste.accounts.authentication.authenticate_device", authenticate_then_rename)
+
+    assert api.patch("/account", {"trade": "other"}).json()["businessName"] == "Νέα επωνυμία"
