@@ -10,6 +10,16 @@ from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind, Client, Item
 from oriste.core.phone_numbers import is_mobile_number
 from oriste.core.transactions import account_transaction
 
+PREVIEW_FIELDS = [
+    "last_activity_at",
+    "preview_item_id",
+    "preview_kind",
+    "preview_text",
+    "preview_amount_cents",
+    "preview_count",
+]
+INBOX_FIELDS = [*PREVIEW_FIELDS, "last_used_mobile", "incoming_count", "last_missed_call_at", "last_contacted_at"]
+
 
 def record_activity(
     client: Client,
@@ -89,10 +99,12 @@ def get_latest_instant(*instants: datetime | None) -> datetime | None:
 
 @contextmanager
 def edit_client(client: Client) -> Iterator[None]:
+    """Saves the changes that the block makes to the INBOX_FIELDS of `client`."""
     with account_transaction(client.account_id):
-        client.refresh_from_db()
+        if client.may_be_stale:
+            client.refresh_from_db()
         yield
-        client.save()
+        client.save(update_fields=INBOX_FIELDS)
 
 
 def shorten_text(text: str) -> str:

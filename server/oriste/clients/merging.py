@@ -2,20 +2,12 @@ from collections.abc import Callable
 
 from django.db.models import ManyToOneRel
 
-from oriste.clients.activity import get_latest_instant
+from oriste.clients.activity import PREVIEW_FIELDS, get_latest_instant
 from oriste.clients.models import Client, ClientPhone
 from oriste.core.transactions import account_transaction, record_merge
 
 MergeHook = Callable[[Client, Client], None]
 
-PREVIEW_FIELDS = [
-    "last_activity_at",
-    "preview_item_id",
-    "preview_kind",
-    "preview_text",
-    "preview_amount_cents",
-    "preview_count",
-]
 merge_hooks: list[MergeHook] = []
 
 

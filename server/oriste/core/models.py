@@ -1,12 +1,12 @@
 import uuid
-from collections.abc import Iterable
-from typing import Any, TypeVar
+from collections.abc import Collection, Iterable
+from typing import Any, Self, TypeVar
 
 from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
-from oriste.core.write_context import claim_version, get_current_write
+from oriste.core.write_context import AccountWrite, claim_version, current_write, get_current_write
 
 Row = TypeVar("Row", bound="SyncedModel")
 
@@ -41,6 +41,8 @@ class SyncedModel(models.Model):
 
     # Not a column: set by record_merge() and copied to the tombstone.
     merged_into: uuid.UUID | None = None
+    # Not a column: the account transaction that was open when the row was read.
+    read_in: AccountWrite | None = None
 
     class Meta:
         """A subclass with its own Meta must extend this one and keep its `indexes`."""
@@ -56,6 +58,18 @@ class SyncedModel(models.Model):
             options["update_fields"] = [*options["update_fields"], "version"]
         # Without force_update, saving a stale instance would insert a deleted row again.
         super().save(**{"force_update": not self._state.adding, **options})
+
+    @classmethod
+    def from_db(cls, db: str | None, field_names: Collection[str], values: Collection[Any]) -> Self:
+        row = super().from_db(db, field_names, values)
+        row.read_in = current_write.get()
+        return row
+
+    @property
+    def may_be_stale(self) -> bool:
+        """False if the open account transaction read this instance and has changed no row of its model."""
+        write = get_current_write(self.account_id)
+        return self.read_in is not write or type(self) in write.changed_models
 
 
 class SyncCounter(models.Model):

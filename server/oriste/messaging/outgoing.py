@@ -37,7 +37,8 @@ def queue_sms(
     A refusal raises RuleError, with a SmsFailureReason as its code, before anything is written.
     """
     with account_transaction(client.account_id):
-        client.refresh_from_db(from_queryset=Client.objects.select_related("account__line"))
+        if client.may_be_stale:
+            client.refresh_from_db(from_queryset=Client.objects.select_related("account__line"))
         if not_after and not_after <= timezone.now():
             raise RuleError(SmsFailureReason.EXPIRED, f"The message expired at {not_after.isoformat()}.")
         recipient = validate_recipient(phone or client.sms_phone)

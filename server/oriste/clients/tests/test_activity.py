@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from oriste.clients.activity import clear_preview, record_activity, refresh_preview
-from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind
+from oriste.clients.models import MAX_PREVIEW_LENGTH, ActivityKind, Client
 from oriste.clients.services import get_or_create_client
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.transactions import account_transaction
@@ -43,6 +43,24 @@ def test_late_older_item_is_unread_but_keeps_the_newer_preview(client):
     record_item(client, text="παλιό", occurred_at=EARLIER, is_unread=True)
 
     assert (client.preview_text, client.last_activity_at, client.unread_count) == ("νέο", NOON, 1)
+
+
+def test_item_is_counted_on_a_client_that_an_earlier_transaction_read(client):
+    with account_transaction(client.account_id):
+        stale_client = Client.objects.get()
+    record_item(client, is_unread=True)
+
+    record_item(stale_client, is_unread=True)
+
+    assert Client.objects.get().unread_count == 2
+
+
+def test_items_are_counted_on_two_instances_of_a_client_in_one_transaction(client):
+    with account_transaction(client.account_id):
+        for instance in [Client.objects.get(), Client.objects.get()]:
+            record_item(instance, is_unread=True)
+
+    assert Client.objects.get().unread_count == 2
 
 
 def test_preview_is_one_short_line(client):
