@@ -9,7 +9,6 @@ from oriste.core.errors import RuleError
 from oriste.core.transactions import account_transaction, lock_row
 from oriste.messaging.delivery import get_deadline_failure
 from oriste.messaging.models import (
-    Message,
     MessageKind,
     MessageStatus,
     ScheduledMessage,
@@ -89,21 +88,19 @@ def mark_cancelled(scheduled_message: ScheduledMessage) -> None:
         require_unsent(scheduled_message)
         withdraw_queued_message(scheduled_message)
     scheduled_message.status = ScheduledMessageStatus.CANCELLED
-    scheduled_message.save()
+    scheduled_message.save(update_fields=["status", "message"])
 
 
 def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
     with account_transaction(account_id):
-        for reminder in ScheduledMessage.objects.filter(
-            appointment_id=appointment_id,
-            status__in=(ScheduledMessageStatus.PENDING, ScheduledMessageStatus.FAILED),
-            message__claimed_at=None,
-        ):
-            mark_cancelled(reminder)
-        # A reminder that a worker is submitting cannot be stopped, but it must not be retried or resent.
-        Message.objects.filter(
-            scheduled_message__appointment_id=appointment_id, status__in=(MessageStatus.QUEUED, MessageStatus.FAILED)
-        ).update(not_after=timezone.now())
+        for reminder in ScheduledMessage.objects.filter(appointment_id=appointment_id):
+            is_claimed = reminder.message and reminder.message.claimed_at
+            if reminder.status in (ScheduledMessageStatus.PENDING, ScheduledMessageStatus.FAILED) and not is_claimed:
+                mark_cancelled(reminder)
+            # A reminder that a worker is submitting cannot be stopped, but it must not be retried or resent.
+            if reminder.message and reminder.message.status in (MessageStatus.QUEUED, MessageStatus.FAILED):
+                reminder.message.not_after = timezone.now()
+                reminder.message.save()
 
 
 def get_due_scheduled_messages() -> QuerySet[ScheduledMessage]:
