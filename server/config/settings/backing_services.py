@@ -2,11 +2,13 @@
 
 from typing import Any
 
+from config.database_cursor import DatabaseCursor
 from config.environment import env
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {})["cursor_factory"] = DatabaseCursor
 if pool_size := env.int("DATABASE_POOL_SIZE", default=0):
-    DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 1, "max_size": pool_size}
+    DATABASES["default"]["OPTIONS"]["pool"] = {"min_size": 1, "max_size": pool_size}
 else:
     DATABASES["default"].update(CONN_MAX_AGE=600, CONN_HEALTH_CHECKS=True)
 
