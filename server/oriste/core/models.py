@@ -80,7 +80,7 @@ class SyncCounter(models.Model):
     )
     version = models.BigIntegerField(default=0)
     epoch = models.UUIDField(default=uuid.uuid4)
-    # Maps one version, normally the latest, to the labels of the models that it changed.
+    # Maps each recent version to the labels of the models that it changed. Any version may be missing.
     labels_by_version = models.JSONField(db_default={})
 
 

@@ -9,6 +9,11 @@ from oriste.core.events import EventType, publish_event
 from oriste.core.models import SyncCounter, SyncedModel, Tombstone
 from oriste.core.write_context import AccountWrite, claim_version, current_write, get_current_write
 
+LABELLED_VERSION_COUNT = 10
+
+# Built once, because every write starts with this query.
+LOCKED_COUNTERS = SyncCounter.objects.select_for_update().values_list("version", "labels_by_version")
+
 
 class AccountDeleted(NotFound):
     default_detail = "The account has been deleted."
@@ -29,9 +34,8 @@ def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
         return
 
     with transaction.atomic():
-        counter = SyncCounter.objects.filter(account_id=account_id)
         try:
-            previous_version = counter.select_for_update().values_list("version", flat=True).get()
+            previous_version, labels_by_version = LOCKED_COUNTERS.get(account_id=account_id)
         except SyncCounter.DoesNotExist:
             raise AccountDeleted from None
         write = AccountWrite(account_id, previous_version)
@@ -39,11 +43,20 @@ def account_transaction(account_id: UUID) -> Iterator[AccountWrite]:
         try:
             yield write
             if write.has_changes:
-                labels = [model._meta.label for model in write.changed_models]
-                counter.update(version=write.version, labels_by_version={write.version: labels})
+                update_counter(write, labels_by_version)
                 publish_event(account_id, EventType.SYNC_CHANGED)
         finally:
             current_write.reset(context_token)
+
+
+def update_counter(write: AccountWrite, previous_labels_by_version: dict[str, list[str]]) -> None:
+    labels_by_version = {
+        version: labels
+        for version, labels in previous_labels_by_version.items()
+        if int(version) > write.version - LABELLED_VERSION_COUNT
+    }
+    labels_by_version[str(write.version)] = [model._meta.label for model in write.changed_models]
+    SyncCounter.objects.filter(pk=write.account_id).update(version=write.version, labels_by_version=labels_by_version)
 
 
 @contextmanager

@@ -36,11 +36,11 @@ def get_sources() -> dict[str, tuple[QuerySet[Any], str]]:
 
 
 def filter_changed_rows(
-    account_id: Any, labels: list[str] | None = None, **conditions: int
+    account_id: Any, after_version: int, labels: set[str] | None = None
 ) -> dict[str, QuerySet[Any]]:
-    """Returns the account's rows that meet `conditions`, by list name. `labels` limits them to those models."""
+    """Returns the account's rows that changed after `after_version`, by list name. `labels` limits their models."""
     return {
-        name: queryset.filter(**{account_field: account_id}, **conditions)
+        name: queryset.filter(**{account_field: account_id}, version__gt=after_version)
         for name, (queryset, account_field) in get_sources().items()
         if labels is None or queryset.model._meta.label in labels
     }
@@ -62,14 +62,7 @@ def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
     is_reset = cursor is not None and (cursor.epoch != epoch or cursor.version > counter.version)
     after_version = 0 if cursor is None or is_reset else cursor.version
 
-    # A phone that is online is usually one version behind, and needs no search through every collection.
-    labels = counter.labels_by_version.get(str(counter.version))
-    if labels and after_version == counter.version - 1:
-        querysets = filter_changed_rows(account_id, labels, version=counter.version)
-        rows = {name: list(queryset) for name, queryset in querysets.items()}
-        return Page(Cursor(epoch, counter.version), counter.version, is_reset, rows)
-
-    querysets = filter_changed_rows(account_id, version__gt=after_version)
+    querysets = filter_changed_rows(account_id, after_version)
     changes = find_changes(querysets)
     if len(changes) > PAGE_ROW_COUNT:
         # The page ends on a whole version, whose rows may reach beyond `changes` into any collection.
@@ -83,10 +76,38 @@ def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
     return Page(Cursor(epoch, last_version), counter.version, is_reset, rows)
 
 
+def get_changed_labels(counter: SyncCounter, after_version: int) -> set[str] | None:
+    """Returns the labels of the models that changed after `after_version`, or None if `counter` lacks a version."""
+    labels: set[str] = set()
+    for version in range(after_version + 1, counter.version + 1):
+        if str(version) not in counter.labels_by_version:
+            return None
+        labels.update(counter.labels_by_version[str(version)])
+    return labels
+
+
+def read_recent_changes(counter: SyncCounter, cursor: Cursor) -> Page | None:
+    """Reads only the collections that `counter` names. Returns None if the page needs read_changes instead."""
+    labels = get_changed_labels(counter, cursor.version)
+    if cursor.epoch != counter.epoch.hex or not labels:
+        return None
+
+    querysets = filter_changed_rows(counter.account_id, cursor.version, labels)
+    rows = {name: list(queryset[: PAGE_ROW_COUNT + 1]) for name, queryset in querysets.items()}
+    if sum(map(len, rows.values())) > PAGE_ROW_COUNT:
+        return None
+    # Every write commits with a new version, so an unchanged version proves that the rows are one snapshot.
+    if not SyncCounter.objects.filter(pk=counter.pk, version=counter.version).exists():
+        return None
+    return Page(Cursor(cursor.epoch, counter.version), counter.version, rows=rows)
+
+
 def read_page(counter: SyncCounter, cursor: Cursor | None) -> Page:
     """`counter` is the copy that authentication loaded, so a phone that is up to date costs no further query."""
     if cursor == Cursor(counter.epoch.hex, counter.version):
         return Page(cursor, counter.version)
+    if cursor and (page := read_recent_changes(counter, cursor)):
+        return page
 
     is_outermost_transaction = not connection.in_atomic_block
     with transaction.atomic(), connection.cursor() as database_cursor:

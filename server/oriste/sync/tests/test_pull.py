@@ -5,12 +5,13 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from oriste.accounts.devices import authenticate_device
 from oriste.accounts.tests.factories import create_api_client
 from oriste.clients.models import Client
 from oriste.clients.tests.factories import ClientFactory
 from oriste.core.models import SyncCounter
 from oriste.core.tests.concurrency import run_concurrently
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import LABELLED_VERSION_COUNT, account_transaction
 from oriste.quotes.tests.factories import create_draft_quote
 from oriste.sync.tests.phone_cache import PhoneCache
 from oriste.tasks.tests.factories import TaskFactory
@@ -56,6 +57,43 @@ def test_pull_of_one_version_reads_only_the_changed_collection(api, cache):
         cache.pull_page()
 
     assert not any("clients_client" in query["sql"] for query in queries)
+
+
+def test_pull_of_several_versions_holds_each_changed_collection(account, cache):
+    client = ClientFactory(account=account)
+    task = TaskFactory(account=account, client=client)
+
+    page = cache.pull_page()
+
+    assert [row["id"] for row in page["clients"] + page["tasks"]] == [str(client.id), str(task.id)]
+
+
+def test_pull_holds_a_change_that_is_older_than_the_stored_labels(account, cache):
+    client = ClientFactory(account=account)
+    TaskFactory.create_batch(LABELLED_VERSION_COUNT, account=account, client=client)
+
+    assert [row["id"] for row in cache.pull_page()["clients"]] == [str(client.id)]
+
+
+def test_counter_keeps_the_labels_of_the_recent_versions_only(account):
+    ClientFactory.create_batch(LABELLED_VERSION_COUNT + 1, account=account)
+
+    assert len(SyncCounter.objects.get().labels_by_version) == LABELLED_VERSION_COUNT
+
+
+def test_pull_holds_a_write_that_follows_its_authentication(account, cache, monkeypatch):
+    client = ClientFactory(account=account)
+
+    def authenticate_then_write(token):
+        device = authenticate_device(token)
+        TaskFactory(account=account, client=client)
+        return device
+
+    monkeypatch.setattr("oriste.accounts.authentication.authenticate_device", authenticate_then_write)
+
+    page = cache.pull_page()
+
+    assert (len(page["tasks"]), page["version"]) == (1, SyncCounter.objects.get().version)
 
 
 def test_pull_ignores_the_labels_of_an_earlier_version(account, cache):
