@@ -1,5 +1,4 @@
-from oriste.calls.models import Call
 from oriste.calls.serializers import CallSerializer
-from oriste.core.collections import register_collection
+from oriste.core.collections import register_collection, select_columns
 
-register_collection("calls", CallSerializer, Call.objects.defer("transcript"))
+register_collection("calls", CallSerializer, select_columns(CallSerializer, "recording"))

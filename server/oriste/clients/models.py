@@ -84,7 +84,8 @@ class Client(SyncedModel):
 
     @property
     def has_missed_call(self) -> bool:
-        return self.last_missed_call_at is not None and not self.was_contacted_since(self.last_missed_call_at)
+        missed_at, contacted_at = self.last_missed_call_at, self.last_contacted_at
+        return missed_at is not None and (contacted_at is None or contacted_at < missed_at)
 
     @property
     def sms_phone(self) -> str | None:

@@ -9,7 +9,7 @@ from typing import Any
 from django.conf import settings
 from django.db import models
 
-from oriste.core.collections import get_collection_name
+from oriste.core.collections import find_collection
 from oriste.core.jobs import delete_due_files, enqueue_job
 from oriste.core.models import PendingFileDeletion, SyncedModel, Tombstone
 from oriste.core.write_context import claim_version
@@ -43,12 +43,12 @@ def batch_deletion() -> Iterator[DeletionBatch]:
 
 
 def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, origin: Any, **kwargs: Any) -> None:
-    collection = get_collection_name(sender)
+    collection = find_collection(sender)
     is_account_deletion = isinstance(origin, models.Model) and origin._meta.label == settings.AUTH_USER_MODEL
     if collection and not is_account_deletion:
         tombstone = Tombstone(
             account_id=instance.account_id,
-            collection=collection,
+            collection=collection.name,
             record_id=instance.id,
             merged_into=instance.merged_into,
             version=claim_version(instance.account_id, Tombstone),

@@ -98,22 +98,25 @@ def is_rendered_unchanged(field: serializers.Field[Any, Any, Any, Any]) -> bool:
     return isinstance(field, UNFORMATTED_FIELD_CLASSES)
 
 
-def build_field_reader(field: serializers.Field[Any, Any, Any, Any]) -> FieldReader:
+def build_field_reader(model: type[models.Model], field: serializers.Field[Any, Any, Any, Any]) -> FieldReader:
+    """The reader accepts an instance of `model`, or a named tuple from select_columns()."""
     if isinstance(field, serializers.PrimaryKeyRelatedField):
         return attrgetter(f"{field.source}_id")
     if field.source == "*":
         return field.to_representation
-    get_value = attrgetter(str(field.source))
+    attribute = getattr(model, str(field.source), None)
+    # A named tuple lacks the model's properties, so their getters are called with it.
+    get_value = attribute.fget if isinstance(attribute, property) and attribute.fget else attrgetter(str(field.source))
     if is_rendered_unchanged(field):
         return get_value
     return lambda row: None if (value := get_value(row)) is None else field.to_representation(value)
 
 
 @cache
-def get_field_readers(serializer_class: type[serializers.Serializer[Any]]) -> list[tuple[str, FieldReader]]:
+def get_field_readers(serializer_class: type[serializers.ModelSerializer[Any]]) -> list[tuple[str, FieldReader]]:
     """Returns each output field's name, and the function that gives its value for a row."""
-    fields = serializer_class().fields
-    return [(name, build_field_reader(field)) for name, field in fields.items() if not field.write_only]
+    model, fields = serializer_class.Meta.model, serializer_class().fields
+    return [(name, build_field_reader(model, field)) for name, field in fields.items() if not field.write_only]
 
 
 @cache

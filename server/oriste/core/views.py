@@ -9,6 +9,7 @@ from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from oriste.core.collections import find_collection
 from oriste.core.deletion import batch_deletion
 from oriste.core.idempotency import KeyAlreadyUsedError, claim_idempotency_key, get_idempotency_key
 from oriste.core.models import IdempotencyRecord
@@ -70,6 +71,12 @@ class AccountViewSet(viewsets.GenericViewSet[Row]):
 
 class ReadOnlySyncedViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, AccountViewSet[Row]):
     pagination_class = VersionPagination
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        collection = find_collection(self.get_serializer_class().Meta.model)
+        assert collection is not None
+        self.queryset = collection.queryset
+        return super().list(request, *args, **kwargs)
 
 
 class CreateMixin(mixins.CreateModelMixin):
