@@ -30,7 +30,7 @@ class Page:
 
 
 def get_sources() -> dict[str, tuple[QuerySet[Any], str]]:
-    """Returns the queryset of each list in a page, with the name of its account field."""
+    """Returns the queryset of each list in a page, with the name of its account field. Tombstones come last."""
     sources = {item.name: (item.queryset, item.account_field) for item in COLLECTIONS}
     return {**sources, "tombstones": (Tombstone.objects.all(), "account_id")}
 
@@ -92,12 +92,12 @@ def read_recent_changes(counter: SyncCounter, cursor: Cursor) -> Page | None:
     if cursor.epoch != counter.epoch.hex or not labels:
         return None
 
-    querysets = filter_changed_rows(counter.account_id, cursor.version, labels)
+    querysets = filter_changed_rows(counter.account_id, cursor.version, {*labels, Tombstone._meta.label})
     rows = {name: list(queryset[: PAGE_ROW_COUNT + 1]) for name, queryset in querysets.items()}
-    if sum(map(len, rows.values())) > PAGE_ROW_COUNT:
-        return None
-    # Every write commits with a new version, so an unchanged version proves that the rows are one snapshot.
-    if not SyncCounter.objects.filter(pk=counter.pk, version=counter.version).exists():
+    versions = [row.version for row_list in rows.values() for row in row_list]
+    # The rows are the snapshot of counter.version unless a later write changed one before it was read. That write
+    # left a newer version on the row or on its tombstone, and tombstones are read last.
+    if len(versions) > PAGE_ROW_COUNT or any(version > counter.version for version in versions):
         return None
     return Page(Cursor(cursor.epoch, counter.version), counter.version, rows=rows)
 

@@ -3,11 +3,10 @@ import uuid
 import pytest
 from django.db import DatabaseError
 
-from oriste.accounts.devices import authenticate_device
 from oriste.accounts.tests.factories import create_api_client
 from oriste.clients.models import Client
 from oriste.clients.tests.factories import ClientFactory
-from oriste.core.tests.concurrency import run_concurrently
+from oriste.core.tests.concurrency import run_concurrently, write_after_authentication
 from oriste.core.tests.responses import get_error_code
 from oriste.core.transactions import account_transaction, lock_row
 from oriste.tasks.models import Task
@@ -105,12 +104,6 @@ def test_stale_instance_does_not_bring_a_deleted_row_back(api, account):
 
 
 def test_write_sees_an_account_change_that_follows_its_authentication(api, account, monkeypatch):
-    def authenticate_then_rename(token):
-        device = authenticate_device(token)
-        with account_transaction(account.id):
-            account.save_changes(business_name="Νέα επωνυμία")
-        return device
-
-    monkeypatch.setattr("oriste.accounts.authentication.authenticate_device", authenticate_then_rename)
+    write_after_authentication(monkeypatch, account, lambda: account.save_changes(business_name="Νέα επωνυμία"))
 
     assert api.patch("/account", {"trade": "other"}).json()["businessName"] == "Νέα επωνυμία"
