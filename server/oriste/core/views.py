@@ -13,7 +13,7 @@ from oriste.core.collections import find_collection
 from oriste.core.deletion import batch_deletion
 from oriste.core.idempotency import KeyAlreadyUsedError, claim_idempotency_key, get_idempotency_key
 from oriste.core.models import IdempotencyRecord
-from oriste.core.transactions import account_transaction
+from oriste.core.transactions import AccountDeleted, account_transaction
 
 Row = TypeVar("Row", bound=Model)
 Handler = TypeVar("Handler", bound=Callable[..., Response])
@@ -38,7 +38,10 @@ def account_write(handler: Handler) -> Handler:
                     account.refresh_from_db()
                 response = handler(view, request, *args, **kwargs)
         except KeyAlreadyUsedError as error:
-            record = IdempotencyRecord.objects.get(account_id=account.pk, key=error.key)
+            # The rollback has released the lock, so the account may have been deleted with its keys.
+            record = IdempotencyRecord.objects.filter(account_id=account.pk, key=error.key).first()
+            if record is None:
+                raise AccountDeleted from None
             return Response(status=status.HTTP_204_NO_CONTENT, headers={VERSION_HEADER: str(record.version)})
         response[VERSION_HEADER] = write.version
         return response

@@ -8,6 +8,7 @@ from django.db.models import QuerySet, Value
 
 from oriste.core.collections import COLLECTIONS
 from oriste.core.models import SyncCounter, Tombstone
+from oriste.core.transactions import AccountDeleted
 
 PAGE_ROW_COUNT = 2000
 
@@ -56,7 +57,10 @@ def find_changes(querysets: dict[str, QuerySet[Any]]) -> list[tuple[int, str]]:
 
 
 def read_changes(account_id: Any, cursor: Cursor | None) -> Page:
-    counter = SyncCounter.objects.get(account_id=account_id)
+    try:
+        counter = SyncCounter.objects.get(account_id=account_id)
+    except SyncCounter.DoesNotExist:
+        raise AccountDeleted from None
     epoch = counter.epoch.hex
     # After a restore from backup, the phone may hold rows that the database no longer has.
     is_reset = cursor is not None and (cursor.epoch != epoch or cursor.version > counter.version)
