@@ -1,7 +1,5 @@
 from datetime import date
-from functools import cache
 from typing import Any
-from zoneinfo import available_timezones
 
 from django.utils import timezone
 from rest_framework import serializers
@@ -10,12 +8,11 @@ from stdnum.gr import vat
 
 from oriste.accounts.hours import get_intervals, get_public_holidays
 from oriste.accounts.models import Account
+from oriste.accounts.time_zones import get_time_zone_names
 from oriste.core.errors import RuleError
 from oriste.core.serializers import CamelCaseSerializer, RowSerializer, validate_year
 
 TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
-
-get_time_zone_names = cache(available_timezones)
 
 
 class WorkingHoursSerializer(CamelCaseSerializer):
@@ -94,7 +91,7 @@ class AccountSerializer(RowSerializer[Account]):
 
     def validate_timezone(self, name: str) -> str:
         if name not in get_time_zone_names():
-            raise RuleError("invalid_timezone", "timezone must be an IANA time zone name.")
+            raise RuleError("invalid_timezone", "timezone must be an IANA time zone name, not an alias.")
         return name
 
     def validate_working_hours(self, days: list[dict[str, Any]]) -> list[dict[str, Any]]:

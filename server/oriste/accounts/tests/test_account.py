@@ -113,3 +113,13 @@ def test_invalid_hours_are_refused(api, week, expected_code):
 
 def test_unknown_time_zone_is_refused(api):
     assert get_error_code(api.patch("/account", {"timezone": "../etc"})) == "invalid_timezone"
+
+
+@pytest.mark.parametrize("name", ["US/Eastern", "Europe/Kiev", "EET"])
+def test_time_zone_alias_is_refused(api, name):
+    assert get_error_code(api.patch("/account", {"timezone": name})) == "invalid_timezone"
+
+
+@pytest.mark.parametrize("name", ["America/New_York", "Europe/Amsterdam", "Asia/Nicosia", "UTC"])
+def test_time_zone_name_is_saved(api, name):
+    assert api.patch("/account", {"timezone": name}).json()["timezone"] == name
