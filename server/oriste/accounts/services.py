@@ -6,7 +6,7 @@ from django.utils import timezone
 from oriste.accounts.models import Account, BusinessNumber, SignInCode
 from oriste.accounts.numbers import assign_free_number
 from oriste.accounts.signals import account_onboarded, account_updated
-from oriste.core.deletion import batch_deletion
+from oriste.core.deletion import delete_account_with_rows
 from oriste.core.events import publish_revocation
 from oriste.core.transactions import account_transaction
 
@@ -37,5 +37,4 @@ def delete_account(account: Account) -> None:
         # The admin site's history names the account by its e-mail address.
         LogEntry.objects.filter(object_id=str(account.id)).delete()
         publish_revocation(account.id)
-        with batch_deletion():
-            account.delete()
+        delete_account_with_rows(account)

@@ -1,5 +1,4 @@
 from django.apps import AppConfig, apps
-from django.db.models import FileField
 from django.db.models.signals import post_delete
 from django.utils.module_loading import autodiscover_modules
 
@@ -8,13 +7,13 @@ class CoreConfig(AppConfig):
     name = "oriste.core"
 
     def ready(self) -> None:
-        from oriste.core.deletion import queue_files_of_deleted_row, record_tombstone
+        from oriste.core.deletion import get_file_field_names, queue_files_of_deleted_row, record_tombstone
         from oriste.core.models import SyncedModel
 
         # Signals are the only hook that sees rows deleted by a cascade.
         for model in apps.get_models():
             if issubclass(model, SyncedModel):
                 post_delete.connect(record_tombstone, sender=model)
-            if any(isinstance(field, FileField) for field in model._meta.fields):
+            if get_file_field_names(model):
                 post_delete.connect(queue_files_of_deleted_row, sender=model)
         autodiscover_modules("sync")

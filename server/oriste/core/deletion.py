@@ -6,7 +6,7 @@ from contextvars import ContextVar
 from dataclasses import dataclass, field
 from typing import Any
 
-from django.conf import settings
+from django.apps import apps
 from django.db import models
 
 from oriste.core.collections import find_collection
@@ -19,6 +19,7 @@ from oriste.core.write_context import claim_version
 class DeletionBatch:
     tombstones: list[Tombstone] = field(default_factory=list)
     file_names: list[str] = field(default_factory=list)
+    is_account_deletion: bool = False
 
 
 current_batch: ContextVar[DeletionBatch | None] = ContextVar("current_batch", default=None)
@@ -42,10 +43,29 @@ def batch_deletion() -> Iterator[DeletionBatch]:
         queue_file_deletion(*batch.file_names)
 
 
-def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, origin: Any, **kwargs: Any) -> None:
-    collection = find_collection(sender)
-    is_account_deletion = isinstance(origin, models.Model) and origin._meta.label == settings.AUTH_USER_MODEL
-    if collection and not is_account_deletion:
+def delete_account_with_rows(account: models.Model) -> None:
+    """Deletes `account` and its rows, which leave no tombstones.
+
+    A cascade from the account would read every column of a thread item twice, also through its client. Here each
+    model goes before those that it refers to, and only the columns that the signal handlers need are read.
+    """
+    with batch_deletion() as batch:
+        batch.is_account_deletion = True
+        for model in reversed(apps.get_models()):
+            if issubclass(model, SyncedModel):
+                model.objects.filter(account_id=account.pk).only("id", *get_file_field_names(model)).delete()
+        account.delete()
+
+
+def get_file_field_names(model: type[models.Model]) -> list[str]:
+    return [item.name for item in model._meta.fields if isinstance(item, models.FileField)]
+
+
+def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, **kwargs: Any) -> None:
+    batch = current_batch.get()
+    if batch and batch.is_account_deletion:
+        return
+    if collection := find_collection(sender):
         tombstone = Tombstone(
             account_id=instance.account_id,
             collection=collection.name,
@@ -58,7 +78,7 @@ def record_tombstone(sender: type[SyncedModel], instance: SyncedModel, origin: A
 
 
 def queue_files_of_deleted_row(instance: models.Model, **kwargs: Any) -> None:
-    files = [getattr(instance, item.name) for item in instance._meta.fields if isinstance(item, models.FileField)]
+    files = [getattr(instance, name) for name in get_file_field_names(type(instance))]
     with batch_deletion() as batch:
         batch.file_names += [file.name for file in files if file]
 
