@@ -22,6 +22,7 @@ def create_request(*, account_id: UUID, channel: str, **fields: Any) -> ClientRe
     """Creates a request and sends its link by SMS. For Viber, the app shares the link after this returns."""
     with account_transaction(account_id):
         request = ClientRequest(account_id=account_id, expires_at=timezone.now() + REQUEST_LIFETIME, **fields)
+        request.photo_ids = []
         request.save()
         if channel == MessageChannel.SMS:
             body = append_link(request.message, request.public_url)
