@@ -25,7 +25,7 @@ def select_columns(
 
     `extra_names` are the other columns, and the annotations of `queryset`, that its computed fields read.
     """
-    model = serializer_class.Meta.model
+    model: type[Model] = serializer_class.Meta.model
     listed_names = {"id", "version", "created_at", *serializer_class.Meta.fields}
     names = [field.attname for field in model._meta.concrete_fields if field.attname in listed_names]
     return (QuerySet(model) if queryset is None else queryset).values_list(*names, *extra_names, named=True)

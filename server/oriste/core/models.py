@@ -60,8 +60,8 @@ class SyncedModel(models.Model):
         super().save(**{"force_update": not self._state.adding, **options})
 
     @classmethod
-    def from_db(cls, db: str | None, field_names: Collection[str], values: Collection[Any]) -> Self:
-        row = super().from_db(db, field_names, values)
+    def from_db(cls, db: str | None, field_names: Collection[str], values: Collection[Any], **options: Any) -> Self:
+        row = super().from_db(db, field_names, values, **options)
         row.read_in = current_write.get()
         return row
 

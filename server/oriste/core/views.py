@@ -76,7 +76,7 @@ class ReadOnlySyncedViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, Ac
     pagination_class = VersionPagination
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
-        collection = find_collection(self.get_serializer_class().Meta.model)
+        collection = find_collection(cast(QuerySet[Row], self.queryset).model)
         assert collection is not None
         self.queryset = collection.queryset
         return super().list(request, *args, **kwargs)
