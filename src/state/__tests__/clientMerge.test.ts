@@ -2,6 +2,7 @@ import { createMemoryStorage } from '../../../dev/services/memoryStorage';
 import { ACCOUNT_ID } from '../../../dev/testing/factories/base';
 import { buildClient } from '../../../dev/testing/factories/clients';
 import { buildTask } from '../../../dev/testing/factories/tasks';
+import { buildErrorReply } from '../../../dev/testing/inMemoryServer';
 import { advanceTime, createAccountServer, restartPhone, startPhone } from '../../../dev/testing/testPhone';
 
 const [OWN_PHONE, MERGED_PHONE, TYPED_PHONE] = ['+302100000101', '+306940000101', '+306940000102'];
@@ -27,6 +28,18 @@ async function startOutdatedPhone() {
   server.setOnline(false);
   mergeClients(server);
   return { server, phone };
+}
+
+/** Returns a server that commits the merge just before the first PATCH, and checks `pulledVersion` as the real one does. */
+function createRacingServer() {
+  const server = createAccountServer();
+  for (const client of [survivor, absorbed]) server.putRow('clients', client);
+  server.setRoute('PATCH /clients/:id', ({ query }) => {
+    if (server.findRecord(absorbed.id).row) mergeClients(server);
+    const isOutdated = Number(query.pulledVersion ?? Infinity) < server.findRecord(absorbed.id).version;
+    return isOutdated ? buildErrorReply(409, 'client_merged') : undefined;
+  });
+  return server;
 }
 
 async function restoreConnection(server) {
@@ -108,6 +121,43 @@ test('an edit keeps what a merge by an earlier queued write added', async () => 
   await advanceTime();
 
   expect(server.getRows('clients')).toMatchObject([{ notes: 'Σκύλος\nΚουδούνι 4' }]);
+});
+
+test.each([
+  ['notes', 'Κουδούνι 4', 'Σκύλος\nΚουδούνι 4'],
+  ['messageDraft', 'Έρχομαι στις 5', 'Καλημέρα\nΈρχομαι στις 5'],
+  ['phones', [TYPED_PHONE], [TYPED_PHONE, MERGED_PHONE]],
+])('an edit of %s keeps what a merge added between the pull and the write', async (field, value, expected) => {
+  const server = createRacingServer();
+  const phone = await startPhone(server.network);
+
+  phone.outbox.update('clients', survivor.id, { [field]: value });
+  await advanceTime();
+
+  expect(server.getRows('clients')).toEqual([{ ...merged, [field]: expected }]);
+});
+
+test('an edit is rebased after a refusal although no event announces the merge', async () => {
+  const server = createRacingServer();
+  const phone = await startPhone(server.network);
+  jest.spyOn(server, 'publishEvent').mockImplementation(() => {});
+
+  phone.outbox.update('clients', survivor.id, { notes: 'Κουδούνι 4' });
+  await advanceTime();
+
+  expect(server.getRows('clients')).toMatchObject([{ notes: 'Σκύλος\nΚουδούνι 4' }]);
+});
+
+test('an edit of a field that a merge does not combine is sent once during a merge', async () => {
+  const server = createRacingServer();
+  const phone = await startPhone(server.network);
+
+  phone.outbox.update('clients', survivor.id, { address: 'Αιόλου 12' });
+  await advanceTime();
+
+  expect(server.requests).toEqual([
+    { method: 'PATCH', path: `/clients/${survivor.id}`, body: { address: 'Αιόλου 12' } },
+  ]);
 });
 
 test('an edit that was made after the merge was pulled can remove what the merge added', async () => {

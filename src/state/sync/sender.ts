@@ -1,5 +1,5 @@
 import { createBackoff } from '../../api/backoff';
-import { readReply, type Api } from '../../api/client';
+import { readReply, type Api, type ApiReply } from '../../api/client';
 import { requireApiError, type ApiError } from '../../api/errors';
 import { sendRowWrites } from '../../api/rowWrites';
 import { listTypedTexts } from '../../domain/typedTexts';
@@ -61,7 +61,7 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
       return;
     }
     const [sent] = entries;
-    // The refusal may come from a merge that this phone has not seen. The pull then points the entry at the new ID.
+    // The refusal may come from a merge that this phone has not seen. The pull then redirects or rebases the entry.
     await pullOrThrow();
     const current = findEntry(sent.id);
     if (current?.rowId !== sent.rowId || current.fields !== sent.fields) return;
@@ -69,11 +69,20 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
     else store.dispatch(entryRejected({ entryId: current.id, rejection: { code: error.code, field: error.field } }));
   }
 
+  function sendRequest(entries: [OutboxEntry, ...OutboxEntry[]]): Promise<ApiReply<unknown>> {
+    const [entry] = entries;
+    const api = getApi(entry.batchId ?? entry.id);
+    if (!canOverwriteMerge(entry)) return sendRowWrites(api, entries);
+    // The server refuses the write if a merge into this client is newer than `pulledVersion`.
+    const query = { pulledVersion: store.getState().cache.checkpoint.version };
+    return api.PATCH('/clients/{id}', { params: { path: { id: entry.rowId }, query }, body: entry.fields });
+  }
+
   async function sendEntries(entries: [OutboxEntry, ...OutboxEntry[]]): Promise<void> {
     const entryIds = entries.map((entry) => entry.id);
     store.dispatch(entriesAttempted(entryIds));
     try {
-      const { version } = await readReply(sendRowWrites(getApi(entries[0].batchId ?? entries[0].id), entries));
+      const { version } = await readReply(sendRequest(entries));
       store.dispatch(entriesAccepted({ entryIds, version }));
       void pull();
     } catch (error) {
@@ -88,7 +97,7 @@ export function createSender({ store, getApi, pull, signal }: SenderOptions): Fl
     if (entries.some(isUnsent) && entries.some((entry) => entry.status === 'accepted')) await pullOrThrow();
 
     while (!signal.aborted) {
-      // The server would accept a write over a merge that this phone has not seen. The pull rebases the entry.
+      // The pull rebases the entry on any merge so far. It also replaces a version from before a backup restore.
       const [nextEntry] = selectUnsentEntries(store.getState());
       if (nextEntry && canOverwriteMerge(nextEntry)) await pullOrThrow();
 
