@@ -673,6 +673,13 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: pulledVersion
+        schema:
+          type: integer
+          minimum: 0
+        description: The caller's sync version. A later merge into the client refuses
+          the write with 409 client_merged.
       tags:
       - clients
       requestBody:

@@ -1,14 +1,22 @@
 from collections.abc import Callable
 
 from django.db.models import ManyToOneRel
+from rest_framework.exceptions import APIException
 
 from oriste.clients.activity import PREVIEW_FIELDS, get_latest_instant
 from oriste.clients.models import Client, ClientPhone
+from oriste.core.models import Tombstone
 from oriste.core.transactions import account_transaction, record_merge
 
 MergeHook = Callable[[Client, Client], None]
 
 merge_hooks: list[MergeHook] = []
+
+
+class ClientMerged(APIException):
+    status_code = 409
+    default_code = "client_merged"
+    default_detail = "Another client was merged into this one after pulledVersion."
 
 
 def register_merge_hook(hook: MergeHook) -> None:
@@ -32,6 +40,14 @@ def merge_clients(*, source: Client, target: Client) -> None:
         target.save()
         record_merge(source, target)
         source.delete()
+
+
+def validate_no_merge_since(client: Client, *, pulled_version: int) -> None:
+    """Raises ClientMerged if another client was merged into `client` after `pulled_version`."""
+    merges = Tombstone.objects.filter(account_id=client.account_id, merged_into=client.id, version__gt=pulled_version)
+    # A merge also stamps the surviving client, so an older client needs no query.
+    if client.version > pulled_version and merges.exists():
+        raise ClientMerged
 
 
 def merge_details(source: Client, target: Client) -> None:

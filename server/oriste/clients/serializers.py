@@ -63,6 +63,14 @@ class ClientSerializer(SyncedModelSerializer[Client]):
         return list(dict.fromkeys(phones))
 
 
+class ClientUpdateQuerySerializer(CamelCaseSerializer):
+    pulled_version = serializers.IntegerField(
+        min_value=0,
+        required=False,
+        help_text="The caller's sync version. A later merge into the client refuses the write with 409 client_merged.",
+    )
+
+
 class ClientBatchRowSerializer(ClientSerializer):
     def validate_id(self, record_id: UUID) -> UUID:
         """ClientBatchSerializer checks all IDs at once."""

@@ -1,6 +1,6 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -8,12 +8,15 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from oriste.accounts.authentication import get_account
+from oriste.clients.merging import validate_no_merge_since
 from oriste.clients.models import Client
-from oriste.clients.serializers import ClientBatchSerializer, ClientSerializer
+from oriste.clients.serializers import ClientBatchSerializer, ClientSerializer, ClientUpdateQuerySerializer
 from oriste.clients.services import create_clients, update_client
+from oriste.core.serializers import parse_input
 from oriste.core.views import SyncedViewSet, account_write
 
 
+@extend_schema_view(partial_update=extend_schema(parameters=[ClientUpdateQuerySerializer]))
 class ClientViewSet(SyncedViewSet[Client]):
     queryset = Client.objects.all()
     serializer_class = ClientSerializer
@@ -24,6 +27,9 @@ class ClientViewSet(SyncedViewSet[Client]):
 
     def perform_update(self, serializer: BaseSerializer[Client]) -> None:
         assert serializer.instance is not None
+        if "pulledVersion" in self.request.query_params:
+            query = parse_input(ClientUpdateQuerySerializer, self.request.query_params.dict())
+            validate_no_merge_since(serializer.instance, pulled_version=query["pulled_version"])
         update_client(serializer.instance, changes=serializer.validated_data)
 
     @extend_schema(responses={status.HTTP_204_NO_CONTENT: None})
