@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { Api } from '../api/client';
@@ -30,11 +30,6 @@ export function useRow<Name extends CollectionName>(
 
 export function useRows<Name extends CollectionName>(collection: Name): readonly Row<Name>[] {
   return useAppSelector((state) => selectRows(state, collection));
-}
-
-/** Follows a change after the urgent renders, so that a long list behind the open screen does not delay that screen. */
-export function useDeferredRows<Name extends CollectionName>(collection: Name): readonly Row<Name>[] {
-  return useDeferredValue(useRows(collection));
 }
 
 export function useClientRows<Name extends CollectionName>(collection: Name, clientId: string): readonly Row<Name>[] {

@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import { getClientSearchKey } from '../../domain/clients';
 import { createSearchMatcher } from '../../domain/search';
 import { listBookClients } from '../../state/clients';
-import { useDeferredRows } from '../../state/hooks';
+import { useDelayedRows } from '../../state/useDelayedRows';
 
 export function useClientSearch() {
-  const clients = listBookClients(useDeferredRows('clients'));
+  const clients = listBookClients(useDelayedRows('clients'));
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const matches = useMemo(() => {

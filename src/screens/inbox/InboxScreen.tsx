@@ -3,8 +3,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
-import { useAccount, useAppSelector, useAppStore, useDeferredRows } from '../../state/hooks';
+import { useAccount, useAppSelector, useAppStore } from '../../state/hooks';
 import { selectHasThreads, selectSearchIndexes } from '../../state/inbox';
+import { useDelayedRows } from '../../state/useDelayedRows';
 import { Fab, Screen, SearchBar } from '../../ui';
 import { useOpenStatusLabel } from '../settings/useOpenStatusLabel';
 import { RenewalNotice } from '../subscription/RenewalNotice';
@@ -31,7 +32,7 @@ export const InboxScreen = memo(function InboxScreen() {
 function SearchableThreads() {
   const { t } = useTranslation('inbox');
   const store = useAppStore();
-  const clients = useDeferredRows('clients');
+  const clients = useDelayedRows('clients');
   const [query, setQuery] = useState('');
   // New items have outdated the index since the start-up. It is rebuilt while the keyboard opens.
   const updateIndex = () => selectSearchIndexes(store.getState());
