@@ -93,7 +93,7 @@ def mark_cancelled(scheduled_message: ScheduledMessage) -> None:
 
 def cancel_reminders(*, account_id: UUID, appointment_id: UUID) -> None:
     with account_transaction(account_id):
-        for reminder in ScheduledMessage.objects.filter(appointment_id=appointment_id):
+        for reminder in ScheduledMessage.objects.filter(account_id=account_id, appointment_id=appointment_id):
             is_claimed = reminder.message and reminder.message.claimed_at
             if reminder.status in (ScheduledMessageStatus.PENDING, ScheduledMessageStatus.FAILED) and not is_claimed:
                 mark_cancelled(reminder)

@@ -244,6 +244,15 @@ def test_cancelling_reminders_leaves_other_appointments_alone(account, maria):
     assert ScheduledMessage.objects.get(status="pending") == kept
 
 
+def test_cancelling_reminders_ignores_those_of_another_account(account):
+    # An account may reuse the ID of another account's deleted appointment, whose reminders remain.
+    reminder = create_claimed_message(ClientFactory(phones=["+306940000101"]), appointment_id=uuid.uuid4())
+
+    cancel_reminders(account_id=account.id, appointment_id=reminder.appointment_id)
+
+    assert Message.objects.get().not_after is None
+
+
 def test_cancelling_reminders_dismisses_one_that_failed(account, maria):
     reminder = ScheduledMessageFactory(client=maria, appointment_id=uuid.uuid4(), status="failed")
 
