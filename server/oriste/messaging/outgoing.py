@@ -1,7 +1,6 @@
 from datetime import datetime
 
 from django.conf import settings
-from django.db.models import F
 from django.utils import timezone
 
 from oriste.accounts.models import Account
@@ -124,14 +123,12 @@ def validate_sms_length(body: str, field: str | None = "body") -> None:
 def reserve_segments(account: Account, segment_count: int) -> None:
     """Counts segments against the account's local day. The caller holds the account's lock."""
     day = {"account": account, "date": timezone.localdate(timezone=account.zone)}
-    max_used_count = settings.SMS_DAILY_SEGMENT_LIMIT - segment_count
-    usage_with_room = DailySmsUsage.objects.filter(**day, segment_count__lte=max_used_count)
-    if usage_with_room.update(segment_count=F("segment_count") + segment_count):
-        return
-    if max_used_count < 0 or DailySmsUsage.objects.filter(**day).exists():
+    usage = DailySmsUsage.objects.filter(**day).first() or DailySmsUsage(**day)
+    usage.segment_count += segment_count
+    if usage.segment_count > settings.SMS_DAILY_SEGMENT_LIMIT:
         detail = f"The daily limit of {settings.SMS_DAILY_SEGMENT_LIMIT} SMS segments is reached."
         raise RuleError(SmsFailureReason.DAILY_CAP_REACHED, detail)
-    DailySmsUsage.objects.create(**day, segment_count=segment_count)
+    usage.save()
 
 
 def record_outgoing_activity(message: Message) -> None:
