@@ -120,6 +120,12 @@ def test_time_zone_alias_is_refused(api, name):
     assert get_error_code(api.patch("/account", {"timezone": name})) == "invalid_timezone"
 
 
-@pytest.mark.parametrize("name", ["America/New_York", "Europe/Amsterdam", "Asia/Nicosia", "UTC"])
+@pytest.mark.parametrize("name", ["Europe/Athens", "America/New_York", "Europe/Amsterdam", "Asia/Nicosia", "UTC"])
 def test_time_zone_name_is_saved(api, name):
     assert api.patch("/account", {"timezone": name}).json()["timezone"] == name
+
+
+def test_account_that_stores_a_time_zone_alias_saves_other_fields():
+    api = create_api_client(AccountFactory(timezone="Europe/Kiev"))
+
+    assert api.patch("/account", DETAILS).status_code == 200
