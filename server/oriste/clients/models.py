@@ -84,6 +84,7 @@ class Client(SyncedModel):
 
     @property
     def has_missed_call(self) -> bool:
+        # Pages and pulls call this getter with a named tuple, which lacks was_contacted_since().
         missed_at, contacted_at = self.last_missed_call_at, self.last_contacted_at
         return missed_at is not None and (contacted_at is None or contacted_at < missed_at)
 
