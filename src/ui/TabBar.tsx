@@ -21,13 +21,14 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
   return (
     <View style={styles.backdrop}>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key }, index) => {
+        {state.routes.map(({ key, name }, index) => {
           const { title, tabBarIcon, tabBarBadge } = descriptors[key]?.options ?? {};
           const focused = index === state.index;
           const color = focused ? 'accent' : 'onSurfaceVariant';
           return (
             <Touchable
-              key={key}
+              // The key of a route changes when its screen is preloaded.
+              key={name}
               role="tab"
               aria-selected={focused}
               label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}

@@ -31,3 +31,12 @@ test('a preloaded tab stays hidden from screen readers', async () => {
 
   expect(screen.queryByText('Πάρε φλοτέρ')).toBeNull();
 });
+
+test('preloading a tab keeps its button mounted, so that a tap in progress is not lost', async () => {
+  await renderApp();
+  const button = screen.getByRole('tab', { name: 'More' });
+
+  await waitForPreloading();
+
+  expect(button).toBeOnTheScreen();
+});
