@@ -17,13 +17,14 @@ export function BlockNumberSheet({ onClose }: { onClose: () => void }) {
   const [error, setError] = useState<string>();
   useUnsavedInput(text !== '');
 
-  function blockNumber() {
+  async function blockNumber() {
     const phone = parsePhoneNumber(text);
     if (!phone) return setError(t('errors.invalid_phone'));
-    onClose();
     const client = selectClientByPhone(store.getState(), phone);
-    if (client) void confirmBlock(client);
+    if (client) await confirmBlock(client);
     else outbox.create('clients', buildNewClient({ phones: [phone], isBlocked: true }));
+    // Closing ends an expired session, so the write must be in the outbox first.
+    onClose();
   }
 
   return (
@@ -31,7 +32,7 @@ export function BlockNumberSheet({ onClose }: { onClose: () => void }) {
       visible
       title={t('block.addNumber')}
       onClose={onClose}
-      footer={<Button label={t('block.action')} onPress={blockNumber} />}
+      footer={<Button label={t('block.action')} onPress={() => void blockNumber()} />}
     >
       <TextField
         label={t('form.phone')}
@@ -44,7 +45,7 @@ export function BlockNumberSheet({ onClose }: { onClose: () => void }) {
           setText(newText);
           setError(undefined);
         }}
-        onSubmitEditing={blockNumber}
+        onSubmitEditing={() => void blockNumber()}
       />
     </Sheet>
   );

@@ -85,3 +85,21 @@ test('an expired token keeps the typed number', async () => {
 
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('210 000 0199');
 });
+
+test('a block that is confirmed after the token expired is stored before the session ends', async () => {
+  const client = buildClient({ phones: ['+302100000199'] });
+  const app = await renderApp({ element: <BlockedNumbersScreen />, rows: { clients: [client] } });
+  await pressLastButton('Block a number');
+  await fireEvent.changeText(screen.getByLabelText('Phone'), '210 000 0199');
+  for (const route of ['GET /sync', 'PATCH /clients/:id']) {
+    app.server.setRoute(route, () => buildErrorReply(401, 'token_expired'));
+  }
+  await act(() => app.runtime.getSyncEngine().pull());
+  await pressLastButton('Block');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await pressLastButton('Block');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+  expect([...app.services.storage.values.values()].join()).toContain('"isBlocked":true');
+});
