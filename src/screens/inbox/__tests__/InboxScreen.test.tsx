@@ -97,6 +97,18 @@ test('new activity updates the preview', async () => {
   expect(await screen.findByText('Πότε;')).toBeOnTheScreen();
 });
 
+test('new activity shows while other clients keep changing', async () => {
+  const { server } = await renderInbox();
+  await act(async () => server.putRow('clients', { ...kostas, previewKind: 'incoming_message', previewText: 'Πότε;' }));
+
+  for (let previewCount = 1; previewCount <= 10; previewCount++) {
+    await act(() => jest.advanceTimersByTimeAsync(20));
+    await act(async () => server.putRow('clients', { ...maria, previewCount }));
+  }
+
+  expect(screen.getByText('Πότε;')).toBeOnTheScreen();
+});
+
 test.each([
   ['Unread · 2', 2],
   ['Missed · 1', 1],
