@@ -40,6 +40,20 @@ test('an appointment booked offline for a deleted client is kept under Not saved
   await expect(app.getByText(/Ο πελάτης έχει διαγραφεί/)).toBeVisible();
 });
 
+test('the reason for a refusal stays in view under a long text', async ({ app, technician: { api } }) => {
+  const { id } = await (await api.post('/clients', { data: { name: 'Μαρία Παπαδάκη' } })).json();
+  await app.goto(`/note/new?clientId=${id}`);
+  await app.getByRole('textbox').fill('Αλλαγή βρύσης. '.repeat(100));
+  await app.context().setOffline(true);
+  await app.getByRole('button', { name: 'Αποθήκευση' }).click();
+  await expect(await api.delete(`/clients/${id}`)).toBeOK();
+
+  await app.context().setOffline(false);
+  await app.getByRole('button', { name: 'Προβολή' }).click();
+
+  await expect(app.getByText(/Ο πελάτης έχει διαγραφεί/)).toBeInViewport();
+});
+
 test('a phone that another phone removes returns to sign-in', async ({ app, technician: { api } }) => {
   const devices: { id: string; isCurrent: boolean }[] = await (await api.get('/devices')).json();
 

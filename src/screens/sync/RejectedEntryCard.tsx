@@ -20,6 +20,9 @@ import { getClientDisplayName } from '../clients/getClientDisplayName';
 import { useCopyText } from '../common/useCopyText';
 import { NotSavedCard } from './NotSavedCard';
 
+/** Keeps the reason and the buttons on screen. Copy and Edit give the whole text. */
+const MAX_TEXT_LINE_COUNT = 10;
+
 const COLLECTIONS = {
   appointments: { icon: 'appointment', editorPath: '/appointment/:id/edit', namespace: 'calendar' },
   clients: { icon: 'person', editorPath: '/client/:id', namespace: 'clients' },
@@ -90,7 +93,11 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
         </>
       }
     >
-      {!!text && <Text selectable>{text}</Text>}
+      {!!text && (
+        <Text selectable numberOfLines={MAX_TEXT_LINE_COUNT}>
+          {text}
+        </Text>
+      )}
       <Banner rounded tone="error" icon="error" message={describeRejection()} />
       <Row wrap>
         {isEditable && <Button compact icon="edit" label={t('common:edit')} onPress={openEditor} />}
