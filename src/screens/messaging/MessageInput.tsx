@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
+import { MAX_CLIENT_FIELD_LENGTHS } from '../../domain/clientDetails';
 import { createStyles, spacing, useColors } from '../../ui';
 
-/** The server's limit. It is far above the SMS limit, so that a pasted text can be shortened by hand. */
-const MAX_DRAFT_LENGTH = 5000;
 const MAX_VISIBLE_LINE_COUNT = 5;
 
 type MessageInputProps = { value: string; onChangeText: (text: string) => void };
@@ -24,7 +23,8 @@ export function MessageInput({ value, onChangeText }: MessageInputProps) {
         aria-label={t('composer.message')}
         placeholder={t('composer.message')}
         placeholderTextColor={colors.onSurfaceVariant}
-        maxLength={MAX_DRAFT_LENGTH}
+        // It is far above the SMS limit, so that a pasted text can be shortened by hand.
+        maxLength={MAX_CLIENT_FIELD_LENGTHS.messageDraft}
         value={value}
         onChangeText={onChangeText}
         style={[StyleSheet.absoluteFill, styles.text, styles.input]}
