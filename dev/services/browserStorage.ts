@@ -2,12 +2,21 @@ import type { Storage } from '../../src/services/storage';
 
 /** Chromium reads a store's values to list its keys, which AsyncStorage does not. The keys have a store of their own. */
 const STORE_NAMES = ['values', 'keys'];
+const DATABASE_VERSION = 2;
+
+/** Version 1 has only the `values` store. */
+function upgradeDatabase({ result: database, transaction }: IDBOpenDBRequest, oldVersion: number): void {
+  if (oldVersion === 0) database.createObjectStore('values');
+  const keyStore = database.createObjectStore('keys');
+  const request = transaction!.objectStore('values').getAllKeys();
+  request.onsuccess = () => request.result.forEach((key) => keyStore.put(null, key));
+}
 
 /** IndexedDB, because AsyncStorage's browser version uses localStorage, whose 5 MB cannot hold a large account. */
 export function createBrowserStorage(): Storage {
   const database = new Promise<IDBDatabase>((resolve, reject) => {
-    const request = indexedDB.open('oriste-storage');
-    request.onupgradeneeded = () => STORE_NAMES.forEach((name) => request.result.createObjectStore(name));
+    const request = indexedDB.open('oriste', DATABASE_VERSION);
+    request.onupgradeneeded = ({ oldVersion }) => upgradeDatabase(request, oldVersion);
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
