@@ -151,6 +151,22 @@ test('offline search finds an old message and opens the thread at it', async ({ 
   await expect(app.getByTestId('highlighted-item').getByText('Τρέχει το καζανάκι')).toBeInViewport();
 });
 
+test('a search result opens at its item in a long thread of tall items', async ({ app, technician: { api } }) => {
+  const { id: clientId } = await (await api.post('/clients', { data: { name: 'Μαρία Παπαδάκη' } })).json();
+  for (let index = 0; index < 200; index += 1) {
+    const text = `${index === 60 ? 'Καζανάκι' : 'Βρύση'}\n${'Αλλαγή φλάντζας\n'.repeat(10)}`;
+    await api.post('/notes', { data: { clientId, text } });
+  }
+
+  await app.getByRole('searchbox').fill('καζανακι');
+  await app
+    .getByRole('button', { name: /Καζανάκι/ })
+    .last()
+    .click();
+
+  await expect(app.getByTestId('highlighted-item').getByText('Καζανάκι')).toBeInViewport();
+});
+
 test('search finds a word of a summary and opens the thread at the call', async ({ app, devConsole, technician }) => {
   await openSummarizedCall({ app, devConsole, technician });
   await app.getByRole('button', { name: 'Πίσω', exact: true }).click();

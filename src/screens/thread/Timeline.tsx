@@ -22,6 +22,7 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [hasDragged, setHasDragged] = useState(false);
+  const [isLayoutReset, setIsLayoutReset] = useState(false);
   const items = useAppSelector((state) => selectTimeline(state, clientId));
   const now = useNow();
   const [initialIndex] = useState(() => items.findIndex((item) => item.row.id === targetItemId));
@@ -36,6 +37,10 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
     shownSentId.current = lastSentId;
   }, [lastSentId]);
 
+  useEffect(() => {
+    if (isLayoutReset) void listRef.current?.scrollToIndex({ index: initialIndex, animated: false, ...TARGET_OFFSET });
+  }, [isLayoutReset, initialIndex]);
+
   if (items.length === 0) return <EmptyState icon="message" title={t('empty.title')} message={t('empty.message')} />;
 
   /** Computed for the rendered rows only, because converting thousands of times to the account's zone is slow. */
@@ -43,6 +48,15 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
     const isFirstOfDay =
       !previousItem || format.toDateValue(previousItem.occurredAt) !== format.toDateValue(item.occurredAt);
     return isFirstOfDay ? format.relativeDay(item.occurredAt) : undefined;
+  }
+
+  /**
+   * FlashList updates its estimated offsets only up to `initialScrollIndex`. With tall items, later ones then overlap
+   * the target and show in its place.
+   */
+  function resetLayout(): void {
+    listRef.current?.clearLayoutCacheOnUpdate();
+    setIsLayoutReset(true);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -73,6 +87,7 @@ export const Timeline = memo(function Timeline({ clientId, targetItemId }: Timel
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        onLoad={initialIndex >= 0 ? resetLayout : undefined}
         onScroll={handleScroll}
         onScrollBeginDrag={() => setHasDragged(true)}
       />
