@@ -131,3 +131,15 @@ test('marking a visit done offers a service reminder in 12 months', async ({ app
   expect(reminder.body).toContain('σέρβις');
   expect(differenceInCalendarDays(reminder.sendAt, new Date())).toBeGreaterThanOrEqual(361);
 });
+
+test('a calendar that was preloaded in the morning opens at the current hour', async ({ app }) => {
+  const evening = app.getByText('19:00', { exact: true });
+  await app.clock.install({ time: new Date('2027-01-11T08:00:00+02:00') });
+  await app.reload();
+  await expect(evening).toBeAttached();
+  await app.clock.fastForward('11:00:00');
+
+  await app.getByRole('tab', { name: 'Ημερολόγιο' }).click();
+
+  await expect(evening).toBeInViewport();
+});

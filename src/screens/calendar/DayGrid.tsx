@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -24,6 +23,7 @@ import {
 import type { Appointment } from '../../state/appointments';
 import { useAccount } from '../../state/hooks';
 import { createStyles, FAB_CLEARANCE, radii, spacing, Text, Touchable } from '../../ui';
+import { FirstFocusListener } from './FirstFocusListener';
 import { countDetailLines, VisitBlock } from './VisitBlock';
 
 const HOUR_HEIGHT = 68;
@@ -74,17 +74,6 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
   const handleDayChange = useEffectEvent(scrollToFirstHour);
   useEffect(() => handleDayChange(), [day.date]);
 
-  // The tab mounts in the background, possibly hours before it first opens.
-  const navigation = useNavigation();
-  useEffect(() => {
-    if (navigation.isFocused()) return;
-    const removeListener = navigation.addListener('focus', () => {
-      removeListener();
-      handleDayChange();
-    });
-    return removeListener;
-  }, [navigation]);
-
   return (
     <ScrollView
       ref={scrollView}
@@ -92,6 +81,8 @@ export function DayGrid({ day, now, appointments, refreshControl, onBook }: DayG
       contentContainerStyle={styles.content}
       onContentSizeChange={(_, height) => height > 0 && scrollToFirstHour()}
     >
+      {/* The tab mounts in the background, possibly hours before it first opens. */}
+      <FirstFocusListener onFirstFocus={scrollToFirstHour} />
       <View style={styles.grid}>
         {listClosedRanges(getScheduleForDay(account, day, now), day).map((range) => (
           <View key={range.start} style={[getRangeStyle(range), styles.closed]} />
