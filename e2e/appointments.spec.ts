@@ -4,15 +4,14 @@ import { addDays, differenceInCalendarDays, format, set, subDays } from 'date-fn
 
 import { expect, test, type Technician } from './support/fixtures';
 import { createMobileNumber } from './support/numbers';
+import { WHOLE_HOUR_ZONES } from './support/timeZones';
 
 /**
  * Moves the account to the whole-hour zone in which it is now `hour` o'clock, because the outcome of a reminder
  * depends on the time of day and the server's clock is real. Returns the present in that zone.
  */
 async function setLocalHour({ api }: Technician, hour: number): Promise<TZDate> {
-  const offsetHours = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign of an Etc zone is the reverse of its offset.
-  const timezone = `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
+  const timezone = WHOLE_HOUR_ZONES.at(hour - new Date().getUTCHours())!;
   await expect(await api.patch('/account', { data: { timezone } })).toBeOK();
   return TZDate.tz(timezone);
 }

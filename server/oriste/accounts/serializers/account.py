@@ -91,7 +91,7 @@ class AccountSerializer(RowSerializer[Account]):
 
     def validate_timezone(self, name: str) -> str:
         if name not in get_time_zone_names():
-            raise RuleError("invalid_timezone", "timezone must be an IANA time zone name, not an alias.")
+            raise RuleError("invalid_timezone", "timezone must be UTC or a canonical IANA location name.")
         return name
 
     def validate_working_hours(self, days: list[dict[str, Any]]) -> list[dict[str, Any]]:
