@@ -8,7 +8,7 @@ import { selectRows } from './selectors';
 
 export type Client = Row<'clients'>;
 
-const selectClients = (state: RootState) => selectRows(state, 'clients');
+export const selectClients = (state: RootState) => selectRows(state, 'clients');
 
 const getSortKey = weakMapMemoize((client: Client) => createSortKey(client.name || (client.phones[0] ?? '')));
 

@@ -48,6 +48,11 @@ export function useIsOnline(): boolean {
   return useAppSelector(selectIsOnline);
 }
 
+/** True while unsaved input keeps a session open whose token has expired. */
+export function useIsSessionExpired(): boolean {
+  return useAppSelector((state) => state.session.isExpired);
+}
+
 export function useIsPending(rowId: string): boolean {
   return useAppSelector((state) => selectIsPending(state, rowId));
 }

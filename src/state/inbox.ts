@@ -4,7 +4,7 @@ import { getClientSearchKey, getUnreadCount } from '../domain/clients';
 import { createSearchKey } from '../domain/search';
 import { createSearchIndex, findMatches } from '../domain/searchIndex';
 import { sortByKey } from '../domain/sorting';
-import type { Client } from './clients';
+import { selectClients, type Client } from './clients';
 import type { RootState } from './rootReducer';
 import { selectRows } from './selectors';
 import { toAppointmentItems, toCallItems, toMessageItems, toNoteItems, type TimelineItem } from './timeline';
@@ -17,8 +17,6 @@ const MIN_ITEM_QUERY_LENGTH = 2;
 const ITEMS_PER_STEP = 1000;
 /** Fills the Inbox of a tall phone. */
 const RECENT_CLIENT_COUNT = 12;
-
-const selectClients = (state: RootState) => selectRows(state, 'clients');
 
 const sortByLastActivity = weakMapMemoize((clients: readonly Client[]) =>
   sortByKey(clients, (client) => client.lastActivityAt ?? '', 'descending'),

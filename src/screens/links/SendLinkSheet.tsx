@@ -10,7 +10,7 @@ import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import { countSmsSegments } from '../../domain/smsSegments';
 import { translateErrorCode } from '../../i18n';
 import { useServices } from '../../services/context';
-import { useAccount, useAppSelector, useIsOnline } from '../../state/hooks';
+import { useAccount, useIsOnline, useIsSessionExpired } from '../../state/hooks';
 import {
   Banner,
   Bubble,
@@ -54,7 +54,7 @@ export function SendLinkSheet({ kind, title, explanation, client, url, error, ..
   const { businessName } = useAccount();
   const { apiUrl } = useServices().network;
   const isOnline = useIsOnline();
-  const isExpired = useAppSelector((state) => state.session.isExpired);
+  const isExpired = useIsSessionExpired();
   const shareLink = useViberShare(client.id);
   const smsPhone = getSmsPhone(client);
   const [channel, setChannel] = useState<LinkMessage['channel']>(smsPhone ? 'sms' : 'viber_share');

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount, useAppSelector } from '../../state/hooks';
+import { useAccount, useIsSessionExpired } from '../../state/hooks';
 import { useCommand } from '../../state/useCommand';
 import { Button, Card, useDialogs, useUnsavedInput } from '../../ui';
 import { BusinessNumberCard } from '../settings/BusinessNumberCard';
@@ -19,7 +19,7 @@ import { StepScreen, type Step } from './StepScreen';
 export function OnboardingScreen() {
   const { t } = useTranslation(['auth', 'settings', 'common']);
   const { isOnboarded } = useAccount();
-  const isExpired = useAppSelector((state) => state.session.isExpired);
+  const isExpired = useIsSessionExpired();
   const { confirm } = useDialogs();
   const form = useAccountForm();
   const requestSignOut = useSignOutPrompt();

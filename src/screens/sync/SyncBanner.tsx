@@ -1,7 +1,7 @@
 import { router, useRoute } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector, useIsOnline } from '../../state/hooks';
+import { useAppSelector, useIsOnline, useIsSessionExpired } from '../../state/hooks';
 import { selectUnsentEntries } from '../../state/selectors';
 import { selectNotSavedCount } from '../../state/unsyncedWork';
 import { Banner } from '../../ui';
@@ -22,7 +22,7 @@ function NotSavedBanner({ count }: { count: number }) {
 export function SyncBanner() {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
-  const isExpired = useAppSelector((state) => state.session.isExpired);
+  const isExpired = useIsSessionExpired();
   const hasStorageFailed = useAppSelector((state) => state.session.hasStorageFailed);
   const notSavedCount = useAppSelector((state) => (state.outbox.isEditingRejected ? 0 : selectNotSavedCount(state)));
   return (
